@@ -1,0 +1,5 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  // Metro cannot bundle zod without it.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
+};

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+// PostgreSQL stores neither NUL nor half an emoji, and neither is worth refusing a record for.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\x00\ud800-\udfff]/gu;
+
+export const uuid = z.guid().toLowerCase();
+
+/** Always in the form of `toISOString()`, so that instants compare as text. */
+export const instant = z.iso
+  .datetime({ abort: true })
+  .refine((value) => value >= '0001', 'malformed')
+  .overwrite((value) => (value.length === 24 ? value : new Date(value).toISOString()));
+
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+export const text = (max) =>
+  z
+    .string()
+    .overwrite((value) => value.replace(UNSTORABLE, '').trim())
+    .max(max);
+
+export const requiredText = (max) => text(max).min(1);
+
+const CUSTOM_CODE = /^[a-z_]+$/;
+
+function codeOf(issue) {
+  if (CUSTOM_CODE.test(issue.message)) return issue.message;
+  if (issue.input == null) return 'required';
+  if (issue.code === 'too_big') return { string: 'too_long', array: 'too_many' }[issue.origin] ?? 'out_of_range';
+  if (issue.code === 'too_small') return ['string', 'array'].includes(issue.origin) ? 'required' : 'out_of_range';
+
+  return issue.expected === 'int' ? 'not_whole' : 'malformed';
+}
+
+/**
+ * Gives `{ value }`, or `{ issues: [{ path, code }] }` with dotted paths. A schema names a code of its own by using it
+ * as the message; the others are required, too_long, too_many, out_of_range, not_whole and malformed.
+ */
+export function validate(schema, input) {
+  const result = schema.safeParse(input, { reportInput: true });
+
+  if (result.success) return { value: result.data };
+
+  return { issues: result.error.issues.map((issue) => ({ path: issue.path.join('.'), code: codeOf(issue) })) };
+}
+
+export function withoutNulls(object) {
+  const kept = {};
+
+  for (const key in object) if (object[key] != null) kept[key] = object[key];
+
+  return kept;
+}

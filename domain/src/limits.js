@@ -1,0 +1,12 @@
+/** Each is far above anything real. Forms stop a user at the limit; the server refuses what is past it. */
+export const LIMITS = {
+  requestBytes: 8 * 1024 * 1024,
+  requestItems: 500,
+  itemBytes: 2 * 1024 * 1024,
+  itemDepth: 8,
+  recordEntries: 200,
+  bib: 20,
+  name: 200,
+  shortText: 1000,
+  notes: 20000,
+};

@@ -1,0 +1,8 @@
+export const systemClock = {
+  now: () => Date.now(),
+  after(ms, task) {
+    const timer = setTimeout(task, ms);
+
+    return () => clearTimeout(timer);
+  },
+};
