@@ -1,0 +1,16 @@
+export default {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/screens'],
+  testMatch: ['<rootDir>/test/screens/**/*.test.{js,jsx}'],
+  // The preset leaves .jsx and fonts out.
+  transform: {
+    '\\.(js|jsx|mjs)$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|@rneui|immer|react-error-boundary|react-redux|standard-navigation))',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  // React Native loads its modules on first use, so with a cold cache a file's first test also pays for Babel.
+  testTimeout: 60_000,
+};
