@@ -19,7 +19,7 @@ export const CONTENT_FIELDS = {
   startedAt: instant,
   closedAt: instant.nullish(),
   participantId: uuid.nullish(),
-  // Only for a bib that the phone's roster lacks.
+  // Kept beside participantId too, so that the record names its patient whatever becomes of the roster.
   bib: text(LIMITS.bib).nullish(),
   patientKind: z.enum(PATIENT_KINDS).nullish(),
   patientDescription: text(LIMITS.name).nullish(),

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { instant, requiredText, text } from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { clash, invalid } from '../sync/verdicts.js';
+import { setupEntity } from './setup-entity.js';
+
+export const EVENT_PHASES = ['planned', 'active', 'closed'];
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const event = setupEntity('event', {
+  required: {
+    name: requiredText(LIMITS.name),
+    startAt: instant,
+    endAt: instant,
+    timeZone: requiredText(LIMITS.name).refine(isTimeZone, 'malformed'),
+    status: z.enum(EVENT_PHASES),
+  },
+  optional: { emergencyPhone: text(30).regex(/^\+?[\d\s()./-]{3,}$/) },
+
+  onPut: {
+    check(row, { ledger }) {
+      if (row.endAt < row.startAt) return invalid([{ path: 'endAt', code: 'before_start' }]);
+      if (!ledger.get('event', row.id) && ledger.get('assignment', row.id)) return clash('wrong_event');
+    },
+    apply(row, { ledger, actor }) {
+      // The creator's assignment takes the event's id, so that their phone knows it before the server answers.
+      if (!ledger.get('event', row.id)) {
+        const unposted = { stationId: null, vehicleId: null, deleted: false };
+
+        ledger.put('assignment', { id: row.id, eventId: row.id, userId: actor.id, ...unposted });
+      }
+
+      ledger.put('event', row);
+    },
+  },
+
+  onDelete: {
+    verify({ id }, { ledger }) {
+      if (ledger.where('intervention', id, 'eventId', id).length > 0) return clash('event_has_records');
+    },
+  },
+});

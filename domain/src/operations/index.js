@@ -1,0 +1,35 @@
+import { assignment } from './assignment.js';
+import { event } from './event.js';
+import { intervention } from './intervention.js';
+import { participant } from './participant.js';
+import { reviewOperations } from './review.js';
+import { station } from './station.js';
+import { vehicle } from './vehicle.js';
+
+/**
+ * Every write, by entity and op. An operation has:
+ *
+ * - `schema` for its payload, and optionally `issues(item)` for what a schema cannot say;
+ * - `locks(payload)`: what the server holds while deciding it, as ids or as `kind:id` for a queue of its own;
+ * - `authorize`, which a coordinator can waive by accepting the item; `check`, which the phone runs too; and `verify`,
+ *   which needs rows that only the server has. Each returns a refusal or nothing, and writes nothing;
+ * - `apply`, which writes to the ledger, and `preview` where the phone must show the result another way.
+ *
+ * The last five take `(item, context)`. They must be pure and bear a missing row: the server runs them again after
+ * loading what they asked for.
+ */
+export const OPERATIONS = {
+  assignment,
+  event,
+  intervention,
+  participant,
+  review: reviewOperations(operationOf),
+  station,
+  vehicle,
+};
+
+const own = (object, key) => (typeof key === 'string' && Object.hasOwn(object, key) ? object[key] : undefined);
+
+export function operationOf({ entity, op }) {
+  return own(own(OPERATIONS, entity) ?? {}, op);
+}

@@ -1,0 +1,130 @@
+import { recordIssues, recordSchema } from '../records/record-schema.js';
+import { isClosed, isClosing, reviseRecord } from '../records/revision.js';
+import { advanceConflict, raiseConflict } from '../reviews/conflicts.js';
+import { supersede } from '../reviews/refusals.js';
+import { openReview } from '../reviews/review-rows.js';
+import { clash, CONFLICT, forbidden, invalid } from '../sync/verdicts.js';
+import { requireCoordinator, requireReferences, requireStaff } from './access.js';
+
+/** The revision that an item is judged against. A refused base stands for its own base, and is listed in `skipped`. */
+function resolveBase({ id, op, payload }, { ledger, actor }) {
+  const current = ledger.get('intervention', payload.id);
+  const skipped = [];
+  const seen = new Set([id]);
+
+  for (let next = payload.baseRevision; next && !seen.has(next);) {
+    const revision = next === current?.revision ? current : ledger.get('revision', next)?.record;
+
+    if (revision?.id === payload.id) return { current, base: revision, skipped };
+
+    const receipt = ledger.get('receipt', next);
+
+    // A database restored from a backup can lack the base. The item then conflicts with whatever is current.
+    if (receipt?.entityId !== payload.id || receipt.eventId !== payload.eventId || receipt.authorId !== actor.id) {
+      return { current, base: op === 'amend' && isClosed(current) ? current : undefined, skipped, lost: true };
+    }
+
+    seen.add(next);
+    skipped.push(receipt);
+    next = receipt.baseRevision;
+  }
+
+  return { current, skipped };
+}
+
+function authorize({ op, payload }, context) {
+  const { ledger, actor } = context;
+
+  if (op === 'settle') return requireCoordinator(payload.eventId, context);
+
+  const authorId = ledger.get('intervention', payload.id)?.authorId ?? actor.id;
+  const allowed = authorId === actor.id || (actor.role === 'coordinator' && (op === 'close' || op === 'amend'));
+
+  return requireStaff(payload.eventId, context) ?? (allowed ? undefined : forbidden('not_author'));
+}
+
+function verify(item, context) {
+  const { op, payload } = item;
+  const unknown = requireReferences(payload, ['station', 'participant'], context);
+  const { current, base, skipped, lost } = resolveBase(item, context);
+
+  if (current && current.eventId !== payload.eventId) return clash('wrong_event');
+  if (unknown) return unknown;
+
+  if (op === 'settle') {
+    if (!current) return invalid([{ path: 'id', code: 'unknown_reference' }]);
+
+    return isClosed(base) && !isClosing(item) ? invalid([{ path: 'closedAt', code: 'required' }]) : undefined;
+  }
+
+  if (op !== 'amend') return isClosed(base) ? clash('record_closed') : undefined;
+
+  // An amendment of a refused closing carries that closing with it.
+  const wasClosed = isClosed(base) || lost || skipped.some((receipt) => receipt.op !== 'save');
+
+  return wasClosed ? undefined : clash('record_not_closed');
+}
+
+function becomeCurrent(record, { op, current }, context) {
+  const { ledger } = context;
+  const event = ledger.get('event', record.eventId);
+
+  ledger.put('intervention', record);
+  if (op === 'settle') advanceConflict(record, record.settles ?? [], context);
+  if (op === 'discard' && current) advanceConflict(record, [], context);
+
+  if (record.locationMissing && isClosed(record) && !isClosed(current)) {
+    const subject = { eventId: record.eventId, entity: 'intervention', entityId: record.id };
+
+    openReview('location_missing', { ...subject, authorId: record.authorId }, context);
+  }
+
+  // An event with records is closed, not deleted: otherwise nobody could reach this one.
+  if (event?.deleted) ledger.put('event', { ...event, deleted: false, status: 'closed' });
+}
+
+function apply(item, context) {
+  const { ledger, actor, receivedAt } = context;
+  const { current, base, skipped, lost } = resolveBase(item, context);
+  const record = reviseRecord(item, { base, current, actorId: actor.id, receivedAt });
+  const conflict = Boolean(current) && (lost === true || base?.revision !== current.revision);
+  const { id: interventionId, eventId } = record;
+
+  ledger.put('revision', { id: item.id, eventId, interventionId, savedBy: actor.id, receivedAt, conflict, record });
+  supersede(skipped, context);
+
+  if (!conflict) return becomeCurrent(record, { op: item.op, current }, context);
+
+  raiseConflict(record, { base, current }, context);
+
+  return CONFLICT;
+}
+
+function preview(item, context) {
+  const { ledger, actor } = context;
+  const current = ledger.get('intervention', item.payload.id);
+
+  if (current?.revision === item.id) return;
+
+  const base = item.op === 'amend' || item.op === 'settle' ? current : undefined;
+  const record = reviseRecord(item, { base, current, actorId: actor.id, receivedAt: null });
+
+  ledger.put('intervention', record);
+  if (item.op === 'settle') advanceConflict(record, record.settles ?? [], context);
+}
+
+function issues(item) {
+  const found = recordIssues(item.payload, { createdAt: item.createdAt, closing: isClosing(item) });
+
+  return item.op === 'amend' && !item.payload.reason ? [...found, { path: 'reason', code: 'required' }] : found;
+}
+
+const operation = { schema: recordSchema, issues, locks: ({ id }) => [id], authorize, verify, apply, preview };
+
+export const intervention = {
+  save: operation,
+  close: operation,
+  amend: operation,
+  discard: operation,
+  settle: operation,
+};

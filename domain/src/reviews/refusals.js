@@ -1,0 +1,36 @@
+import { closeReview, openReview, tellAuthor } from './review-rows.js';
+
+function withoutHistory(raw) {
+  return JSON.parse(JSON.stringify(raw, (key, value) => (key === 'history' ? undefined : value)));
+}
+
+/** Keeps a refused item for the coordinators, if its author is or was on the event's staff. */
+export function holdRefused({ id, raw, item, eventId, entity, entityId }, { status, error, digest }, context) {
+  const { ledger, actor } = context;
+
+  if (!eventId || entity === 'review') return;
+
+  const assignments = ledger.where('assignment', eventId, 'userId', actor.id);
+  const held = ledger.where('review', eventId, 'itemId', id);
+
+  if (assignments.length === 0 || held.some((review) => review.digest === digest)) return;
+
+  // Accepting waives the permission alone, so no other refusal can be accepted.
+  const acceptable = status === 403;
+  const kept = withoutHistory(item ?? raw);
+
+  openReview('refused', { eventId, entity, entityId, itemId: id, digest, error, acceptable, item: kept }, context);
+}
+
+/** Closes the matter of refused saves whose content a later, stored save carries. */
+export function supersede(receipts, context) {
+  const decision = { status: 'superseded' };
+
+  for (const receipt of receipts.filter(({ outcome }) => !outcome)) {
+    tellAuthor(receipt, decision, context);
+
+    for (const review of context.ledger.where('review', receipt.eventId, 'itemId', receipt.id)) {
+      if (review.status === 'open' && review.digest === receipt.digest) closeReview(review, decision, context);
+    }
+  }
+}

@@ -1,0 +1,65 @@
+import { operationOf } from '../operations/index.js';
+import { holdRefused } from '../reviews/refusals.js';
+import { ACCEPTED, clash, isConflict } from './verdicts.js';
+
+function run(item, context) {
+  const operation = operationOf(item);
+
+  return (
+    operation.authorize(item, context) ??
+    operation.check?.(item, context) ??
+    operation.verify?.(item, context) ??
+    operation.apply(item, context) ??
+    ACCEPTED
+  );
+}
+
+function actionOf({ entity, op }, verdict) {
+  if (isConflict(verdict)) return `${entity}.conflict`;
+
+  return verdict.error ? 'item.refused' : `${entity}.${op}`;
+}
+
+function judge(submission, context, trail) {
+  const { ledger, actor, receivedAt, digests } = context;
+  const { id, raw, eventId, entity, entityId, op, baseRevision } = submission;
+
+  if (!id) return submission.refusal;
+
+  const receipt = ledger.get('receipt', id);
+
+  if (receipt?.authorId === actor.id && digests.matches(receipt.digest, raw)) {
+    return receipt.error ? { status: receipt.status, error: receipt.error } : ACCEPTED;
+  }
+
+  const digest = digests.digest(raw);
+  const verdict = receipt ? clash('id_reused') : (submission.refusal ?? run(submission.item, context));
+
+  if (!receipt) {
+    const authorId = actor.id;
+
+    ledger.put('receipt', { id, eventId, authorId, entity, entityId, op, baseRevision, digest, ...verdict });
+  }
+
+  if (verdict.error && !isConflict(verdict)) holdRefused(submission, { ...verdict, digest }, context);
+
+  const action = actionOf(submission, verdict);
+
+  trail.push({ actorId: actor.id, action, entity, entityId, at: receivedAt, payloadHash: digest });
+
+  return verdict;
+}
+
+/**
+ * Decides a batch in order, writing to `context.ledger`. Gives each item's result, and the entries for the audit trail.
+ * The context is `{ ledger, actor, receivedAt, newId(), digests: { digest(raw), matches(digest, raw) } }`.
+ */
+export function judgeBatch(submissions, context) {
+  const trail = [];
+  const results = submissions.map((submission) => ({
+    id: typeof submission.raw?.id === 'string' ? submission.raw.id : null,
+    ...judge(submission, context, trail),
+  }));
+
+  return { results, trail };
+}

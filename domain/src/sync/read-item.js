@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { instant, uuid, validate } from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { operationOf } from '../operations/index.js';
+import { invalid } from './verdicts.js';
+
+const envelope = z.object({
+  id: uuid,
+  entity: z.string(),
+  op: z.string(),
+  createdAt: instant,
+  payload: z.unknown(),
+});
+
+export const eventIdOf = ({ entity, payload }) => (entity === 'event' ? payload?.id : payload?.eventId);
+
+function nestsDeeper(value, levels) {
+  if (value === null || typeof value !== 'object') return false;
+
+  return levels === 0 || Object.values(value).some((child) => nestsDeeper(child, levels - 1));
+}
+
+const asId = (value) => uuid.safeParse(value).data ?? null;
+
+/** Checks an item's shape and its own values, reading no state. Gives `{ item }`, normalised, or `{ refusal }`. */
+export function parseItem(raw) {
+  const head = validate(envelope, raw);
+
+  if (head.issues) return { refusal: invalid(head.issues) };
+
+  const operation = operationOf(head.value);
+
+  if (!operation) return { refusal: invalid([{ path: 'op', code: 'unknown_operation' }]) };
+
+  const payload = validate(operation.schema, raw.payload);
+  const item = { ...head.value, payload: payload.value };
+  const issues = payload.issues ?? operation.issues?.(item) ?? [];
+
+  return issues.length > 0 ? { refusal: invalid(issues) } : { item };
+}
+
+/**
+ * Prepares whatever arrived in a batch for `judgeBatch`. Even a malformed item is remembered under its id, with the
+ * ids that could be made out. One without an id, or past a limit, can only be refused.
+ */
+export function readItem(raw) {
+  if (nestsDeeper(raw, LIMITS.itemDepth)) return { raw, refusal: invalid([{ path: '', code: 'too_deep' }]) };
+  if (JSON.stringify(raw).length > LIMITS.itemBytes) return { raw, refusal: invalid([{ path: '', code: 'too_long' }]) };
+
+  const { item, refusal } = parseItem(raw);
+  const source = item ?? Object(raw);
+  const idFrom = item ? (value) => value ?? null : asId;
+
+  return {
+    raw,
+    item,
+    refusal,
+    id: idFrom(source.id),
+    eventId: idFrom(eventIdOf(source)),
+    entityId: idFrom(source.payload?.id),
+    baseRevision: idFrom(source.payload?.baseRevision),
+    ...(operationOf(source) ? { entity: source.entity, op: source.op } : { entity: 'item', op: 'unknown' }),
+  };
+}
