@@ -1,0 +1,26 @@
+import pg from 'pg';
+
+const { INT8, TIMESTAMPTZ } = pg.types.builtins;
+const parseDate = pg.types.getTypeParser(TIMESTAMPTZ);
+
+const types = new pg.TypeOverrides();
+
+types.setTypeParser(INT8, Number);
+types.setTypeParser(TIMESTAMPTZ, (value) => parseDate(value).toISOString());
+
+export function createPool(databaseUrl, log) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+    // A process that vanishes in mid-transaction must not hold the audit chain's lock against all the others.
+    idle_in_transaction_session_timeout: 60_000,
+  });
+
+  // An 'error' event with no listener ends the process, and the pool listens only to its idle clients.
+  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'A database connection was lost')));
+  pool.on('error', () => {});
+
+  return pool;
+}

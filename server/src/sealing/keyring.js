@@ -1,0 +1,64 @@
+import canonicalize from 'canonicalize';
+import { createCipheriv, createDecipheriv, createHmac, createSecretKey, hkdfSync, randomBytes } from 'node:crypto';
+
+const CIPHER = 'aes-256-gcm';
+
+// A sealed value is: key id, nonce, ciphertext, tag.
+const ID_BYTES = 4;
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+function deriveKeys(dataKey) {
+  const derive = (purpose, bytes) => Buffer.from(hkdfSync('sha256', dataKey, '', `staffetta ${purpose}`, bytes));
+
+  return {
+    id: derive('key id', ID_BYTES),
+    sealing: createSecretKey(derive('sealing', 32)),
+    digesting: createSecretKey(derive('digesting', 32)),
+  };
+}
+
+const hmac = (key, canonical) => createHmac('sha256', key.digesting).update(canonical).digest('hex');
+
+export function createKeyring({ dataKey, oldDataKeys }) {
+  const keys = [dataKey, ...oldDataKeys].map(deriveKeys);
+  const [current] = keys;
+
+  return {
+    /** The first is that of the key which seals. */
+    keyIds: keys.map(({ id }) => id.toString('hex')),
+
+    /** Binds the value to its row, so that it does not open when copied into another. */
+    seal(value, rowId) {
+      const nonce = randomBytes(NONCE_BYTES);
+      const cipher = createCipheriv(CIPHER, current.sealing, nonce).setAAD(Buffer.from(rowId));
+      const ciphertext = cipher.update(JSON.stringify(value));
+
+      return Buffer.concat([current.id, nonce, ciphertext, cipher.final(), cipher.getAuthTag()]);
+    },
+
+    open(sealed, rowId) {
+      const key = keys.find(({ id }) => id.equals(sealed.subarray(0, ID_BYTES)));
+
+      if (!key) throw Object.assign(new Error('Sealed with a key that is not kept'), { code: 'UNKNOWN_DATA_KEY' });
+
+      const nonce = sealed.subarray(ID_BYTES, ID_BYTES + NONCE_BYTES);
+      const decipher = createDecipheriv(CIPHER, key.sealing, nonce, { authTagLength: TAG_BYTES })
+        .setAAD(Buffer.from(rowId))
+        .setAuthTag(sealed.subarray(-TAG_BYTES));
+      const plain = decipher.update(sealed.subarray(ID_BYTES + NONCE_BYTES, -TAG_BYTES));
+
+      decipher.final();
+
+      return JSON.parse(plain.toString());
+    },
+
+    digest: (value) => hmac(current, canonicalize(value)),
+
+    matches(digest, value) {
+      const canonical = canonicalize(value);
+
+      return keys.some((key) => hmac(key, canonical) === digest);
+    },
+  };
+}
