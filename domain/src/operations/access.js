@@ -1,6 +1,5 @@
+import { FIELD_ROLES } from '../accounts/roles.js';
 import { forbidden, invalid } from '../sync/verdicts.js';
-
-export const FIELD_ROLES = ['operator', 'coordinator'];
 
 /** What a user is in an event: 'coordinator', 'operator', or null for someone who is not on its staff. */
 export const standingOf = (user, assignment) => (assignment && FIELD_ROLES.includes(user.role) ? user.role : null);

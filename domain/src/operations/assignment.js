@@ -1,6 +1,7 @@
+import { FIELD_ROLES } from '../accounts/roles.js';
 import { uuid } from '../fields.js';
 import { clash, invalid } from '../sync/verdicts.js';
-import { assignmentOf, FIELD_ROLES, requireReferences } from './access.js';
+import { assignmentOf, requireReferences } from './access.js';
 import { setupEntity } from './setup-entity.js';
 
 function approvedRole(ledger, userId) {

@@ -63,6 +63,8 @@ export function setupEntity(entity, { required, optional = {}, defaults = {}, on
   const remove = {
     ...shared,
     schema: z.object(ids),
+    // Every batch shares the lock `event:<id>`, so nothing arrives in an event while it is being deleted.
+    locks: (payload) => [...shared.locks(payload), ...(entity === 'event' ? [`event:${payload.id}`] : [])],
     verify({ payload }, context) {
       const row = stored(payload, context);
 

@@ -1,0 +1,64 @@
+import { operationOf } from '@staffetta/domain/operations/index';
+import { changesOf } from '@staffetta/domain/sync/feed';
+import { judgeBatch } from '@staffetta/domain/sync/judge';
+import { createLedger } from '@staffetta/domain/sync/ledger';
+import { randomUUID } from 'node:crypto';
+
+import { appendAudit } from '#server/audit/trail.js';
+import { inTransaction } from '#server/database/transaction.js';
+
+import { createBatchSource } from './batch-source.js';
+import { publishChanges } from './feed-queries.js';
+import { saveRows, takeLocks } from './row-queries.js';
+import { TABLES } from './tables.js';
+
+function locksOf({ id, item }) {
+  const own = item ? operationOf(item).locks(item.payload) : [];
+
+  // With the item's id, two requests cannot both find it new.
+  return [id, ...own];
+}
+
+/** Asks for what nearly every rule reads, so that most batches are judged in one run. */
+function foresee(source, { id, item, eventId }, actor) {
+  source.get('receipt', id);
+  if (!item) return;
+
+  source.get('event', eventId);
+  source.get(item.entity, item.payload.id);
+  source.where('assignment', eventId, 'userId', actor.id);
+  if (item.payload.stationId) source.get('station', item.payload.stationId);
+  if (item.payload.participantId) source.get('participant', item.payload.participantId);
+}
+
+/** Decides and stores a batch in one transaction. Gives each item's result, and the rows written, by entity and id. */
+export async function pushBatch({ pool, keyring }, { submissions, actor, receivedAt }) {
+  const known = submissions.filter(({ id }) => id);
+
+  function judgeWith(source) {
+    const ledger = createLedger(source);
+    const context = { ledger, actor, receivedAt, newId: randomUUID, digests: keyring };
+
+    return { ...judgeBatch(submissions, context), writes: ledger.writes };
+  }
+
+  if (known.length === 0) return judgeWith(null);
+
+  return inTransaction(pool, async (db) => {
+    const source = createBatchSource({ db, keyring });
+    let outcome;
+
+    await takeLocks(db, known.flatMap(locksOf), [...new Set(known.map(({ eventId }) => `event:${eventId}`))]);
+    for (const submission of known) foresee(source, submission, actor);
+    while (await source.load()) outcome = judgeWith(source);
+
+    for (const entity of Object.keys(TABLES).filter((name) => outcome.writes.has(name))) {
+      await saveRows({ db, keyring }, entity, [...outcome.writes.get(entity).values()]);
+    }
+
+    await publishChanges(db, changesOf(outcome.writes));
+    if (outcome.trail.length > 0) await appendAudit(db, outcome.trail);
+
+    return outcome;
+  });
+}

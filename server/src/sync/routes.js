@@ -1,0 +1,35 @@
+import { LIMITS } from '@staffetta/domain/limits';
+import { answerPull, rebuildableRecords, syncAnswer } from '@staffetta/domain/sync/pull';
+import { readItem } from '@staffetta/domain/sync/read-item';
+import { syncRequestSchema } from '@staffetta/domain/sync/request';
+import { json, Router } from 'express';
+
+import { parse } from '#server/http/parse.js';
+import { findCurrentRevisions } from '#server/interventions/queries.js';
+
+import { countUnread, findReader, readFeed } from './feed-queries.js';
+import { pushBatch } from './push.js';
+import { loadRows } from './row-queries.js';
+
+export function syncRoutes(context) {
+  const { pool, keyring, clock } = context;
+  const feed = {
+    findReader: (reader) => findReader(pool, reader),
+    read: (position) => readFeed(pool, position),
+    countUnread: (position) => countUnread(pool, position),
+    stillCurrent: (records) => findCurrentRevisions(pool, records),
+    loadRows: (entity, ids) => loadRows({ db: pool, keyring }, entity, ids),
+  };
+
+  return Router().post('/sync', json({ limit: LIMITS.requestBytes }), async ({ body, user }, response) => {
+    const { items, pull } = parse(syncRequestSchema, body);
+    const submissions = items.map(readItem);
+    const receivedAt = new Date(clock.now()).toISOString();
+
+    const { results, writes } = await pushBatch(context, { submissions, actor: user, receivedAt });
+    const rebuildable = rebuildableRecords(submissions, writes);
+    const pulled = pull ? await answerPull(pull, { user, rebuildable, feed }) : undefined;
+
+    response.json(syncAnswer({ results, pulled, serverTime: receivedAt }));
+  });
+}

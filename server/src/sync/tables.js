@@ -1,0 +1,57 @@
+const snakeCase = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/**
+ * How a ledger entity is kept. `columns` lists the fields stored in the clear, each in the column of its snake_case
+ * name. With `sealRest`, every other field of a row goes into the `sealed` column.
+ */
+function table(name, columns, { sealRest = false, appendOnly = false } = {}) {
+  const fields = ['id', ...columns.split(' ')];
+  const stored = sealRest ? [...fields, 'sealed'] : fields;
+  const names = stored.map(snakeCase);
+  const updates = names.slice(1).map((column) => `${column} = excluded.${column}`);
+
+  return {
+    columnOf: Object.fromEntries(fields.map((field, index) => [field, names[index]])),
+    select: `SELECT ${stored.map((field, index) => `${names[index]} AS "${field}"`)} FROM ${name}`,
+    upsert: `INSERT INTO ${name} (${names}) SELECT ${names} FROM json_populate_recordset(NULL::${name}, $1)
+             ${appendOnly ? '' : `ON CONFLICT (id) DO UPDATE SET ${updates}`}`,
+
+    fromStored: ({ sealed, ...row }, keyring) => (sealed ? { ...keyring.open(sealed, row.id), ...row } : row),
+
+    toStored(row, keyring) {
+      const values = Object.fromEntries(fields.map((field, index) => [names[index], row[field]]));
+      const rest = sealRest ? Object.entries(row).filter(([key, value]) => value != null && !fields.includes(key)) : [];
+
+      if (rest.length > 0) values.sealed = `\\x${keyring.seal(Object.fromEntries(rest), row.id).toString('hex')}`;
+
+      return values;
+    },
+  };
+}
+
+/** In the order of their foreign keys, which is the order they are written in. */
+export const TABLES = {
+  account: table('users', 'role status'),
+  person: table('users', 'fullName profession'),
+  event: table('events', 'name startAt endAt timeZone status emergencyPhone deleted'),
+  station: table('stations', 'eventId name type lat lon radiusM active deleted'),
+  vehicle: table('vehicles', 'eventId callSign type deleted'),
+  assignment: table('assignments', 'eventId userId stationId vehicleId deleted'),
+  participant: table('participants', 'eventId bib name birthYear sex nfcUid deleted'),
+  history: table('participant_histories', 'eventId', { sealRest: true }),
+  intervention: {
+    ...table('interventions', 'eventId authorId stationId participantId status version revision'),
+    select: 'SELECT revision, sealed FROM current_interventions',
+    fromStored: ({ revision, sealed }, keyring) => keyring.open(sealed, revision).record,
+  },
+  revision: table('revisions', 'eventId interventionId savedBy receivedAt conflict', {
+    sealRest: true,
+    appendOnly: true,
+  }),
+  receipt: table('receipts', 'eventId authorId entity entityId op baseRevision digest status outcome', {
+    sealRest: true,
+  }),
+  review: table('reviews', 'eventId kind entity entityId itemId authorId status openedAt closedAt closedBy', {
+    sealRest: true,
+  }),
+};
