@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#6CCBDC</color>
+</resources>
