@@ -14,7 +14,7 @@ function patientBeside(patient, words, participantOf) {
   // A title leaves out what a better identity makes needless, but that may be the very thing that changed.
   return dotted([
     describePatient(patient, participant, words),
-    participant && bib && words.t('record.patient.bib', { bib }),
+    participant && bib && bib !== participant.bib && words.t('record.patient.bib', { bib }),
     (participantId || bib) && patientKind && words.t(`vocabulary.patientKind.${patientKind}`),
     participant && patientDescription,
   ]);

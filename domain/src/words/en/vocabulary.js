@@ -211,7 +211,7 @@ export const vocabulary = {
     bp: 'BP',
     sbp: 'BP sys',
     dbp: 'BP dia',
-    spo2: 'SpO₂',
+    spo2: 'SpO2',
     tempC: 'Temp',
     rr: 'RR',
     gcs: 'GCS',

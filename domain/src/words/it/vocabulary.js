@@ -211,7 +211,7 @@ export const vocabulary = {
     bp: 'PA',
     sbp: 'PA max',
     dbp: 'PA min',
-    spo2: 'SpO₂',
+    spo2: 'SpO2',
     tempC: 'TC',
     rr: 'FR',
     gcs: 'GCS',
