@@ -1,7 +1,7 @@
 const GROUPED = /^[+-]?[1-9]\d{0,2}([.,'’\s]\d{3})+([.,]\d+)?$/;
 const DECIMAL = /^[+-]?(\d{1,15}([.,]\d*)?|[.,]\d+)$/;
 
-/** `1.000` is a thousand to an Italian and one to an Englishman. `0,125` is the same to both. */
+/** `1.000` is a thousand in Italian and one in English. `0,125` can be read only one way. */
 export const looksGrouped = (text) => GROUPED.test(text);
 
 /**
