@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { size, space } from '#src/theme/metrics.js';
+import { maxFontScale } from '#src/theme/typography.js';
+import { useColors } from '#src/theme/use-colors.js';
+
+/** A full-width line under the header. `urgent` makes it solid red, for what stops the race. */
+export function Banner({ icon, message, onPress, title, tone = 'warning', urgent }) {
+  const colors = useColors();
+
+  const Surface = onPress ? Touchable : View;
+  const surfaceProps = onPress ? { onPress } : { role: urgent ? 'alert' : 'status' };
+  const ink = urgent ? 'onFill' : tone;
+  const backgroundColor = colors[urgent ? 'dangerFill' : `${tone}Tint`];
+  const textProps = { maxFontSizeMultiplier: maxFontScale.compact, tone: ink };
+
+  return (
+    <Surface style={[styles.banner, urgent && styles.urgent, { backgroundColor }]} {...surfaceProps}>
+      {icon ? <Icon name={icon} size={urgent ? 30 : 22} tone={ink} /> : null}
+      <Column grow>
+        <Text {...textProps} variant={urgent ? 'title' : 'label'} weight={message || urgent ? 'bold' : 'semibold'}>
+          {title}
+        </Text>
+        {message ? (
+          <Text {...textProps} variant="label" weight="regular">
+            {message}
+          </Text>
+        ) : null}
+      </Column>
+      {onPress ? <Icon name="chevron-right" tone={ink} /> : null}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: space(2.5),
+    minHeight: size.target,
+    paddingHorizontal: space(4),
+    paddingVertical: space(1),
+  },
+  urgent: { paddingVertical: space(3) },
+});

@@ -1,0 +1,53 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Text } from '#src/components/text.jsx';
+import { space } from '#src/theme/metrics.js';
+import { maxFontScale } from '#src/theme/typography.js';
+
+const LONG_BIB = 6;
+
+export function BibPlate({ bib }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View
+      accessible
+      aria-label={bib ? t('common.bib', { bib }) : t('common.noBib')}
+      role="img"
+      style={[styles.plate, !bib && styles.unknown]}
+    >
+      {bib ? (
+        <Text
+          align="center"
+          maxFontSizeMultiplier={maxFontScale.compact}
+          style={styles.number}
+          variant={bib.length > LONG_BIB ? 'small' : 'title'}
+        >
+          {bib}
+        </Text>
+      ) : (
+        <Icon name="account-question-outline" size={22} tone="secondary" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  plate: {
+    alignItems: 'center',
+    borderColor: colors.text,
+    borderRadius: 7,
+    borderWidth: 2,
+    justifyContent: 'center',
+    maxWidth: 120,
+    minHeight: 36,
+    minWidth: 52,
+    paddingHorizontal: space(2),
+  },
+  unknown: { borderColor: colors.border, borderStyle: 'dashed' },
+  number: { maxWidth: '100%' },
+}));

@@ -1,0 +1,72 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { useSinglePress } from '#src/hooks/use-single-press.js';
+import { radius, size as sizes, space } from '#src/theme/metrics.js';
+import { useColors } from '#src/theme/use-colors.js';
+
+const VARIANTS = {
+  primary: { fill: 'primary', ink: 'onPrimary' },
+  outline: { edge: 'primary', ink: 'primary' },
+  tint: { edge: 'primary', fill: 'primaryTint', ink: 'primary' },
+  text: { ink: 'primary' },
+  danger: { fill: 'dangerFill', ink: 'onFill' },
+  dangerOutline: { edge: 'danger', ink: 'danger' },
+  dangerText: { ink: 'danger' },
+  onAlert: { fill: 'onFill', ink: 'dangerFill' },
+  onAlertOutline: { edge: 'onFill', ink: 'onFill' },
+};
+
+const TEXT_VARIANTS = { compact: 'label', regular: 'button', hero: 'title' };
+const ICON_SIZES = { compact: 20, regular: 24, hero: 28 };
+
+export function Button({ busy, grow, icon, onPress, size = 'regular', style, title, variant = 'primary', ...props }) {
+  const colors = useColors();
+  const [press, running] = useSinglePress(onPress);
+
+  const { edge, fill, ink } = VARIANTS[variant];
+  const working = !!busy || running;
+
+  return (
+    <Touchable
+      aria-busy={working}
+      style={[
+        styles.button,
+        styles[size],
+        fill && { backgroundColor: colors[fill] },
+        edge && { borderColor: colors[edge], borderWidth: 1 },
+        !fill && !edge && styles.bare,
+        grow && styles.grow,
+        style,
+      ]}
+      onPress={busy ? undefined : press}
+      {...props}
+    >
+      {working ? <ActivityIndicator aria-hidden color={colors[ink]} /> : null}
+      {icon && !working ? <Icon name={icon} size={ICON_SIZES[size]} tone={ink} /> : null}
+      <Text align="center" tone={ink} variant={TEXT_VARIANTS[size]}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: radius.control,
+    flexDirection: 'row',
+    gap: space(2),
+    justifyContent: 'center',
+    minWidth: sizes.target,
+    paddingHorizontal: space(4),
+    paddingVertical: space(1),
+  },
+  compact: { minHeight: sizes.target },
+  regular: { minHeight: sizes.control },
+  hero: { borderRadius: radius.card, minHeight: sizes.hero },
+  bare: { gap: space(1), paddingHorizontal: space(1) },
+  grow: { flex: 1 },
+});

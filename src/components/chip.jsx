@@ -1,0 +1,70 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { radius, size, space } from '#src/theme/metrics.js';
+
+// Lets "Ferita/abrasione" wrap at its slash, not in the middle of a word.
+const breakable = (label) => label.replace(/\/(?=\S{4})/g, '/\u200B');
+
+/** The tick sits on the corner, so that choosing a chip never rewraps its words or moves its neighbours. */
+export function Chip({ above, icon, label, leading, role = 'radio', selected = false, spokenLabel, ...props }) {
+  const styles = useStyles();
+
+  const tone = selected ? 'primary' : 'text';
+
+  return (
+    <Touchable
+      aria-checked={role === 'button' ? undefined : selected}
+      aria-label={spokenLabel ?? label}
+      pressedStyle={styles.pressed}
+      role={role}
+      style={[styles.chip, selected && styles.selected]}
+      {...props}
+    >
+      {above ? <View style={styles.above}>{above}</View> : null}
+      <Row gap={1.5} justify="center" style={styles.words}>
+        {icon ? <Icon name={icon} size={20} tone={tone} /> : leading}
+        <Text align="center" tone={tone} variant={above ? 'small' : 'label'} weight="semibold">
+          {breakable(label)}
+        </Text>
+      </Row>
+      {selected ? (
+        <View style={styles.tick}>
+          <Icon name="check-bold" size={12} tone="onPrimary" />
+        </View>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  chip: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    flexGrow: 1,
+    minHeight: size.target,
+    minWidth: size.target,
+    padding: 2,
+  },
+  selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary, borderWidth: 2, padding: 1 },
+  pressed: { backgroundColor: colors.hairline },
+  above: { alignItems: 'center', paddingTop: space(1) },
+  words: { flexGrow: 1, padding: 2 },
+  tick: {
+    alignItems: 'center',
+    backgroundColor: colors.primary,
+    borderRadius: 9,
+    height: 18,
+    justifyContent: 'center',
+    position: 'absolute',
+    right: -6,
+    top: -6,
+    width: 18,
+  },
+}));

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { describeError } from '#src/errors/describe-error.js';
+
+/** Having no signal is normal on a mountain, so `offline` is amber and not red. */
+export function ErrorState({ error, message, offline, onRetry, title }) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      action={onRetry ? { icon: 'refresh', onPress: onRetry, title: t('common.retry') } : null}
+      icon={offline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      message={message ?? (offline ? t('common.needsSignal') : describeError(t, error))}
+      role="alert"
+      title={title ?? t(offline ? 'common.offline' : 'common.loadFailed')}
+      tone={offline ? 'warning' : 'danger'}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+
+import { contentStyle } from '#src/components/frame/content-style.js';
+import { useBottomInset } from '#src/hooks/use-bottom-inset.js';
+import { space } from '#src/theme/metrics.js';
+
+const PADDING = space(2.5);
+
+/** Holds the main actions above the keyboard or the home bar. Empty, it still keeps the content clear of both. */
+export function Footer({ children, onLayout }) {
+  const styles = useStyles();
+  const { bar, keyboard } = useBottomInset();
+
+  if (!children) return <View style={{ height: keyboard + bar }} onLayout={onLayout} />;
+
+  return (
+    <View style={[styles.footer, { paddingBottom: keyboard + Math.max(bar, PADDING) }]} onLayout={onLayout}>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  footer: { backgroundColor: colors.card, borderTopColor: colors.hairline, borderTopWidth: 1, paddingTop: PADDING },
+  actions: { ...contentStyle, flexGrow: 0, gap: space(2), paddingVertical: 0 },
+}));

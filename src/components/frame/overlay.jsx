@@ -1,0 +1,29 @@
+import { makeStyles } from '@rneui/themed';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Rise } from '#src/components/frame/rise.jsx';
+import { space } from '#src/theme/metrics.js';
+
+/**
+ * A panel over a dimmed screen, open while it is mounted. The modal itself is not animated: iOS drops a modal that is
+ * presented while another is still sliding away.
+ */
+export function Overlay({ children, label, onDismiss, style }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <Modal navigationBarTranslucent statusBarTranslucent transparent aria-label={label} onRequestClose={onDismiss}>
+      <View style={[styles.scrim, { paddingTop: top + space(4) }]} onAccessibilityEscape={onDismiss}>
+        <Pressable aria-hidden style={StyleSheet.absoluteFill} tabIndex={-1} onPress={onDismiss} />
+        <Rise style={[styles.panel, style]}>{children}</Rise>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { alignItems: 'center', backgroundColor: colors.scrim, flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  panel: { flexShrink: 1, overflow: 'hidden' },
+}));

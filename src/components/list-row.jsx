@@ -1,0 +1,80 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+
+import { Icon, IconDisc } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { size, space } from '#src/theme/metrics.js';
+
+/** `trailing` is part of the row. A button of its own goes in `accessory`, since buttons cannot nest. */
+export function ListRow({
+  accessory,
+  chevron,
+  dense,
+  icon,
+  label,
+  leading,
+  onPress,
+  selected,
+  subtitle,
+  title,
+  tone,
+  trailing,
+  ...props
+}) {
+  const styles = useStyles();
+
+  const Surface = onPress ? Touchable : View;
+  const isChoice = selected !== undefined;
+  const pressProps = onPress && { 'aria-label': label, onPress, pressedStyle: styles.highlighted };
+  const choiceProps = isChoice && { 'aria-checked': selected, role: 'radio' };
+  const showsChevron = chevron ?? (!!onPress && !trailing && !accessory && !isChoice);
+
+  return (
+    <Row>
+      <Surface
+        style={[styles.row, dense && styles.dense, selected && styles.highlighted]}
+        {...pressProps}
+        {...choiceProps}
+        {...props}
+      >
+        {icon ? <IconDisc name={icon} tone={tone} /> : leading}
+        <Column grow>
+          <Text variant="heading">{title}</Text>
+          {subtitle ? (
+            <Text tone="secondary" variant="caption">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {typeof trailing === 'string' ? (
+          <Text style={styles.value} tone="secondary" variant="caption">
+            {trailing}
+          </Text>
+        ) : (
+          trailing
+        )}
+        {selected ? <Icon name="check" tone="primary" /> : null}
+        {showsChevron ? <Icon name="chevron-right" tone="secondary" /> : null}
+      </Surface>
+      {accessory}
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: space(3),
+    minHeight: size.control,
+    paddingHorizontal: space(3.5),
+    paddingVertical: space(2.5),
+  },
+  dense: { paddingVertical: space(2) },
+  highlighted: { backgroundColor: colors.primaryTint },
+  value: { maxWidth: '40%', textAlign: 'right' },
+}));

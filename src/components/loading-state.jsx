@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Column } from '#src/components/layout/column.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useColors } from '#src/theme/use-colors.js';
+
+export function LoadingState({ message }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+
+  return (
+    <Column align="center" gap={3} justify="center" padding={6} role="status" style={styles.state}>
+      <ActivityIndicator aria-hidden color={colors.primary} size="large" />
+      <Text align="center" tone="secondary">
+        {message ?? t('common.loading')}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ state: { flexGrow: 1 } });

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { Divider } from '#src/components/divider.jsx';
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { filterOptions } from '#src/components/filter-options.js';
+import { Column } from '#src/components/layout/column.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { SearchField } from '#src/components/search-field.jsx';
+import { Sheet } from '#src/components/sheet.jsx';
+
+const Separator = () => <Divider inset />;
+
+function OptionList({ onPick, options, searchPlaceholder, value }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+
+  return (
+    <>
+      <Column padding={3.5}>
+        <SearchField placeholder={searchPlaceholder} value={query} onChangeText={setQuery} />
+      </Column>
+      <FlatList
+        data={filterOptions(options, query)}
+        initialNumToRender={30}
+        ItemSeparatorComponent={Separator}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={(option) => String(option.value)}
+        ListEmptyComponent={
+          <EmptyState icon="magnify" message={t('common.noResultsHint')} title={t('common.noResults')} />
+        }
+        renderItem={({ item }) => (
+          <ListRow
+            icon={item.icon}
+            selected={item.value === value}
+            subtitle={item.subtitle}
+            title={item.label}
+            trailing={item.trailing}
+            onPress={() => onPick(item.value)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+/** A long list with a search over it. Choosing closes it. */
+export function OptionSheet({ onChange, onClose, options, searchPlaceholder, value, ...sheet }) {
+  function pick(picked) {
+    onClose();
+    onChange(picked);
+  }
+
+  return (
+    <Sheet scroll={false} onClose={onClose} {...sheet}>
+      <OptionList options={options} searchPlaceholder={searchPlaceholder} value={value} onPick={pick} />
+    </Sheet>
+  );
+}

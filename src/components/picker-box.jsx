@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '#src/components/icon.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { useFieldBox } from '#src/components/use-field-box.js';
+import { space } from '#src/theme/metrics.js';
+
+/** The face of a field whose value is picked. Without `onPress` it is only a picture, under the real control. */
+export function PickerBox({ disabled, focused, icon = 'menu-down', invalid, label, onPress, placeholder, text }) {
+  const { t } = useTranslation();
+  const box = useFieldBox({ focused, invalid });
+
+  const shown = text ?? placeholder ?? t('common.choose');
+  const Surface = onPress ? Touchable : View;
+  const surfaceProps = onPress
+    ? { 'aria-label': t('common.labelled', { label, value: shown }), disabled, onPress }
+    : { 'aria-hidden': true };
+
+  return (
+    <Surface style={box} {...surfaceProps}>
+      <Row grow gap={1} style={styles.content}>
+        <Text
+          grow
+          tone={text && !disabled ? 'text' : 'secondary'}
+          variant="input"
+          weight={text ? 'semibold' : 'regular'}
+        >
+          {shown}
+        </Text>
+        <Icon name={icon} tone="secondary" />
+      </Row>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: space(2.5), paddingVertical: space(0.5) } });

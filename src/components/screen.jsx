@@ -1,0 +1,73 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { use, useEffect, useState } from 'react';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Footer } from '#src/components/frame/footer.jsx';
+import { FrameContext } from '#src/components/frame/frame-context.js';
+import { Header } from '#src/components/frame/header.jsx';
+import { ListArea } from '#src/components/frame/list-area.jsx';
+import { ScrollArea } from '#src/components/frame/scroll-area.jsx';
+import { toastClearance } from '#src/toast/toast.js';
+
+/** The one frame. It also works outside the navigator, so it reads the navigation contexts and not their hooks. */
+export function Screen({ banners, children, footer, gap, hero, list, onBack, ref, scroll = true, ...header }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const frame = use(FrameContext);
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    const liftToasts = () => toastClearance.set(footerHeight);
+
+    if (navigation?.isFocused() ?? true) liftToasts();
+
+    return navigation?.addListener('focus', liftToasts);
+  }, [footerHeight, navigation]);
+
+  // canGoBack() answers for the top of the stack, so it would give a covered first screen an arrow.
+  const isPushed = navigation?.getState().routes.findIndex(({ key }) => key === route?.key) > 0;
+  const goBack = isPushed ? () => navigation.goBack() : null;
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  function content() {
+    if (list)
+      return (
+        <ListArea ref={ref} gap={gap} {...list}>
+          {children}
+        </ListArea>
+      );
+    if (scroll)
+      return (
+        <ScrollArea ref={ref} gap={gap} hero={hero}>
+          {children}
+        </ScrollArea>
+      );
+
+    return children;
+  }
+
+  return (
+    <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <View style={[styles.bar, sides, { paddingTop: insets.top }]}>
+        {hero ? null : (
+          <Header trailing={frame.headerAction} onBack={onBack === undefined ? goBack : onBack} {...header} />
+        )}
+      </View>
+      {frame.banners}
+      {banners}
+      <View style={[styles.body, sides]}>{content()}</View>
+      <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</Footer>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { backgroundColor: colors.page, flex: 1 },
+  bar: { backgroundColor: colors.header },
+  body: { flex: 1 },
+}));

@@ -1,0 +1,37 @@
+import { LIMITS } from '@staffetta/domain/limits';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '#src/components/icon-button.jsx';
+import { TextField } from '#src/components/text-field.jsx';
+
+export function SearchField({ label, onChangeText, placeholder, trailing, value, ...props }) {
+  const { t } = useTranslation();
+
+  const prompt = placeholder ?? t('common.search');
+
+  return (
+    <TextField
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      icon="magnify"
+      label={label}
+      maxLength={LIMITS.name}
+      placeholder={prompt}
+      role="searchbox"
+      spokenLabel={label ?? prompt}
+      trailing={
+        <>
+          {value ? (
+            <IconButton icon="close-circle" label={t('common.clearSearch')} onPress={() => onChangeText('')} />
+          ) : null}
+          {trailing}
+        </>
+      }
+      value={value}
+      onChangeText={onChangeText}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { Picker } from '@react-native-picker/picker';
+import { makeStyles } from '@rneui/themed';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+
+import { Button } from '#src/components/button.jsx';
+import { Field } from '#src/components/field.jsx';
+import { PickerBox } from '#src/components/picker-box.jsx';
+import { Sheet } from '#src/components/sheet.jsx';
+import { fonts } from '#src/theme/typography.js';
+
+/** The system's picker: lying unseen over our box, or on iOS, where it is a tall wheel, in a sheet. */
+export function SelectField({ clearable, disabled, onChange, options, placeholder, value, ...field }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [active, setActive] = useState(false);
+
+  const { error, label } = field;
+  const chosen = options.find((option) => option.value === value);
+  // A picker always rests on some row, so an unset value needs a row of its own.
+  const rows = chosen && !clearable ? options : [{ label: placeholder ?? t('common.choose'), value: null }, ...options];
+  const box = { disabled, focused: active, invalid: !!error, label, placeholder, text: chosen?.label };
+  const open = () => setActive(true);
+  const close = () => setActive(false);
+
+  const picker = (props) => (
+    <Picker
+      accessibilityLabel={label}
+      selectedValue={String(chosen?.value ?? '')}
+      onValueChange={(picked) => onChange(options.find((option) => String(option.value) === picked)?.value ?? null)}
+      {...props}
+    >
+      {rows.map((row) => (
+        <Picker.Item key={String(row.value)} label={row.label} value={String(row.value ?? '')} />
+      ))}
+    </Picker>
+  );
+
+  return (
+    <Field {...field}>
+      {Platform.OS === 'ios' ? (
+        <View>
+          <PickerBox {...box} onPress={open} />
+          <Sheet
+            footer={<Button title={t('common.done')} onPress={close} />}
+            title={label}
+            visible={active}
+            onClose={close}
+          >
+            {picker({ itemStyle: styles.wheel })}
+          </Sheet>
+        </View>
+      ) : (
+        <View>
+          <PickerBox {...box} />
+          <View style={styles.overlay}>
+            {picker({ enabled: !disabled, onBlur: close, onFocus: open, prompt: label, style: styles.menu })}
+          </View>
+        </View>
+      )}
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  wheel: { color: colors.text, fontFamily: fonts.semibold },
+  // Not quite zero: TalkBack skips a view that is wholly transparent.
+  overlay: { inset: 0, opacity: 0.01, position: 'absolute' },
+  menu: { backgroundColor: colors.card, color: colors.text, flex: 1, fontFamily: fonts.regular, fontSize: 16 },
+}));

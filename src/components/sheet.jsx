@@ -1,0 +1,66 @@
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Footer } from '#src/components/frame/footer.jsx';
+import { Overlay } from '#src/components/frame/overlay.jsx';
+import { ScrollArea, ScrollContext } from '#src/components/frame/scroll-area.jsx';
+import { IconButton } from '#src/components/icon-button.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { ConfirmHost } from '#src/confirm/confirm-host.jsx';
+import { confirmDiscard } from '#src/confirm/confirm.js';
+import { radius, size, space } from '#src/theme/metrics.js';
+
+/** With `dirty` it asks before closing. With `scroll={false}` it takes the full height, for a list of its own. */
+export function Sheet({ children, dirty, footer, onClose, scroll = true, subtitle, title, visible = true }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  if (!visible) return null;
+
+  async function close() {
+    if (!dirty || (await confirmDiscard(t))) onClose();
+  }
+
+  return (
+    <Overlay label={title} style={[styles.sheet, !scroll && styles.tall]} onDismiss={close}>
+      <Row gap={2} style={styles.header}>
+        <Column grow>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text tone="secondary" variant="caption">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        <IconButton icon="close" label={t('common.close')} onPress={close} />
+      </Row>
+      {scroll ? (
+        <ScrollArea>{children}</ScrollArea>
+      ) : (
+        <ScrollContext value={null}>
+          <View style={styles.tall}>{children}</View>
+        </ScrollContext>
+      )}
+      <Footer>{footer}</Footer>
+      <ConfirmHost />
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  sheet: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    marginTop: 'auto',
+    maxWidth: size.column,
+    width: '100%',
+  },
+  tall: { flex: 1 },
+  header: { paddingLeft: space(4), paddingRight: space(1), paddingTop: space(2) },
+}));

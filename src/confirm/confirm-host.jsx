@@ -1,0 +1,74 @@
+import { makeStyles } from '@rneui/themed';
+import { useEffect, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView } from 'react-native';
+
+import { Button } from '#src/components/button.jsx';
+import { Overlay } from '#src/components/frame/overlay.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Text } from '#src/components/text.jsx';
+import { currentQuestion } from '#src/confirm/confirm.js';
+import { createSharedState, useSharedState } from '#src/hooks/shared-state.js';
+import { radius, space } from '#src/theme/metrics.js';
+
+// iOS shows a modal over another only when it is nested in it. So an open sheet mounts a host too, and the newest asks.
+const hosts = createSharedState([]);
+
+export function ConfirmHost() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const id = useId();
+  const question = useSharedState(currentQuestion);
+  const isNewest = useSharedState(hosts).at(-1) === id;
+
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+
+    return () => {
+      hosts.set(hosts.get().filter((host) => host !== id));
+      if (hosts.get().length === 0) currentQuestion.get()?.answer(false);
+    };
+  }, [id]);
+
+  useEffect(() => {
+    if (question) Keyboard.dismiss();
+  }, [question]);
+
+  if (!question || !isNewest) return null;
+
+  const { answer, cancelLabel, confirmLabel, danger, message, single, title } = question;
+
+  return (
+    <Overlay label={title} style={styles.dialog} onDismiss={() => answer(false)}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {message ? <Text tone="secondary">{message}</Text> : null}
+      </ScrollView>
+      <Column gap={2}>
+        <Button
+          title={confirmLabel ?? t(single ? 'common.ok' : 'common.confirm')}
+          variant={danger ? 'danger' : 'primary'}
+          onPress={() => answer(true)}
+        />
+        {single ? null : (
+          <Button title={cancelLabel ?? t('common.cancel')} variant="outline" onPress={() => answer(false)} />
+        )}
+      </Column>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  dialog: {
+    backgroundColor: colors.card,
+    borderRadius: radius.sheet,
+    gap: space(5),
+    marginBottom: space(12),
+    maxWidth: 400,
+    padding: space(5),
+    width: '88%',
+  },
+  words: { gap: space(2) },
+}));

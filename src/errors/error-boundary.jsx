@@ -1,0 +1,10 @@
+import { ErrorBoundary as Boundary } from 'react-error-boundary';
+
+import { ErrorScreen } from '#src/errors/error-screen.jsx';
+
+const Fallback = ({ resetErrorBoundary }) => <ErrorScreen onRetry={resetErrorBoundary} />;
+
+/** Belongs inside the store's provider, so that the outbox goes on sending while the error screen shows. */
+export function ErrorBoundary(props) {
+  return <Boundary FallbackComponent={Fallback} {...props} />;
+}

@@ -1,0 +1,53 @@
+import { use, useImperativeHandle, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceGrid } from '#src/components/choice-grid.jsx';
+import { DateField } from '#src/components/date-field.jsx';
+import { FieldError } from '#src/components/field.jsx';
+import { ScrollContext } from '#src/components/frame/scroll-area.jsx';
+import { OptionField } from '#src/components/option-field.jsx';
+import { SelectField } from '#src/components/select-field.jsx';
+import { TextField } from '#src/components/text-field.jsx';
+import { TimeField } from '#src/components/time-field.jsx';
+import { describeInvalid } from '#src/forms/describe-invalid.js';
+import { WHOLE_FORM } from '#src/forms/schema-resolver.js';
+import { useFormField } from '#src/forms/use-form-field.js';
+
+export function FormText({ control, messages, name, ...props }) {
+  const { error, onBlur, onChange, ref, value } = useFormField({ control, messages, name });
+
+  return <TextField ref={ref} error={error} value={value} onBlur={onBlur} onChangeText={onChange} {...props} />;
+}
+
+function Picked({ as: Control, control, messages, name, onChange, ...props }) {
+  const { t } = useTranslation();
+  const scroll = use(ScrollContext);
+  const viewRef = useRef(null);
+  const required = messages?.default ?? t('common.invalid.not_chosen');
+  const field = useFormField({ control, messages: { required, ...messages }, name });
+
+  // A failed submit focuses the first wrong field. One that takes no keyboard is scrolled to instead.
+  useImperativeHandle(field.ref, () => ({ focus: () => scroll?.scrollTo(viewRef) }), [scroll]);
+
+  function change(value) {
+    field.onChange(value);
+    onChange?.(value);
+  }
+
+  return <Control ref={viewRef} error={field.error} value={field.value} onChange={change} {...props} />;
+}
+
+export const FormChoice = (props) => <Picked as={ChoiceGrid} {...props} />;
+export const FormSelect = (props) => <Picked as={SelectField} {...props} />;
+export const FormOption = (props) => <Picked as={OptionField} {...props} />;
+export const FormTime = (props) => <Picked as={TimeField} {...props} />;
+export const FormDate = (props) => <Picked as={DateField} {...props} />;
+
+/** The issue that belongs to no single field. */
+export function FormError({ control, messages }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+
+  return <FieldError message={describeInvalid(t, errors[WHOLE_FORM]?.message, messages)} />;
+}

@@ -1,0 +1,67 @@
+export const common = {
+  appName: 'Staffetta',
+  tagline: 'Race medical cover',
+
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  choose: 'Choose…',
+  close: 'Close',
+  confirm: 'Confirm',
+  done: 'Done',
+  edit: 'Edit',
+  ok: 'OK',
+  remove: 'Remove',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+
+  search: 'Search',
+  clearSearch: 'Clear the search',
+  noResults: 'Nothing found',
+  noResultsHint: 'Check the spelling, or type fewer letters.',
+  notSet: 'Not stated',
+  labelled: '{{label}}: {{value}}',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  charactersLeft_one: '{{count}} character left',
+  charactersLeft_other: '{{count}} characters left',
+
+  bib: 'Bib {{bib}}',
+  noBib: 'No bib',
+  severityClass: 'Class {{severity}}, {{name}}',
+  severityUnset: 'Class not chosen',
+
+  loading: 'Loading…',
+  loadFailed: 'Could not load this',
+  offline: 'No signal',
+  needsSignal: 'This needs a connection. Try again when the signal returns.',
+  unexpectedError: 'Something went wrong. Try again in a moment.',
+
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Try again. If it keeps happening, close the app and open it again.',
+    keptTitle: 'Your work is safe',
+    keptMessage: 'Saved records and drafts stay on this phone, including those not yet sent.',
+  },
+
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
+
+  invalid: {
+    required: 'Fill in this field.',
+    not_chosen: 'Choose an option.',
+    too_long: 'This is too long. Shorten it.',
+    too_many: 'There are too many entries. Remove some.',
+    out_of_range: 'This value is out of range. Check it.',
+    not_whole: 'Enter a whole number.',
+    not_a_number: 'Enter only a number, such as 500 or 0.5.',
+    ambiguous_number: 'Type it with no thousands separator, such as 1000.',
+    not_an_email: 'Enter an address like name@example.org.',
+    malformed: 'This is not valid. Check what you typed.',
+  },
+};

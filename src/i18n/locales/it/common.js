@@ -1,0 +1,67 @@
+export const common = {
+  appName: 'Staffetta',
+  tagline: 'Assistenza sanitaria in gara',
+
+  add: 'Aggiungi',
+  back: 'Indietro',
+  cancel: 'Annulla',
+  choose: 'Scegli…',
+  close: 'Chiudi',
+  confirm: 'Conferma',
+  done: 'Fatto',
+  edit: 'Modifica',
+  ok: 'OK',
+  remove: 'Rimuovi',
+  retry: 'Riprova',
+  save: 'Salva',
+  undo: 'Ripristina',
+
+  search: 'Cerca',
+  clearSearch: 'Cancella la ricerca',
+  noResults: 'Nessun risultato',
+  noResultsHint: 'Controlla come è scritto o digita meno lettere.',
+  notSet: 'Non indicato',
+  labelled: '{{label}}: {{value}}',
+  showPassword: 'Mostra la password',
+  hidePassword: 'Nascondi la password',
+  charactersLeft_one: 'Resta {{count}} carattere',
+  charactersLeft_other: 'Restano {{count}} caratteri',
+
+  bib: 'Pettorale {{bib}}',
+  noBib: 'Senza pettorale',
+  severityClass: 'Classe {{severity}}, {{name}}',
+  severityUnset: 'Classe non indicata',
+
+  loading: 'Caricamento…',
+  loadFailed: 'Caricamento non riuscito',
+  offline: 'Senza rete',
+  needsSignal: 'Serve la connessione. Riprova quando torna il segnale.',
+  unexpectedError: 'Qualcosa non ha funzionato. Riprova tra poco.',
+
+  crash: {
+    title: 'La schermata si è bloccata',
+    message: 'Riprova. Se succede ancora, chiudi l’app e riaprila.',
+    keptTitle: 'Il tuo lavoro è al sicuro',
+    keptMessage: 'Le schede e le bozze salvate restano su questo telefono, anche quelle ancora da inviare.',
+  },
+
+  discard: {
+    title: 'Scartare le modifiche?',
+    message: 'I dati inseriti qui non sono stati salvati.',
+    confirm: 'Scarta',
+    keep: 'Continua a modificare',
+  },
+
+  invalid: {
+    required: 'Compila questo campo.',
+    not_chosen: 'Scegli un’opzione.',
+    too_long: 'Il testo è troppo lungo: accorcialo.',
+    too_many: 'Ci sono troppe voci: rimuovine qualcuna.',
+    out_of_range: 'Il valore è fuori dai limiti: controllalo.',
+    not_whole: 'Inserisci un numero intero.',
+    not_a_number: 'Inserisci solo un numero, ad esempio 500 o 0,5.',
+    ambiguous_number: 'Scrivilo senza separatore delle migliaia, ad esempio 1000.',
+    not_an_email: 'Inserisci un indirizzo come nome@example.org.',
+    malformed: 'Il valore non è valido: controlla come è scritto.',
+  },
+};

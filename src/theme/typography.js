@@ -1,0 +1,24 @@
+/** Each weight is its own family: with `fontWeight`, Android falls back to the system font. */
+export const fonts = {
+  regular: 'AtkinsonHyperlegibleNext-Regular',
+  semibold: 'AtkinsonHyperlegibleNext-SemiBold',
+  bold: 'AtkinsonHyperlegibleNext-Bold',
+};
+
+const face = (weight, fontSize, lineHeight) => ({ fontFamily: fonts[weight], fontSize, lineHeight });
+
+export const typography = {
+  display: face('bold', 38, 46),
+  headline: face('bold', 24, 30),
+  title: face('bold', 19, 24),
+  button: face('bold', 17, 22),
+  input: face('semibold', 17, 22),
+  heading: face('bold', 16, 21),
+  body: face('regular', 16, 22),
+  label: face('bold', 15, 19),
+  caption: face('regular', 14, 18),
+  small: face('bold', 13, 16),
+};
+
+/** How far the system's text size may grow our text; `compact` is for bars and plates, which cannot scroll. */
+export const maxFontScale = { content: 2, compact: 1.4 };

@@ -1,0 +1,3 @@
+import { useTheme } from '@rneui/themed';
+
+export const useColors = () => useTheme().theme.colors;
