@@ -1,81 +1,80 @@
-create table users (
-  id uuid primary key,
+-- Up Migration
+
+CREATE TABLE users (
+  id uuid PRIMARY KEY,
   email text,
   password_hash text,
   full_name text,
-  profession text check (profession in ('doctor', 'nurse', 'responder', 'volunteer')),
+  profession text CHECK (profession IN ('doctor', 'nurse', 'responder', 'volunteer')),
   licence_no text,
-  role text check (role in ('operator', 'coordinator', 'admin', 'auditor')),
-  status text not null check (status in ('pending', 'approved', 'rejected', 'suspended', 'erased')),
+  role text CHECK (role IN ('operator', 'coordinator', 'admin', 'auditor')),
+  status text NOT NULL CHECK (status IN ('pending', 'approved', 'rejected', 'suspended', 'erased')),
   reject_reason text,
-  locale text not null check (locale in ('it', 'en')),
-  created_at timestamptz not null,
-  constraint users_have_a_role_once_approved check (role is not null or status not in ('approved', 'suspended')),
-  constraint users_are_named_until_erased check (
-    case
-      when status = 'erased' then num_nonnulls(email, password_hash, full_name, licence_no, reject_reason) = 0
-      else num_nulls(email, password_hash, full_name) = 0
-    end
+  locale text NOT NULL CHECK (locale IN ('it', 'en')),
+  created_at timestamptz NOT NULL,
+  CONSTRAINT users_have_a_role_once_approved CHECK (role IS NOT NULL OR status NOT IN ('approved', 'suspended')),
+  CONSTRAINT users_are_named_until_erased CHECK (
+    CASE
+      WHEN status = 'erased' THEN num_nonnulls(email, password_hash, full_name, licence_no, reject_reason) = 0
+      ELSE num_nulls(email, password_hash, full_name) = 0
+    END
   )
 );
 
 -- Being partial, it is no key, so clearing an address does not wait for transactions that refer to its user.
-create unique index users_by_email on users (email) where email is not null;
+CREATE UNIQUE INDEX users_by_email ON users (email) WHERE email IS NOT NULL;
 
 -- One for each phone that is signed in.
-create table sessions (
-  id uuid primary key,
-  user_id uuid not null references users,
+CREATE TABLE sessions (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
   device_name text,
-  created_at timestamptz not null,
-  refreshed_at timestamptz not null,
+  created_at timestamptz NOT NULL,
+  refreshed_at timestamptz NOT NULL,
   -- A suspension ends a session for good, but keeps its row so that the phone can be told why.
-  is_suspended boolean not null default false
+  is_suspended boolean NOT NULL DEFAULT false
 );
 
-create index sessions_by_user on sessions (user_id);
+CREATE INDEX sessions_by_user ON sessions (user_id);
 
-create table refresh_tokens (
-  hash text primary key,
-  session_id uuid not null references sessions on delete cascade,
-  generation integer not null
+CREATE TABLE refresh_tokens (
+  hash text PRIMARY KEY,
+  session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
+  generation integer NOT NULL
 );
 
-create index refresh_tokens_by_session on refresh_tokens (session_id);
+CREATE INDEX refresh_tokens_by_session ON refresh_tokens (session_id);
 
-create table reset_codes (
-  user_id uuid primary key references users,
-  digest text not null,
-  expires_at timestamptz not null
+CREATE TABLE reset_codes (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  digest text NOT NULL,
+  expires_at timestamptz NOT NULL
 );
 
-create table erasure_requests (
-  id uuid primary key,
-  user_id uuid not null references users,
-  requested_at timestamptz not null,
-  status text not null check (status in ('open', 'done', 'refused')),
-  note text,
-  decided_by uuid references users,
+CREATE TABLE erasure_requests (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users,
+  requested_at timestamptz NOT NULL,
+  status text NOT NULL CHECK (status IN ('open', 'done', 'refused')),
+  -- Sealed, since an admin may well write the person's name in it.
+  sealed_note bytea,
+  decided_by uuid REFERENCES users,
   decided_at timestamptz,
-  constraint erasure_decisions_are_explained check (
-    num_nulls(note, decided_by, decided_at) = case when status = 'open' then 3 else 0 end
+  CONSTRAINT erasure_decisions_are_explained CHECK (
+    num_nulls(sealed_note, decided_by, decided_at) = CASE WHEN status = 'open' THEN 3 ELSE 0 END
   )
 );
 
-create unique index erasure_requests_one_open on erasure_requests (user_id) where status = 'open';
+CREATE UNIQUE INDEX erasure_requests_one_open ON erasure_requests (user_id) WHERE status = 'open';
 
 -- The columns, in this order, are those of rate-limiter-flexible.
-create table throttles (
-  key varchar(255) primary key,
-  points integer not null default 0,
+CREATE TABLE throttles (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
   expire bigint
 );
 
 -- The id of each key that a server has sealed with, never the key itself.
-create table data_keys (
-  id text primary key
+CREATE TABLE data_keys (
+  id text PRIMARY KEY
 );
-
--- For searching names: "nicolo d'amico" finds "Nicolò D’Amico". Unlike unaccent, it needs no extension.
-create function folded(value text) returns text language sql immutable strict parallel safe
-return lower(translate(regexp_replace(normalize(value, nfd), '[\u0300-\u036f]', '', 'g'), '’', ''''));

@@ -1,56 +1,58 @@
-create function refuse_change() returns trigger language plpgsql as $$
-begin
-  raise exception '% is append-only', tg_table_name using errcode = 'restrict_violation';
-end
+-- Up Migration
+
+CREATE FUNCTION refuse_change() RETURNS TRIGGER LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE EXCEPTION '% is append-only', tg_table_name USING errcode = 'restrict_violation';
+END
 $$;
 
 -- A chain's row is also its lock.
-create table chain_heads (
-  chain text primary key,
-  position bigint not null default 0,
-  hash text not null default repeat('0', 64)
-) with (fillfactor = 10);
+CREATE TABLE chain_heads (
+  chain text PRIMARY KEY,
+  position bigint NOT NULL DEFAULT 0,
+  hash text NOT NULL DEFAULT repeat('0', 64)
+) WITH (fillfactor = 10);
 
-insert into chain_heads (chain) values ('audit_entries'), ('access_logs');
+INSERT INTO chain_heads (chain) VALUES ('audit_entries'), ('access_logs');
 
 -- The logs have no foreign keys: checking one would wait for a row lock while the chain is locked, and could deadlock.
-create table audit_entries (
-  position bigint primary key,
-  id uuid not null,
+CREATE TABLE audit_entries (
+  position bigint PRIMARY KEY,
+  id uuid NOT NULL,
   actor_id uuid,
-  action text not null,
-  entity text not null,
+  action text NOT NULL,
+  entity text NOT NULL,
   entity_id text collate "C",
-  at timestamptz(3) not null,
+  at timestamptz(3) NOT NULL,
   payload_hash text,
-  prev_hash text not null,
-  hash text not null
+  prev_hash text NOT NULL,
+  hash text NOT NULL
 );
 
-create index audit_entries_by_actor on audit_entries (actor_id, position);
-create index audit_entries_by_action on audit_entries (action, position);
-create index audit_entries_by_entity on audit_entries (entity, position);
-create index audit_entries_by_subject on audit_entries (entity_id, position);
-create index audit_entries_by_time on audit_entries (at);
+CREATE INDEX audit_entries_by_actor ON audit_entries (actor_id, at, position);
+CREATE INDEX audit_entries_by_action ON audit_entries (action, at, position);
+CREATE INDEX audit_entries_by_entity ON audit_entries (entity, at, position);
+CREATE INDEX audit_entries_by_subject ON audit_entries (entity_id, at, position);
+CREATE INDEX audit_entries_by_time ON audit_entries (at, position);
 
-create trigger audit_entries_are_append_only before update or delete or truncate on audit_entries
-for each statement execute function refuse_change();
+CREATE TRIGGER audit_entries_are_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_entries
+FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 
-create table access_logs (
-  position bigint primary key,
-  id uuid not null,
-  user_id uuid not null,
-  participant_id uuid not null,
+CREATE TABLE access_logs (
+  position bigint PRIMARY KEY,
+  id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  participant_id uuid NOT NULL,
   -- The reason's category and its justification.
-  sealed_reason bytea not null,
-  at timestamptz(3) not null,
-  expires_at timestamptz(3) not null,
-  prev_hash text not null,
-  hash text not null
+  sealed_reason bytea NOT NULL,
+  at timestamptz(3) NOT NULL,
+  expires_at timestamptz(3) NOT NULL,
+  prev_hash text NOT NULL,
+  hash text NOT NULL
 );
 
-create index access_logs_by_user on access_logs (user_id, position);
-create index access_logs_by_participant on access_logs (participant_id, position);
+CREATE INDEX access_logs_by_user ON access_logs (user_id, at, position);
+CREATE INDEX access_logs_by_participant ON access_logs (participant_id, at, position);
 
-create trigger access_logs_are_append_only before update or delete or truncate on access_logs
-for each statement execute function refuse_change();
+CREATE TRIGGER access_logs_are_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON access_logs
+FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();

@@ -7,7 +7,7 @@ export const hashEntry = (prevHash, entry) => digest('sha256', prevHash + canoni
 
 /** Locks the chain until the transaction ends, and gives the entries with their `position`, `prevHash` and `hash`. */
 export async function linkToChain(db, chain, entries) {
-  const { rows } = await db.query('select position, hash from chain_heads where chain = $1 for update', [chain]);
+  const { rows } = await db.query('SELECT position, hash FROM chain_heads WHERE chain = $1 FOR UPDATE', [chain]);
   let [head] = rows;
 
   return entries.map((entry) => {
@@ -19,6 +19,6 @@ export async function linkToChain(db, chain, entries) {
 
 /** Wraps an insert into a chain's table, so that the same statement moves the chain's head. */
 export const movingHead = (chain, insert) => `
-  with added as (${insert} returning position, hash)
-  update chain_heads set (position, hash) = (select position, hash from added order by position desc limit 1)
-  where chain = '${chain}'`;
+  WITH added AS (${insert} RETURNING position, hash)
+  UPDATE chain_heads SET (position, hash) = (SELECT position, hash FROM added ORDER BY position DESC LIMIT 1)
+  WHERE chain = '${chain}'`;

@@ -10,6 +10,7 @@ const ENTITY_BY_PATH = new Map([
   ['events', 'event'],
   ['interventions', 'intervention'],
   ['participants', 'participant'],
+  ['uncoordinated-events', 'event'],
   ['users', 'user'],
 ]);
 
@@ -19,9 +20,14 @@ function subjectOf(path) {
   return { entity: ENTITY_BY_PATH.get(collection) ?? 'request', entityId: uuid.safeParse(id).data };
 }
 
-/** Puts every 403 in the trail. A route whose subject is not in its path names it in `response.locals.subject`. */
+export function refuseLogChange(_request, response) {
+  response.set('Allow', 'GET');
+  throw new ApiError(405, 'append_only');
+}
+
+/** Puts each 403 and 405 in the trail. A route whose subject is not in its path sets `response.locals.subject`. */
 export const auditRefusals = (context) => async (error, request, response, next) => {
-  if (error instanceof ApiError && error.status === 403 && request.user) {
+  if (error instanceof ApiError && [403, 405].includes(error.status) && request.user) {
     await auditAlone(context, {
       actorId: request.user.id,
       action: 'request.refused',

@@ -7,8 +7,8 @@ const CHAIN = 'audit_entries';
 
 const INSERT = movingHead(
   CHAIN,
-  `insert into audit_entries (position, id, actor_id, action, entity, entity_id, at, payload_hash, prev_hash, hash)
-   select * from json_to_recordset($1) as entry (
+  `INSERT INTO audit_entries (position, id, actor_id, action, entity, entity_id, at, payload_hash, prev_hash, hash)
+   SELECT * FROM json_to_recordset($1) AS entry (
      "position" bigint, id uuid, "actorId" uuid, action text, entity text, "entityId" text, at timestamptz,
      "payloadHash" text, "prevHash" text, hash text
    )`,

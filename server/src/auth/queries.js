@@ -1,9 +1,9 @@
 export async function findSignedInUser(db, sessionId) {
   const { rows } = await db.query({
     name: 'find-signed-in-user',
-    text: `select users.id, role, locale, full_name as "fullName", profession, sessions.id as "sessionId"
-           from sessions join users on users.id = user_id
-           where sessions.id = $1 and status = 'approved' and not is_suspended`,
+    text: `SELECT users.id, role, locale, full_name AS "fullName", profession, sessions.id AS "sessionId"
+           FROM sessions JOIN users ON users.id = user_id
+           WHERE sessions.id = $1 AND status = 'approved' AND NOT is_suspended`,
     values: [sessionId],
   });
 
@@ -12,7 +12,7 @@ export async function findSignedInUser(db, sessionId) {
 
 export async function insertSession(db, { id, userId, deviceName, at }) {
   await db.query(
-    'insert into sessions (id, user_id, device_name, created_at, refreshed_at) values ($1, $2, $3, $4, $4)',
+    'INSERT INTO sessions (id, user_id, device_name, created_at, refreshed_at) VALUES ($1, $2, $3, $4, $4)',
     [id, userId, deviceName || null, at],
   );
 }
@@ -20,11 +20,11 @@ export async function insertSession(db, { id, userId, deviceName, at }) {
 /** Marks the token's session as used, which also locks it against being ended meanwhile. */
 export async function touchSession(db, { tokenHash, at, usedSince }) {
   const { rows } = await db.query(
-    `update sessions set refreshed_at = $2
-     from refresh_tokens, users
-     where hash = $1 and sessions.id = session_id and users.id = user_id
-       and status = 'approved' and not is_suspended and refreshed_at > $3
-     returning session_id as "sessionId", user_id as "userId", generation`,
+    `UPDATE sessions SET refreshed_at = $2
+     FROM refresh_tokens, users
+     WHERE hash = $1 AND sessions.id = session_id AND users.id = user_id
+       AND status = 'approved' AND NOT is_suspended AND refreshed_at > $3
+     RETURNING session_id AS "sessionId", user_id AS "userId", generation`,
     [tokenHash, at, usedSince],
   );
 
@@ -34,16 +34,16 @@ export async function touchSession(db, { tokenHash, at, usedSince }) {
 /** Also drops the tokens from before the one that was exchanged for it. */
 export async function insertRefreshToken(db, { tokenHash, sessionId, generation }) {
   await db.query(
-    `with superseded as (delete from refresh_tokens where session_id = $2 and generation < $3 - 1)
-     insert into refresh_tokens (hash, session_id, generation) values ($1, $2, $3)`,
+    `WITH superseded AS (DELETE FROM refresh_tokens WHERE session_id = $2 AND generation < $3 - 1)
+     INSERT INTO refresh_tokens (hash, session_id, generation) VALUES ($1, $2, $3)`,
     [tokenHash, sessionId, generation],
   );
 }
 
 export async function listSessions(db, userId, usedSince) {
   const { rows } = await db.query(
-    `select id, device_name as "deviceName", created_at as "signedInAt", refreshed_at as "lastSeenAt"
-     from sessions where user_id = $1 and not is_suspended and refreshed_at > $2 order by refreshed_at desc`,
+    `SELECT id, device_name AS "deviceName", created_at AS "signedInAt", refreshed_at AS "lastSeenAt"
+     FROM sessions WHERE user_id = $1 AND NOT is_suspended AND refreshed_at > $2 ORDER BY refreshed_at DESC`,
     [userId, usedSince],
   );
 
@@ -52,7 +52,7 @@ export async function listSessions(db, userId, usedSince) {
 
 export async function deleteSessionByToken(db, tokenHash) {
   const { rows } = await db.query(
-    `delete from sessions using refresh_tokens where hash = $1 and id = session_id returning user_id as "userId"`,
+    `DELETE FROM sessions USING refresh_tokens WHERE hash = $1 AND id = session_id RETURNING user_id AS "userId"`,
     [tokenHash],
   );
 
@@ -61,8 +61,8 @@ export async function deleteSessionByToken(db, tokenHash) {
 
 export async function deleteSessions(db, userId, { only, except, unusedSince } = {}) {
   const { rowCount } = await db.query(
-    `delete from sessions
-     where user_id = $1 and id = coalesce($2, id) and id is distinct from $3 and refreshed_at <= coalesce($4, refreshed_at)`,
+    `DELETE FROM sessions
+     WHERE user_id = $1 AND id = coalesce($2, id) AND id IS DISTINCT FROM $3 AND refreshed_at <= coalesce($4, refreshed_at)`,
     [userId, only, except, unusedSince],
   );
 
@@ -70,15 +70,32 @@ export async function deleteSessions(db, userId, { only, except, unusedSince } =
 }
 
 export async function suspendSessions(db, userId) {
-  await db.query('update sessions set is_suspended = true where user_id = $1', [userId]);
+  await db.query('UPDATE sessions SET is_suspended = true WHERE user_id = $1', [userId]);
 }
 
 export async function isTokenOfSuspendedUser(db, tokenHash) {
   const { rowCount } = await db.query(
-    `select from refresh_tokens join sessions on sessions.id = session_id join users on users.id = user_id
-     where hash = $1 and status = 'suspended'`,
+    `SELECT FROM refresh_tokens JOIN sessions ON sessions.id = session_id JOIN users ON users.id = user_id
+     WHERE hash = $1 AND status = 'suspended'`,
     [tokenHash],
   );
 
   return rowCount > 0;
+}
+
+export async function replaceResetCode(db, { userId, digest, expiresAt }) {
+  await db.query(
+    `INSERT INTO reset_codes (user_id, digest, expires_at) VALUES ($1, $2, $3)
+     ON CONFLICT (user_id) DO UPDATE SET digest = $2, expires_at = $3`,
+    [userId, digest, expiresAt],
+  );
+}
+
+export async function findResetDigest(db, userId, at) {
+  const { rows } = await db.query('SELECT digest FROM reset_codes WHERE user_id = $1 AND expires_at > $2', [
+    userId,
+    at,
+  ]);
+
+  return rows[0]?.digest;
 }

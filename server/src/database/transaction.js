@@ -3,14 +3,14 @@ export async function inTransaction(pool, task) {
   let isBroken = false;
 
   try {
-    await db.query('begin');
+    await db.query('BEGIN');
     const result = await task(db);
 
-    await db.query('commit');
+    await db.query('COMMIT');
 
     return result;
   } catch (error) {
-    await db.query('rollback').catch(() => (isBroken = true));
+    await db.query('ROLLBACK').catch(() => (isBroken = true));
     throw error;
   } finally {
     db.release(isBroken);

@@ -7,3 +7,5 @@ export class ApiError extends Error {
     this.extra = extra;
   }
 }
+
+export const invalidField = (path, code) => new ApiError(422, 'invalid', { issues: [{ path, code }] });

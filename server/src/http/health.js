@@ -9,7 +9,7 @@ export function healthRoutes({ pool }) {
   router.head('/health', (_request, response) => response.status(204).end());
 
   router.get('/health', async (_request, response) => {
-    await pool.query('select 1').catch(() => {
+    await pool.query('SELECT 1').catch(() => {
       throw new ApiError(503, 'database_unavailable');
     });
 

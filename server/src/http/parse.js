@@ -19,3 +19,7 @@ export function parseId(id) {
 
   return value;
 }
+
+/** A search form sends its empty fields too, and they mean "any". */
+export const parseQuery = (schema, query) =>
+  parse(schema, Object.fromEntries(Object.entries(query).filter(([, value]) => value !== '')));

@@ -1,6 +1,6 @@
 /** Stops a server that lacks a key now, rather than when a medic opens a record that was sealed with it. */
 export async function registerDataKey(db, { keyIds }) {
-  const { rows: missing } = await db.query('select id from data_keys where id <> all($1)', [keyIds]);
+  const { rows: missing } = await db.query('SELECT id FROM data_keys WHERE id <> ALL($1)', [keyIds]);
 
   if (missing.length > 0) {
     throw new Error(
@@ -9,5 +9,5 @@ export async function registerDataKey(db, { keyIds }) {
     );
   }
 
-  await db.query('insert into data_keys (id) values ($1) on conflict do nothing', [keyIds[0]]);
+  await db.query('INSERT INTO data_keys (id) VALUES ($1) ON CONFLICT DO NOTHING', [keyIds[0]]);
 }

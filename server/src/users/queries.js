@@ -1,13 +1,13 @@
-const USER = `id, email, full_name as "fullName", profession, licence_no as "licenceNo", role, status,
-  reject_reason as "rejectReason", locale, created_at as "createdAt"`;
+const USER = `id, email, full_name AS "fullName", profession, licence_no AS "licenceNo", role, status,
+  reject_reason AS "rejectReason", locale, created_at AS "createdAt"`;
 
 /** Gives nothing when the address is taken. */
 export async function insertUser(db, user) {
   const { email, passwordHash, fullName, profession, licenceNo, role, status, locale, createdAt } = user;
   const { rows } = await db.query(
-    `insert into users (id, email, password_hash, full_name, profession, licence_no, role, status, locale, created_at)
-     values (gen_random_uuid(), $1, $2, $3, $4, nullif($5, ''), $6, $7, $8, $9)
-     on conflict do nothing returning ${USER}`,
+    `INSERT INTO users (id, email, password_hash, full_name, profession, licence_no, role, status, locale, created_at)
+     VALUES (gen_random_uuid(), $1, $2, $3, $4, nullif($5, ''), $6, $7, $8, $9)
+     ON CONFLICT DO NOTHING RETURNING ${USER}`,
     [email, passwordHash, fullName, profession, licenceNo, role, status, locale, createdAt],
   );
 
@@ -16,9 +16,9 @@ export async function insertUser(db, user) {
 
 export async function renewApplication(db, id, { fullName, profession, licenceNo, locale }) {
   const { rows } = await db.query(
-    `update users
-     set full_name = $2, profession = $3, licence_no = nullif($4, ''), locale = $5, status = 'pending', reject_reason = null
-     where id = $1 and status = 'rejected' returning ${USER}`,
+    `UPDATE users
+     SET full_name = $2, profession = $3, licence_no = nullif($4, ''), locale = $5, status = 'pending', reject_reason = NULL
+     WHERE id = $1 AND status = 'rejected' RETURNING ${USER}`,
     [id, fullName, profession, licenceNo, locale],
   );
 
@@ -26,13 +26,13 @@ export async function renewApplication(db, id, { fullName, profession, licenceNo
 }
 
 export async function findUser(db, id) {
-  const { rows } = await db.query(`select ${USER} from users where id = $1`, [id]);
+  const { rows } = await db.query(`SELECT ${USER} FROM users WHERE id = $1`, [id]);
 
   return rows[0];
 }
 
 export async function findCredentials(db, email) {
-  const { rows } = await db.query('select id, status, password_hash as "passwordHash" from users where email = $1', [
+  const { rows } = await db.query('SELECT id, status, password_hash AS "passwordHash" FROM users WHERE email = $1', [
     email,
   ]);
 
@@ -41,7 +41,7 @@ export async function findCredentials(db, email) {
 
 /** Gives nothing when that is no longer the user's password. */
 export async function lockUserWithPassword(db, { id, passwordHash }) {
-  const { rows } = await db.query(`select ${USER} from users where id = $1 and password_hash = $2 for no key update`, [
+  const { rows } = await db.query(`SELECT ${USER} FROM users WHERE id = $1 AND password_hash = $2 FOR NO KEY UPDATE`, [
     id,
     passwordHash,
   ]);
@@ -52,7 +52,7 @@ export async function lockUserWithPassword(db, { id, passwordHash }) {
 /** Locks the admins too, so that two of them cannot each remove the other. */
 export async function lockUserAndAdmins(db, id) {
   const { rows } = await db.query(
-    `select ${USER} from users where id = $1 or (role = 'admin' and status = 'approved') order by id for no key update`,
+    `SELECT ${USER} FROM users WHERE id = $1 OR (role = 'admin' AND status = 'approved') ORDER BY id FOR NO KEY UPDATE`,
     [id],
   );
 
@@ -64,17 +64,33 @@ export async function lockUserAndAdmins(db, id) {
 
 export async function updateStanding(db, id, { status, role, rejectReason }) {
   const { rows } = await db.query(
-    `update users set status = $2, role = $3, reject_reason = $4 where id = $1 returning ${USER}`,
+    `UPDATE users SET status = $2, role = $3, reject_reason = $4 WHERE id = $1 RETURNING ${USER}`,
     [id, status, role, rejectReason],
   );
 
   return rows[0];
 }
 
-export async function listUsers(db, { status }) {
+export async function updateProfile(db, id, { fullName, locale }) {
   const { rows } = await db.query(
-    `select ${USER} from users where status = coalesce($1, status) order by folded(full_name), id`,
-    [status],
+    `UPDATE users SET full_name = coalesce($2, full_name), locale = coalesce($3, locale) WHERE id = $1 RETURNING ${USER}`,
+    [id, fullName, locale],
+  );
+
+  return rows[0];
+}
+
+export async function updatePassword(db, id, passwordHash) {
+  await db.query('UPDATE users SET password_hash = $2 WHERE id = $1', [id, passwordHash]);
+  await db.query('DELETE FROM reset_codes WHERE user_id = $1', [id]);
+}
+
+export async function listUsers(db, { status, role }) {
+  const { rows } = await db.query(
+    `SELECT ${USER} FROM users
+     WHERE status <> 'erased' AND ($1::text IS NULL OR status = $1) AND ($2::text IS NULL OR role = $2)
+     ORDER BY id`,
+    [status, role],
   );
 
   return rows;

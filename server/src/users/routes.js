@@ -1,21 +1,29 @@
 import { reasonSchema, roleSchema } from '@staffetta/domain/accounts/account-schemas';
-import { ACCOUNT_STATUSES } from '@staffetta/domain/accounts/roles';
+import { ACCOUNT_STATUSES, ROLES } from '@staffetta/domain/accounts/roles';
+import { searchPeople, staffDirectory } from '@staffetta/domain/accounts/search-people';
+import { text, uuid } from '@staffetta/domain/fields';
+import { LIMITS } from '@staffetta/domain/limits';
 import { Router } from 'express';
 import { z } from 'zod';
 
 import { appendAudit, auditEntry } from '#server/audit/trail.js';
 import { requireRole } from '#server/auth/authenticate.js';
-import { suspendSessions } from '#server/auth/queries.js';
+import { deleteSessions, suspendSessions } from '#server/auth/queries.js';
+import { createSessions } from '#server/auth/sessions.js';
 import { inTransaction } from '#server/database/transaction.js';
-import { parse, parseId } from '#server/http/parse.js';
-import { checkAccountChange } from '#server/users/account-change.js';
-import { listUsers, updateStanding } from '#server/users/queries.js';
+import { parse, parseId, parseQuery } from '#server/http/parse.js';
+import { checkAccountChange, requireAccount } from '#server/users/account-change.js';
+import { findUser, listUsers, updateStanding } from '#server/users/queries.js';
 
-const searchSchema = z.object({ status: z.enum(ACCOUNT_STATUSES).optional() });
+const searchSchema = z
+  .object({ status: z.enum(ACCOUNT_STATUSES), role: z.enum(ROLES), q: text(LIMITS.name) })
+  .partial();
+const signOutSchema = z.object({ sessionId: uuid.nullish() });
 
 export function userRoutes(context) {
   const { pool } = context;
   const router = Router();
+  const sessions = createSessions(context);
   const admins = requireRole('admin');
 
   const changeAccount = (change, schema) => async (request, response) => {
@@ -38,8 +46,17 @@ export function userRoutes(context) {
     response.json({ user });
   };
 
-  router.get('/users', admins, async (request, response) => {
-    response.json({ users: await listUsers(pool, parse(searchSchema, request.query)) });
+  router.get('/users', requireRole('admin', 'coordinator'), async (request, response) => {
+    const { q, ...filters } = parseQuery(searchSchema, request.query);
+    const accounts = await listUsers(pool, filters);
+
+    response.json({ users: searchPeople(request.user.role === 'admin' ? accounts : staffDirectory(accounts), q) });
+  });
+
+  router.get('/users/:id', admins, async (request, response) => {
+    const user = requireAccount(await findUser(pool, parseId(request.params.id)));
+
+    response.json({ user, sessions: await sessions.list(pool, user.id) });
   });
 
   router.post('/users/:id/approve', admins, changeAccount('approve', roleSchema));
@@ -47,6 +64,20 @@ export function userRoutes(context) {
   router.post('/users/:id/suspend', admins, changeAccount('suspend'));
   router.post('/users/:id/restore', admins, changeAccount('restore'));
   router.post('/users/:id/role', admins, changeAccount('changeRole', roleSchema));
+
+  router.post('/users/:id/sign-out', admins, async (request, response) => {
+    const { id } = requireAccount(await findUser(pool, parseId(request.params.id)));
+    const payload = parse(signOutSchema, request.body);
+
+    await inTransaction(pool, async (db) => {
+      await deleteSessions(db, id, { only: payload.sessionId });
+      await appendAudit(db, [
+        auditEntry(context, { actorId: request.user.id, action: 'user.signOutPhone', entityId: id, payload }),
+      ]);
+    });
+
+    response.json({ sessions: await sessions.list(pool, id) });
+  });
 
   return router;
 }

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { ACCESS_REASONS } from '../clinical/vocabulary.js';
+import { text, uuid } from '../fields.js';
+import { LIMITS } from '../limits.js';
+
+export const MIN_JUSTIFICATION_LENGTH = 20;
+export const HISTORY_ACCESS_MS = 15 * 60 * 1000;
+
+/** Padding with spaces does not make a justification longer. */
+export const justificationLength = (justification) => [...justification.trim().replace(/\s+/g, ' ')].length;
+
+export const historyAccessSchema = z.object({
+  participantId: uuid,
+  reasonCategory: z.enum(ACCESS_REASONS),
+  justification: text(LIMITS.shortText).refine(
+    (value) => justificationLength(value) >= MIN_JUSTIFICATION_LENGTH,
+    'justification_too_short',
+  ),
+});
