@@ -1,0 +1,20 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const initialState = { user: null, eventId: null, eventsListedAt: null };
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    userKnown: (state, { payload: user }) => ({ ...state, user }),
+    eventOpened: (state, { payload: eventId }) => ({ ...state, eventId }),
+    eventsListed: (state, { payload: eventsListedAt }) => ({ ...state, eventsListedAt }),
+    accountCleared: () => initialState,
+  },
+});
+
+export const { userKnown, eventOpened, eventsListed, accountCleared } = accountSlice.actions;
+
+export const selectUser = (state) => state.account.user;
+export const selectEventId = (state) => state.account.eventId;
+export const selectIsCoordinator = (state) => state.account.user?.role === 'coordinator';

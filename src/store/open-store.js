@@ -1,0 +1,93 @@
+import { configureStore, createAction } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+
+import { accountSlice } from './account-slice.js';
+import { serverApi } from './api/server-api.js';
+import { cursorsSlice } from './cursors-slice.js';
+import { linkSlice } from './link-slice.js';
+import { outboxSlice } from './outbox-slice.js';
+import { rowsReducer } from './rows-slice.js';
+import { openSliceStorage, StorageFailure } from './slice-storage.js';
+
+export const STORE_FORMAT = 1;
+
+const PERSISTED = {
+  account: accountSlice.reducer,
+  cursors: cursorsSlice.reducer,
+  outbox: outboxSlice.reducer,
+  rows: rowsReducer,
+};
+
+const IN_MEMORY = { link: linkSlice.reducer, [serverApi.reducerPath]: serverApi.reducer };
+
+const rolledBack = createAction('store/rolledBack');
+
+function persisted(key, reducer, storage) {
+  const config = {
+    key,
+    keyPrefix: '',
+    version: STORE_FORMAT,
+    storage,
+    serialize: false,
+    deserialize: false,
+    timeout: 0,
+  };
+
+  return persistReducer(config, (state, action) =>
+    rolledBack.match(action) ? action.payload[key] : reducer(state, action),
+  );
+}
+
+/**
+ * One user's Redux store over their encrypted disk. `commit(action)` is how a persisted slice changes: it returns once
+ * the change is on disk, or undoes it and throws, so a screen never shows what a restart would not.
+ */
+export async function openStore(disk, http) {
+  const storage = openSliceStorage(disk, ['rows']);
+  const slices = Object.entries(PERSISTED);
+
+  if (slices.some(([key]) => storage.read(key)?._persist?.version > STORE_FORMAT)) {
+    throw new StorageFailure('storage_newer');
+  }
+
+  const store = configureStore({
+    reducer: {
+      ...Object.fromEntries(slices.map(([key, reducer]) => [key, persisted(key, reducer, storage)])),
+      ...IN_MEMORY,
+    },
+    // The development checks would walk the whole roster on each keystroke.
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false, thunk: { extraArgument: { http } } }).concat(
+        serverApi.middleware,
+      ),
+    devTools: false,
+  });
+
+  let persistor;
+
+  await new Promise((rehydrated) => (persistor = persistStore(store, null, rehydrated)));
+
+  function flush() {
+    persistor.flush();
+
+    return storage.takeFailure();
+  }
+
+  function commit(action) {
+    const before = store.getState();
+
+    store.dispatch(action);
+
+    const failure = flush();
+
+    if (!failure) return;
+
+    store.dispatch(rolledBack(before));
+    flush();
+    throw failure;
+  }
+
+  flush();
+
+  return { store, commit };
+}

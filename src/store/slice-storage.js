@@ -1,0 +1,69 @@
+import { shallowEqual } from 'react-redux';
+
+/** `code` is `storage_unreadable`, `storage_newer` or `storage_write_failed`. */
+export class StorageFailure extends Error {
+  constructor(code, cause) {
+    super(code, { cause });
+    this.code = code;
+  }
+}
+
+/**
+ * redux-persist's storage engine over an opened store. A slice is one key, so its write is all or nothing. A slice in
+ * `paged` has a key for each of its pages instead, so a change costs its page and not the whole roster.
+ *
+ * Everything is read here, where a failure throws: given a failed read, redux-persist writes an empty state over it.
+ */
+export function openSliceStorage(disk, paged) {
+  const onDisk = new Map(disk.getAllKeys().map((key) => [key, JSON.parse(disk.getString(key))]));
+  const pageKeys = (slice) => [...onDisk.keys()].filter((key) => key.startsWith(`${slice}/`));
+  const pageName = (key) => key.slice(key.indexOf('/') + 1);
+  let failure = null;
+
+  function write(key, value) {
+    if (shallowEqual(onDisk.get(key), value)) return;
+
+    disk.set(key, JSON.stringify(value));
+    onDisk.set(key, value);
+  }
+
+  function writePages(slice, pages) {
+    for (const [name, page] of Object.entries(pages)) write(`${slice}/${name}`, page);
+
+    for (const key of pageKeys(slice).filter((candidate) => !(pageName(candidate) in pages))) {
+      disk.remove(key);
+      onDisk.delete(key);
+    }
+  }
+
+  function read(slice) {
+    if (!paged.includes(slice)) return onDisk.get(slice);
+
+    return Object.fromEntries(pageKeys(slice).map((key) => [pageName(key), onDisk.get(key)]));
+  }
+
+  return {
+    read,
+    getItem: async (slice) => read(slice),
+
+    setItem(slice, state) {
+      try {
+        if (paged.includes(slice)) writePages(slice, state);
+        else write(slice, { ...state });
+      } catch (error) {
+        failure = new StorageFailure('storage_write_failed', error);
+      }
+
+      return Promise.resolve();
+    },
+
+    /** redux-persist's `flush()` resolves after a failed write too, so this is how a caller finds out. */
+    takeFailure() {
+      const taken = failure;
+
+      failure = null;
+
+      return taken;
+    },
+  };
+}

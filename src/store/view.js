@@ -1,0 +1,84 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { operationOf } from '@staffetta/domain/operations/index';
+import { createLedger } from '@staffetta/domain/sync/ledger';
+import { eventIdOf } from '@staffetta/domain/sync/read-item';
+import { isConflict } from '@staffetta/domain/sync/verdicts';
+
+import { heldEventIds } from './rows-slice.js';
+import { confirmedTable, overlaidTable } from './tables.js';
+
+// What screens read: the confirmed rows, with the outbox laid over them by the domain's own rules.
+
+/** A refused record stays on its author's phone as they wrote it, until it is decided or the record moves on. */
+function stillStands({ item, error }, ledger) {
+  if (item.entity !== 'intervention' || isConflict({ error }) || ledger.get('receipt', item.id)) return false;
+
+  const current = ledger.get('intervention', item.payload.id);
+
+  return item.op !== 'discard' && (!current || current.revision === item.payload.baseRevision);
+}
+
+function previewAll(source, actor, entries) {
+  const ledger = createLedger(source);
+
+  for (const entry of entries) {
+    const { apply, preview = apply } = operationOf(entry.item);
+
+    if (entry.state !== 'refused' || stillStands(entry, ledger)) {
+      preview(entry.item, { ledger, actor, receivedAt: entry.item.createdAt });
+    }
+  }
+
+  return ledger;
+}
+
+// Records are a layer of their own, so that typing in one leaves every other table, and what is derived from it, alone.
+const lowerLayer = weakMapMemoize((rows, actor, eventId, ...entries) => {
+  const table = (entity) => confirmedTable(rows, eventId, entity);
+  const confirmed = {
+    get: (entity, id) => table(entity).get(id),
+    where: (entity, _eventId, field, value) =>
+      table(entity)
+        .list()
+        .filter((row) => row[field] === value),
+  };
+
+  return previewAll(confirmed, actor, entries);
+});
+
+const layersOf = weakMapMemoize((rows, entries, actor, eventId) => {
+  const own = actor ? entries.filter(({ item }) => eventIdOf(item) === eventId) : [];
+  const isRecord = ({ item }) => item.entity === 'intervention';
+  const lower = lowerLayer(rows, actor, eventId, ...own.filter((entry) => !isRecord(entry)));
+
+  return [lower, previewAll(lower, actor, own.filter(isRecord))];
+});
+
+const selectLayers = (state, eventId) => layersOf(state.rows, state.outbox.entries, state.account.user, eventId);
+
+/** A ledger over all that the phone knows of an event, for checking an item before it is queued. */
+export const selectLedger = (state, eventId) => selectLayers(state, eventId).at(-1);
+
+/** `{ get(id), list() }` for an entity of the open event, without what is deleted. Stable until its rows change. */
+export const selectTable = (state, entity, eventId = state.account.eventId) =>
+  selectLayers(state, eventId).reduce(
+    (table, { writes }) => overlaidTable(table, writes.get(entity)),
+    confirmedTable(state.rows, eventId, entity),
+  );
+
+export const selectRows = (state, entity, eventId) => selectTable(state, entity, eventId).list();
+export const selectRow = (state, entity, id, eventId) => selectTable(state, entity, eventId).get(id);
+
+export const selectEvent = (state) => selectRow(state, 'event', state.account.eventId);
+
+export const selectOwnAssignment = (state, eventId) =>
+  selectRows(state, 'assignment', eventId).find(({ userId }) => userId === state.account.user?.id);
+
+/** Every event on this phone, latest first. A new array each time: select it with `shallowEqual`. */
+export function selectEvents(state) {
+  const made = state.outbox.entries.filter(({ item }) => item.entity === 'event').map(({ item }) => item.payload.id);
+
+  return [...new Set([...heldEventIds(state.rows), ...made])]
+    .flatMap((id) => selectRow(state, 'event', id, id) ?? [])
+    .sort((a, b) => b.startAt.localeCompare(a.startAt));
+}

@@ -1,0 +1,50 @@
+import { FULL_LOAD_BYTES, LEAST_LOAD_BYTES } from '@staffetta/domain/sync/request';
+
+import { linkChanged } from '#src/store/link-slice.js';
+
+import { packBatch } from './batch.js';
+import { postBatch } from './post-batch.js';
+import { acceptedItems, storeAnswer } from './store-answer.js';
+
+const QUICK_MS = 4000;
+
+/** How far the phone's clock is certainly off: the server read its own at some point during the request. */
+const clockSkew = (from, to, serverTime) => Math.max(0, from - serverTime) + Math.min(0, to - serverTime);
+
+/**
+ * One round trip for one event: it sends the leading `items` and pulls a page. Resolves `true` while there is more to
+ * pull. The load halves when the link cannot carry it, and doubles again after a quick answer.
+ */
+export function createExchange(workspace) {
+  const { store, services } = workspace;
+  let loadBytes = FULL_LOAD_BYTES;
+
+  return async function exchange(eventId, items) {
+    const state = store.getState();
+    const cursor = state.cursors[eventId]?.cursor ?? null;
+    const batch = packBatch(items, { eventId, cursor, maxBytes: Math.max(LEAST_LOAD_BYTES, loadBytes) }, loadBytes);
+    const startedAt = services.clock.now();
+    let answer;
+
+    try {
+      answer = await postBatch(workspace, batch);
+    } catch (failure) {
+      const divisible = batch.items.length > 1;
+
+      if (failure.code === 'timeout' || failure.status === 413) {
+        loadBytes = Math.ceil((divisible ? batch.body.length : Math.max(LEAST_LOAD_BYTES, loadBytes)) / 2);
+      }
+
+      if (failure.status === 413 && divisible) return exchange(eventId, batch.items);
+      throw failure;
+    }
+
+    const endedAt = services.clock.now();
+
+    if (endedAt - startedAt < QUICK_MS) loadBytes = Math.min(FULL_LOAD_BYTES, loadBytes * 2);
+    storeAnswer(workspace, { eventId, items: batch.items, acceptedBefore: acceptedItems(state, eventId) }, answer);
+    store.dispatch(linkChanged({ clockSkewMs: clockSkew(startedAt, endedAt, Date.parse(answer.serverTime)) }));
+
+    return answer.more;
+  };
+}

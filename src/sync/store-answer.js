@@ -1,0 +1,60 @@
+import { reviseRecord } from '@staffetta/domain/records/revision';
+import { presentRow, PULLED_ENTITIES } from '@staffetta/domain/sync/feed';
+import { eventIdOf } from '@staffetta/domain/sync/read-item';
+
+import { cursorMoved } from '#src/store/cursors-slice.js';
+import { verdictsReceived } from '#src/store/outbox-slice.js';
+import { nextPageNumber, rowsReceived } from '#src/store/rows-slice.js';
+
+/** The records that the answer left out because the phone's own items describe them. */
+function rebuiltRecords(items, { results, serverTime }, actorId) {
+  return items
+    .filter((_, index) => results[index].leftOut)
+    .map((item) => ({
+      entity: item.entity,
+      id: item.payload.id,
+      data: presentRow(item.entity, reviseRecord(item, { actorId, receivedAt: serverTime })),
+    }));
+}
+
+/** Accepted items leave the outbox once their row is here: named in this answer, or because nothing is left to pull. */
+function confirmedItems(accepted, changes, more) {
+  const named = new Set(changes.map(({ entity, id }) => entity + id));
+
+  return accepted.filter(({ entity, payload }) => !more || named.has(entity + payload.id)).map(({ id }) => id);
+}
+
+/** The items of an event that the server had accepted by now, so that any pull made from now on brings their rows. */
+export const acceptedItems = (state, eventId) =>
+  state.outbox.entries
+    .filter((entry) => entry.state === 'accepted' && eventIdOf(entry.item) === eventId)
+    .map(({ item }) => item);
+
+/**
+ * Three writes, in an order that is safe to interrupt anywhere: the rows, then their cursor, then the removal from the
+ * outbox. Whatever a kill leaves undone, the next request repeats.
+ */
+export function storeAnswer({ store, commit, services }, { eventId, items, acceptedBefore }, answer) {
+  const { rows, cursors, account } = store.getState();
+  const { results, cursor, more, remaining } = answer;
+  const position = cursors[eventId];
+
+  const replaced = position?.cursor ? answer.reset : PULLED_ENTITIES;
+  const marks = Object.fromEntries(replaced.map((entity) => [entity, nextPageNumber(rows, eventId, entity)]));
+  const keepFrom = { ...position?.keepFrom, ...marks };
+  const changes = [...rebuiltRecords(items, answer, account.user.id), ...answer.changes];
+
+  commit(rowsReceived({ eventId, changes, keepFrom, last: !more }));
+
+  const received = (position?.download?.received ?? 0) + answer.changes.length;
+  const progress = more
+    ? { keepFrom, download: { received, remaining } }
+    : { keepFrom: null, download: null, syncedAt: new Date(services.clock.now()).toISOString() };
+
+  commit(cursorMoved({ eventId, cursor, ...progress }));
+
+  const accepted = [...acceptedBefore, ...items.filter((_, index) => results[index].status === 200)];
+  const confirmed = confirmedItems(accepted, changes, more);
+
+  if (results.length + confirmed.length > 0) commit(verdictsReceived({ results, confirmed }));
+}
