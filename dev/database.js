@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+import { stop } from './stop.js';
+
 const DEFAULT_URL = 'postgres://postgres:postgres@localhost:5432/staffetta_dev';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
@@ -11,11 +13,6 @@ export function siblingDatabaseUrl(name) {
 
   url.pathname = `/${encodeURIComponent(name)}`;
   return url.href;
-}
-
-function stop(line) {
-  console.error(line);
-  process.exit(1);
 }
 
 /**
@@ -52,3 +49,13 @@ export async function withAdminClient(task) {
     await client.end();
   }
 }
+
+/** Gives the name of the database at DATABASE_URL, once it exists. */
+export const createDatabaseIfMissing = () =>
+  withAdminClient(async (client) => {
+    const { database } = new pg.Client(databaseUrl);
+    const { rowCount } = await client.query('select from pg_database where datname = $1', [database]);
+
+    if (rowCount === 0) await client.query(`create database ${client.escapeIdentifier(database)}`);
+    return database;
+  });

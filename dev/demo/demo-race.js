@@ -1,0 +1,33 @@
+import { createAdmin } from '@staffetta/server/users/create-admin';
+import { hash } from 'node:crypto';
+import { v4 } from 'react-native-uuid/dist/v4.js';
+
+import { stageRace } from '../stage-race.js';
+import { caseItems } from './case-items.js';
+import { EVERYDAY_CASES } from './everyday-cases.js';
+import { startList } from './participants.js';
+import { PEOPLE } from './people.js';
+import { STATIONS, VEHICLES } from './places.js';
+import { raceUnderWay } from './race-under-way.js';
+import { SERIOUS_CASES } from './serious-cases.js';
+
+/** Makes the demo race as it stands at `now`. Repeated with the same `now`, it adds only what is missing. */
+export async function stageDemoRace(services, api, now) {
+  const { marta, ...people } = PEOPLE;
+  let made = 0;
+  const newId = () => v4({ random: hash('md5', `${now}/${(made += 1)}`, 'buffer') });
+
+  await createAdmin(services, marta).catch((error) => {
+    if (error.code !== 'email_taken') throw error;
+  });
+
+  const participants = startList(new Date(now).getUTCFullYear());
+  const plan = { event: raceUnderWay(now), stations: STATIONS, vehicles: VEHICLES, people, participants };
+  const race = await stageRace(api, await api.signIn(marta), plan, { newId, createdAt: plan.event.startAt });
+
+  for (const record of [...EVERYDAY_CASES, ...SERIOUS_CASES]) {
+    await race.people[record.by].api.send(caseItems(race, record, { now, newId }));
+  }
+
+  return race;
+}

@@ -1,0 +1,80 @@
+import { done, gave, graded } from './case-notation.js';
+
+const minor = (complaint, outcome = 'returned_to_race') => graded(complaint, 'I', outcome);
+
+export const EVERYDAY_CASES = [
+  { by: 'luca', bib: '214', ago: 395, lasted: 4, tier: 1, ...minor('chafing') },
+  { by: 'luca', bib: '1107', ago: 340, lasted: 9, tier: 1, ...minor('nausea_vomiting') },
+  { by: 'giulia', bib: '19', ago: 262, lasted: 6, tier: 1, ...minor('cramps') },
+  { by: 'paolo', bib: '145', ago: 231, lasted: 7, tier: 1, ...minor('wound') },
+  { by: 'anna', bib: '733', ago: 122, lasted: 8, tier: 1, ...minor('sprain', 'withdrawn') },
+  { by: 'paolo', bib: '486', ago: 104, lasted: 5, tier: 1, ...minor('dizziness'), careRefused: true },
+  { by: 'giulia', bib: '58', ago: 84, lasted: 12, tier: 1, ...minor('cramps', 'withdrawn'), locationMissing: true },
+  { by: 'giulia', bib: '377', ago: 6, lasted: 4, tier: 1, ...minor('blisters') },
+  { by: 'anna', bib: '1422', ago: 9, tier: 1, complaint: 'exhaustion' },
+  {
+    by: 'davide',
+    ago: 150,
+    lasted: 10,
+    tier: 1,
+    ...minor('sting_bite'),
+    patientKind: 'spectator',
+    patientDescription: 'Donna sui 60 anni, giacca rossa',
+  },
+  {
+    by: 'luca',
+    bib: '377',
+    ago: 213,
+    lasted: 11,
+    tier: 3,
+    ...minor('headache'),
+    allergies: 'FANS',
+    vitals: [{ at: 2, hr: 98, sbp: 124, dbp: 78, spo2: 97, tempC: 37.3, gcs: 15 }],
+    treatments: [done(3, 'oral_fluids')],
+    medications: [gave(5, 'paracetamol', 1, 'g', 'oral')],
+  },
+  {
+    by: 'giulia',
+    bib: '311',
+    ago: 188,
+    lasted: 14,
+    tier: 2,
+    ...minor('fall'),
+    vitals: [{ at: 2, hr: 104, sbp: 132, dbp: 80, spo2: 96, gcs: 15 }],
+    injuries: [
+      { kind: 'abrasion', bodyRegion: 'knee', side: 'both' },
+      { kind: 'laceration', bodyRegion: 'wrist_hand', side: 'right', description: 'Palmo, 2 cm, superficiale' },
+    ],
+    treatments: [done(5, 'dressing'), done(10, 'closure', 'Tre strip adesivi')],
+  },
+  {
+    by: 'davide',
+    bib: '826',
+    ago: 131,
+    lasted: 26,
+    tier: 2,
+    ...graded('fall', 'II', 'transferred_hospital'),
+    hospital: 'Pieve di Cadore',
+    transferVehicle: 'Alfa 2',
+    vitals: [
+      { at: 3, hr: 108, sbp: 138, dbp: 84, spo2: 97, rr: 20, gcs: 15 },
+      { at: 18, hr: 92, sbp: 130, dbp: 80, spo2: 98, rr: 16, gcs: 15 },
+    ],
+    injuries: [
+      { kind: 'fracture', bodyRegion: 'ankle', side: 'left', description: 'Non carica, polso pedidio presente' },
+    ],
+    treatments: [done(6, 'ice'), done(11, 'splint')],
+  },
+  {
+    by: 'giulia',
+    bib: '1284',
+    ago: 15,
+    tier: 2,
+    ...graded('collapse', 'II'),
+    vitals: [
+      { at: 1, hr: 138, sbp: 88, dbp: 55, spo2: 96, gcs: 15 },
+      { at: 6, hr: 108, sbp: 112, dbp: 68, spo2: 97, gcs: 15 },
+    ],
+    treatments: [done(2, 'legs_raised')],
+  },
+];
