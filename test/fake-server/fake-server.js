@@ -1,0 +1,46 @@
+import { createKeyring } from '@staffetta/server/sealing/keyring';
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { addAccount } from './accounts.js';
+import { adapterFor } from './adapter.js';
+import { authRoutes } from './auth-routes.js';
+import { createFeed } from './feed.js';
+import { logRoutes } from './log-routes.js';
+import { createLogs } from './logs.js';
+import { participantRoutes } from './participant-routes.js';
+import { createRouter } from './router.js';
+import { createSessions } from './sessions.js';
+import { syncRoutes } from './sync-routes.js';
+import { createTables } from './tables.js';
+import { userRoutes } from './user-routes.js';
+
+const ROUTES = [authRoutes, userRoutes, syncRoutes, participantRoutes, logRoutes];
+
+/**
+ * The server in memory, reached through `adapter`. It decides by the domain's own rules, and test/contract holds it to
+ * the real server's answers. `requests` lists what it was asked.
+ */
+export function createFakeServer({ clock = Date } = {}) {
+  const tables = createTables();
+  const keyring = createKeyring({ dataKey: randomBytes(32), oldDataKeys: [] });
+  const base = { tables, keyring, clock, now: () => new Date(clock.now()).toISOString() };
+  const context = { ...base, feed: createFeed(tables), logs: createLogs(base), sessions: createSessions(base) };
+  const app = createRouter();
+  const requests = [];
+
+  for (const routes of ROUTES) routes(app, context);
+
+  function signedIn(role, details) {
+    const login = {
+      email: `${randomUUID()}@example.org`,
+      password: randomUUID(),
+      fullName: `Test ${role}`,
+      ...details,
+    };
+    const { user, ...tokens } = context.sessions.open(addAccount(context, { role, status: 'approved', ...login }).id);
+
+    return { ...user, ...tokens, password: login.password };
+  }
+
+  return { url: 'https://staffetta.test', adapter: adapterFor(app, requests), clock, tables, requests, signedIn };
+}

@@ -1,0 +1,28 @@
+import { decideAccountChange } from '@staffetta/domain/accounts/account-changes';
+import { reasonSchema, roleSchema } from '@staffetta/domain/accounts/account-schemas';
+import { ApiError } from '@staffetta/server/http/api-error';
+import { parse } from '@staffetta/server/http/parse';
+
+import { onlyFor, requireRow } from './access.js';
+
+const CHANGES = { approve: roleSchema, reject: reasonSchema, suspend: null, restore: null };
+
+export function userRoutes(app, { tables, sessions, logs }) {
+  const withStatus = (status) => tables.all('account').filter((user) => !status || user.status === status);
+
+  app.get('/users', onlyFor('admin'), ({ query }, response) => response.json({ users: withStatus(query.status) }));
+
+  for (const [change, schema] of Object.entries(CHANGES)) {
+    app.post(`/users/:id/${change}`, onlyFor('admin'), ({ params, body, user: admin }, response) => {
+      const user = requireRow(tables, 'account', params.id);
+      const admins = withStatus('approved').filter(({ role }) => role === 'admin').length;
+      const { standing, refusal } = decideAccountChange(user, { change, ...(schema && parse(schema, body)) }, admins);
+
+      if (refusal) throw new ApiError(409, refusal);
+      if (standing.status === 'suspended') sessions.suspend(user.id);
+
+      logs.audit({ actorId: admin.id, action: `user.${change}`, entityId: user.id });
+      response.json({ user: tables.put('account', { ...user, ...standing }) });
+    });
+  }
+}
