@@ -39,7 +39,8 @@ export async function stageSmallRace(server) {
     participants: featuredRunners(new Date(clock.now()).getUTCFullYear()),
   };
   const race = await stageRace(api, admin, plan, stamp());
-  const coordinator = race.people.elena.api;
+  // Afresh each time, since a test may have moved the clock past an access token's life.
+  const signInAs = (key) => api.signIn(race.people[key]);
 
   return {
     ...race,
@@ -55,7 +56,7 @@ export async function stageSmallRace(server) {
       const payload =
         entity === 'event' ? { id: race.event.id, ...fields } : { id: randomUUID(), eventId: race.event.id, ...fields };
 
-      await coordinator.send([outboxItem(entity, op, payload, stamp())]);
+      await (await signInAs('elena')).send([outboxItem(entity, op, payload, stamp())]);
       return payload;
     },
 
@@ -63,7 +64,7 @@ export async function stageSmallRace(server) {
     async addCase(record) {
       const items = caseItems(race, record, { now: clock.now(), newId: randomUUID });
 
-      await race.people[record.by].api.send(items);
+      await (await signInAs(record.by)).send(items);
       return { ...items.at(-1).payload, revision: items.at(-1).id };
     },
 
@@ -74,7 +75,7 @@ export async function stageSmallRace(server) {
 
     /** The records that have reached the coordinator. */
     async records() {
-      const { changes } = await coordinator.pull(race.event.id);
+      const { changes } = await (await signInAs('elena')).pull(race.event.id);
 
       return changes.filter(({ entity, data }) => entity === 'intervention' && data).map(({ data }) => data);
     },
