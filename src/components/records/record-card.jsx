@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { describePatient, dotted } from '@staffetta/domain/records/describe';
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { Card } from '#src/components/card.jsx';
+import { Icon } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { useRecordStrip } from '#src/components/records/use-record-strip.js';
+import { SeverityBadge } from '#src/components/severity-badge.jsx';
+import { StatusStrip } from '#src/components/status-strip.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useNow } from '#src/hooks/use-now.js';
+import { useWords } from '#src/i18n/use-words.js';
+import { ROUTES } from '#src/navigation/routes.js';
+import { selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
+import { selectRow } from '#src/store/view.js';
+
+const MINUTE_MS = 60_000;
+
+function summaryOf({ schwellnus, complaint, complaintNote, outcome }, t) {
+  const reason =
+    complaint === 'other' && complaintNote ? complaintNote : complaint && t(`vocabulary.complaintShort.${complaint}`);
+
+  return (
+    dotted([
+      schwellnus && t(`vocabulary.severity.${schwellnus}`),
+      reason,
+      outcome && t(`vocabulary.outcomeShort.${outcome}`),
+    ]) || t('interventions.nothingYet')
+  );
+}
+
+/** A record in a list. One's own draft opens in the editor, and any other record on its page. */
+export const RecordCard = memo(function RecordCard({ record }) {
+  const words = useWords();
+  const navigation = useNavigation();
+  // Only a draft shows its age. The others need the time just to add the day after midnight.
+  const now = useNow(record.status === 'draft' ? MINUTE_MS : 15 * MINUTE_MS);
+  const strip = useRecordStrip(record, now);
+  const isOwn = useSelector((state) => record.authorId === selectUser(state)?.id);
+  const participant = useSelector((state) => selectRow(state, 'participant', record.participantId));
+  const post = useSelector((state) =>
+    selectIsCoordinator(state) ? selectRow(state, 'station', record.stationId)?.name : null,
+  );
+
+  const { t, format } = words;
+  const patient = describePatient(record, participant, words);
+  const summary = summaryOf(record, t);
+  const time = format.when(record.startedAt, now);
+  const grade = record.schwellnus && t('interventions.class', { severity: record.schwellnus });
+  const route = isOwn && record.status === 'draft' ? ROUTES.editor : ROUTES.record;
+
+  return (
+    <Card
+      footer={<StatusStrip {...strip} />}
+      label={dotted([patient, grade, summary, post, time, strip.label])}
+      onPress={() => navigation.navigate(route, { recordId: record.id })}
+    >
+      <Row gap={2.5}>
+        <SeverityBadge severity={record.schwellnus} />
+        <Column grow gap={0.5}>
+          <Row align="baseline" gap={2}>
+            <Text grow numberOfLines={2} variant="heading">
+              {patient}
+            </Text>
+            <Text tone="secondary" variant="caption">
+              {time}
+            </Text>
+          </Row>
+          <Text numberOfLines={3} tone="secondary" variant="caption">
+            {summary}
+          </Text>
+          {post ? (
+            <Row gap={1}>
+              <Icon name="tent" size={16} tone="secondary" />
+              <Text tone="secondary" variant="caption" weight="semibold">
+                {post}
+              </Text>
+            </Row>
+          ) : null}
+        </Column>
+      </Row>
+    </Card>
+  );
+});

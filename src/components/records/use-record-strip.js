@@ -1,0 +1,44 @@
+import { dotted } from '@staffetta/domain/records/describe';
+import { useSelector } from 'react-redux';
+
+import { useWords } from '#src/i18n/use-words.js';
+import { selectUser } from '#src/store/account-slice.js';
+import { selectSyncState, selectWorkingCopy } from '#src/store/outbox-selectors.js';
+import { selectRow } from '#src/store/view.js';
+
+/** The strip says everything, but has one colour: that of the most pressing thing it says. */
+function lookOf(record, syncState, unfinished) {
+  if (syncState === 'conflict') return { icon: 'call-split', tone: 'danger' };
+  if (syncState === 'refused') return { icon: 'cloud-alert-outline', tone: 'danger' };
+  if (record.locationMissing) return { icon: 'map-marker-off-outline', tone: 'danger' };
+  if (unfinished) return { icon: 'file-edit-outline', tone: 'warning' };
+  if (syncState === 'waiting') return { icon: 'cloud-upload-outline', tone: 'warning' };
+  if (record.status === 'draft') return { icon: 'pencil-outline', tone: 'primary' };
+
+  return { icon: 'cloud-check-outline', tone: 'success' };
+}
+
+/** Where a record stands, as the props of a `StatusStrip`. */
+export function useRecordStrip(record, now) {
+  const { t, format } = useWords();
+  const syncState = useSelector((state) => selectSyncState(state, record.id));
+  const unfinished = useSelector((state) => selectWorkingCopy(state, record.id)?.mode);
+  const sender = useSelector((state) =>
+    record.savedBy === selectUser(state)?.id ? null : selectRow(state, 'person', record.savedBy)?.fullName,
+  );
+
+  const label = dotted([
+    t(`vocabulary.recordStatus.${record.status}`),
+    syncState === 'sent' && sender
+      ? t('interventions.strip.sentBy', { name: sender })
+      : t(`interventions.strip.${syncState}`),
+    record.status === 'draft' &&
+      t('interventions.strip.openFor', {
+        duration: format.duration(Math.max(now - Date.parse(record.startedAt), 60_000)),
+      }),
+    unfinished && t(`interventions.strip.unfinished.${unfinished}`),
+    record.locationMissing && t('interventions.strip.noLocation'),
+  ]);
+
+  return { label, ...lookOf(record, syncState, unfinished) };
+}
