@@ -35,7 +35,8 @@ it('finishes a demo race whose seeding was interrupted, and then seeds no more',
   const { events } = await coordinator.get('/events');
   const { changes } = await coordinator.pull(events[0].id);
   const rowsOf = (wanted) => changes.filter(({ entity }) => entity === wanted).map(({ data }) => data);
-  const kindsOf = (field) => [...new Set(rowsOf('intervention').map((record) => record[field]))].sort().join();
+  const kindsOf = (field) =>
+    [...new Set(rowsOf('intervention').flatMap((record) => record[field] ?? []))].sort().join();
 
   assert.deepEqual([events.length, rowsOf('participant').length, rowsOf('intervention').length], [1, 1480, 19]);
   assert.deepEqual(['tier', 'schwellnus', 'status', 'locationMissing'].map(kindsOf), [
