@@ -6,7 +6,7 @@ export const STATIONS = {
   rifugio: { name: 'PMA Rifugio Alto', type: 'medical_point', lat: 46.5198, lon: 12.0192 },
   forcella: { name: 'Squadra 4', type: 'backpack', lat: 46.5079, lon: 12.0338, radiusM: 1500 },
   passo: { name: 'PMA Passo Lungo', type: 'medical_point', lat: 46.4826, lon: 12.0536 },
-  strada: { name: 'Ambulanza Pian dei Larici', type: 'ambulance', lat: 46.5071, lon: 12.0815 },
+  strada: { name: 'Ambulanza Pocol', type: 'ambulance', lat: 46.5071, lon: 12.0815 },
   lago: { name: 'DAE Ristoro del Lago', type: 'aed', lat: 46.4853, lon: 12.1069 },
   arrivo: { name: 'PMA Arrivo', type: 'medical_point', lat: 46.5369, lon: 12.1389 },
 };

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Staffetta</title>
+    <link rel="icon" href="./icon.svg" />
+    <link rel="stylesheet" href="./desk.css" />
+  </head>
+  <body>
+    <div id="phone"></div>
+    <div id="desk"></div>
+    <script type="module" src="./desk.jsx"></script>
+  </body>
+</html>

@@ -1,0 +1,30 @@
+import { join } from 'node:path';
+import { build, createServer, preview } from 'vite';
+
+const shared = { configFile: join(import.meta.dirname, 'vite.config.js'), logLevel: 'warn', clearScreen: false };
+
+/** The page reaches the server under /api of its own origin. Vite takes the next port when this one is busy. */
+const listening = ({ port, serverUrl }) => ({
+  host: '127.0.0.1',
+  port,
+  proxy: { '/api/': { target: serverUrl, ws: true, rewrite: (path) => path.slice('/api'.length) } },
+});
+
+const running = (vite) => ({ url: vite.resolvedUrls.local[0], stop: () => vite.close() });
+
+/** Serves the sources, and reloads the page as they change. */
+export async function serveSources({ cacheDir, ...address }) {
+  const vite = await createServer({ ...shared, cacheDir, server: listening(address) });
+
+  return running(await vite.listen());
+}
+
+/** A development build, since only that one has React's warnings. */
+export async function buildPreview(outDir) {
+  process.env.NODE_ENV = 'development';
+  await build({ ...shared, mode: 'development', build: { outDir, emptyOutDir: true, minify: false } });
+}
+
+export async function serveBuild({ outDir, ...address }) {
+  return running(await preview({ ...shared, build: { outDir }, preview: listening(address) }));
+}

@@ -1,0 +1,45 @@
+.picker {
+  width: 280px;
+  padding: 20px;
+  border: 0;
+  border-radius: 16px;
+  background: var(--card);
+  color: var(--text);
+  font: 16px var(--bold);
+  &::backdrop {
+    background: #0008;
+  }
+  form {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 16px 8px;
+  }
+  label,
+  input {
+    grid-column: span 2;
+  }
+  label {
+    font-size: 18px;
+  }
+  input {
+    padding: 12px 16px;
+    border: 1px solid var(--border);
+    border-radius: 10px;
+    background: var(--page);
+    color: inherit;
+    font: 28px var(--bold);
+  }
+  button {
+    height: 48px;
+    border: 1px solid var(--primary);
+    border-radius: 10px;
+    background: none;
+    color: var(--primary);
+    font: inherit;
+    cursor: pointer;
+  }
+  button[type='submit'] {
+    background: var(--primary);
+    color: var(--on-primary);
+  }
+}

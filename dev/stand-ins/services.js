@@ -1,0 +1,23 @@
+import { appLifecycle } from '#src/services/app-lifecycle.js';
+import { systemClock } from '#src/services/system-clock.js';
+
+import { DateTimePicker } from './date-time-picker.jsx';
+import { location } from './location.js';
+import { network } from './network.js';
+import { secrets } from './secrets.js';
+import { storage } from './storage.js';
+import { transport } from './transport.js';
+
+export const services = {
+  serverUrl: `${window.location.origin}/api`,
+  transport,
+  clock: systemClock,
+  randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+  secrets,
+  storage,
+  languages: () => navigator.languages,
+  network,
+  lifecycle: appLifecycle,
+  location,
+  DateTimePicker,
+};

@@ -1,0 +1,6 @@
+import { getAdapter } from 'axios';
+
+import { withAirplaneMode } from './airplane-mode.js';
+import { conditions } from './conditions.js';
+
+export const transport = withAirplaneMode(getAdapter('xhr'), () => conditions.get().airplane);
