@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon } from '#src/components/icon.jsx';
+import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
@@ -27,28 +28,32 @@ export function Button({ busy, grow, icon, onPress, size = 'regular', style, tit
   const [press, running] = useSinglePress(onPress);
 
   const { edge, fill, ink } = VARIANTS[variant];
+  const isBare = !fill && !edge;
   const working = !!busy || running;
 
   return (
     <Touchable
       aria-busy={working}
+      aria-label={title}
       style={[
         styles.button,
         styles[size],
         fill && { backgroundColor: colors[fill] },
         edge && { borderColor: colors[edge], borderWidth: 1 },
-        !fill && !edge && styles.bare,
+        isBare && styles.bare,
         grow && styles.grow,
         style,
       ]}
       onPress={busy ? undefined : press}
       {...props}
     >
-      {working ? <ActivityIndicator aria-hidden color={colors[ink]} /> : null}
-      {icon && !working ? <Icon name={icon} size={ICON_SIZES[size]} tone={ink} /> : null}
-      <Text align="center" tone={ink} variant={TEXT_VARIANTS[size]}>
-        {title}
-      </Text>
+      <Row gap={isBare ? 1 : 2} style={[styles.face, working && styles.hidden]}>
+        {icon ? <Icon name={icon} size={ICON_SIZES[size]} tone={ink} /> : null}
+        <Text align="center" tone={ink} variant={TEXT_VARIANTS[size]}>
+          {title}
+        </Text>
+      </Row>
+      {working ? <ActivityIndicator aria-hidden color={colors[ink]} style={StyleSheet.absoluteFill} /> : null}
     </Touchable>
   );
 }
@@ -58,7 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radius.control,
     flexDirection: 'row',
-    gap: space(2),
     justifyContent: 'center',
     minWidth: sizes.target,
     paddingHorizontal: space(4),
@@ -67,6 +71,9 @@ const styles = StyleSheet.create({
   compact: { minHeight: sizes.target },
   regular: { minHeight: sizes.control },
   hero: { borderRadius: radius.card, minHeight: sizes.hero },
-  bare: { gap: space(1), paddingHorizontal: space(1) },
+  face: { flexShrink: 1 },
+  // Hidden but still there, so that the button keeps its size while it works.
+  hidden: { opacity: 0 },
+  bare: { paddingHorizontal: space(1) },
   grow: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, IconDisc } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -7,6 +7,9 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { size, space } from '#src/theme/metrics.js';
+
+// With less room than this for the title, what trails it moves underneath.
+const MIN_TITLE_WIDTH = 104;
 
 /** `trailing` is part of the row. A button of its own goes in `accessory`, since buttons cannot nest. */
 export function ListRow({
@@ -25,6 +28,7 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   const Surface = onPress ? Touchable : View;
   const isChoice = selected !== undefined;
@@ -41,21 +45,23 @@ export function ListRow({
         {...props}
       >
         {icon ? <IconDisc name={icon} tone={tone} /> : leading}
-        <Column grow>
-          <Text variant="heading">{title}</Text>
-          {subtitle ? (
-            <Text tone="secondary" variant="caption">
-              {subtitle}
+        <Row grow wrap style={styles.middle}>
+          <Column style={{ flexBasis: MIN_TITLE_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 }}>
+            <Text variant="heading">{title}</Text>
+            {subtitle ? (
+              <Text tone="secondary" variant="caption">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {typeof trailing === 'string' ? (
+            <Text style={styles.value} tone="secondary" variant="caption">
+              {trailing}
             </Text>
-          ) : null}
-        </Column>
-        {typeof trailing === 'string' ? (
-          <Text style={styles.value} tone="secondary" variant="caption">
-            {trailing}
-          </Text>
-        ) : (
-          trailing
-        )}
+          ) : (
+            trailing
+          )}
+        </Row>
         {selected ? <Icon name="check" tone="primary" /> : null}
         {showsChevron ? <Icon name="chevron-right" tone="secondary" /> : null}
       </Surface>
@@ -74,7 +80,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space(3.5),
     paddingVertical: space(2.5),
   },
-  dense: { paddingVertical: space(2) },
+  dense: { gap: space(2.5), paddingHorizontal: space(3), paddingVertical: space(2) },
+  middle: { columnGap: space(2), rowGap: space(1) },
   highlighted: { backgroundColor: colors.primaryTint },
   value: { maxWidth: '40%', textAlign: 'right' },
 }));

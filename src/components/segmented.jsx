@@ -37,8 +37,8 @@ export function Segmented({ label, onChange, options, value }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   // Segments share the room by the length of their words, and take a second line when large text needs one.
-  track: { backgroundColor: colors.hairline, borderRadius: radius.card, flexDirection: 'row', flexWrap: 'wrap' },
+  track: { backgroundColor: colors.track, borderRadius: radius.card, flexDirection: 'row', flexWrap: 'wrap' },
   segment: { borderRadius: radius.card, flexGrow: 1, minHeight: size.target, minWidth: size.target, padding: 3 },
   face: { borderRadius: radius.card - 3, flexGrow: 1, justifyContent: 'center', paddingHorizontal: space(0.5) },
-  selected: { backgroundColor: colors.card },
+  selected: { backgroundColor: colors.thumb },
 }));

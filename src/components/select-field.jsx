@@ -65,7 +65,7 @@ export function SelectField({ clearable, disabled, onChange, options, placeholde
 
 const useStyles = makeStyles(({ colors }) => ({
   wheel: { color: colors.text, fontFamily: fonts.semibold },
-  // Not quite zero: TalkBack skips a view that is wholly transparent.
-  overlay: { inset: 0, opacity: 0.01, position: 'absolute' },
+  // TalkBack skips a view that is wholly transparent.
+  overlay: { inset: 0, opacity: Platform.OS === 'android' ? 0.01 : 0, position: 'absolute' },
   menu: { backgroundColor: colors.card, color: colors.text, flex: 1, fontFamily: fonts.regular, fontSize: 16 },
 }));

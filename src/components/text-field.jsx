@@ -142,5 +142,5 @@ const useStyles = makeStyles(({ colors }) => ({
   multiline: { maxHeight: 176, minHeight: 96, paddingVertical: space(2.5), textAlignVertical: 'top' },
   beforeSuffix: { paddingRight: 0 },
   icon: { paddingLeft: space(2.5) },
-  unit: { flexShrink: 0, paddingRight: space(2) },
+  unit: { flexShrink: 0, paddingRight: space(1.5) },
 }));

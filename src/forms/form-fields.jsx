@@ -14,8 +14,8 @@ import { describeInvalid } from '#src/forms/describe-invalid.js';
 import { WHOLE_FORM } from '#src/forms/schema-resolver.js';
 import { useFormField } from '#src/forms/use-form-field.js';
 
-export function FormText({ control, messages, name, ...props }) {
-  const { error, onBlur, onChange, ref, value } = useFormField({ control, messages, name });
+export function FormText({ control, messages, name, onChangeText, ...props }) {
+  const { error, onBlur, onChange, ref, value } = useFormField({ control, messages, name, onChange: onChangeText });
 
   return <TextField ref={ref} error={error} value={value} onBlur={onBlur} onChangeText={onChange} {...props} />;
 }
@@ -25,17 +25,12 @@ function Picked({ as: Control, control, messages, name, onChange, ...props }) {
   const scroll = use(ScrollContext);
   const viewRef = useRef(null);
   const required = messages?.default ?? t('common.invalid.not_chosen');
-  const field = useFormField({ control, messages: { required, ...messages }, name });
+  const field = useFormField({ control, messages: { required, ...messages }, name, onChange });
 
   // A failed submit focuses the first wrong field. One that takes no keyboard is scrolled to instead.
   useImperativeHandle(field.ref, () => ({ focus: () => scroll?.scrollTo(viewRef) }), [scroll]);
 
-  function change(value) {
-    field.onChange(value);
-    onChange?.(value);
-  }
-
-  return <Control ref={viewRef} error={field.error} value={field.value} onChange={change} {...props} />;
+  return <Control ref={viewRef} error={field.error} value={field.value} onChange={field.onChange} {...props} />;
 }
 
 export const FormChoice = (props) => <Picked as={ChoiceGrid} {...props} />;

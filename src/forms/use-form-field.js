@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { describeInvalid } from '#src/forms/describe-invalid.js';
 
-/** react-hook-form's `field`, with its `error` in words. */
-export function useFormField({ control, messages, name }) {
+/** react-hook-form's `field`, with its `error` in words. `onChange` hears of a change after the form has it. */
+export function useFormField({ control, messages, name, onChange }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
 
@@ -12,5 +12,10 @@ export function useFormField({ control, messages, name }) {
   // To a schema an empty address is a malformed one; to a person it is one not yet typed.
   const isBlank = code === 'malformed' && field.value === '';
 
-  return { ...field, error: describeInvalid(t, isBlank ? 'required' : code, messages) };
+  function change(value) {
+    field.onChange(value);
+    onChange?.(value);
+  }
+
+  return { ...field, error: describeInvalid(t, isBlank ? 'required' : code, messages), onChange: change };
 }
