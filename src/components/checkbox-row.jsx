@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
-import { Text } from '#src/components/text.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { size, space } from '#src/theme/metrics.js';
 
@@ -22,11 +22,7 @@ export function CheckboxRow({ checked, hint, label, onChange, ...props }) {
       />
       <Column grow>
         <Text weight="semibold">{label}</Text>
-        {hint ? (
-          <Text tone="secondary" variant="caption">
-            {hint}
-          </Text>
-        ) : null}
+        <Caption>{hint}</Caption>
       </Column>
     </Touchable>
   );

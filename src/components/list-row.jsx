@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon, IconDisc } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { size, space } from '#src/theme/metrics.js';
 
@@ -48,11 +48,7 @@ export function ListRow({
         <Row grow wrap style={styles.middle}>
           <Column style={{ flexBasis: MIN_TITLE_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 }}>
             <Text variant="heading">{title}</Text>
-            {subtitle ? (
-              <Text tone="secondary" variant="caption">
-                {subtitle}
-              </Text>
-            ) : null}
+            <Caption>{subtitle}</Caption>
           </Column>
           {typeof trailing === 'string' ? (
             <Text style={styles.value} tone="secondary" variant="caption">

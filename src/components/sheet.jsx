@@ -8,7 +8,7 @@ import { ScrollArea, ScrollContext } from '#src/components/frame/scroll-area.jsx
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
 import { ConfirmHost } from '#src/confirm/confirm-host.jsx';
 import { confirmDiscard } from '#src/confirm/confirm.js';
 import { radius, size, space } from '#src/theme/metrics.js';
@@ -31,11 +31,7 @@ export function Sheet({ children, dirty, footer, onClose, scroll = true, subtitl
           <Text role="heading" variant="title">
             {title}
           </Text>
-          {subtitle ? (
-            <Text tone="secondary" variant="caption">
-              {subtitle}
-            </Text>
-          ) : null}
+          <Caption>{subtitle}</Caption>
         </Column>
         <IconButton icon="close" label={t('common.close')} onPress={close} />
       </Row>

@@ -30,3 +30,8 @@ export function Span({ struck, style, tone, weight, ...props }) {
     />
   );
 }
+
+/** The quiet line under a title. It takes no room when it has nothing to say. */
+export function Caption(props) {
+  return props.children ? <Text tone="secondary" variant="caption" {...props} /> : null;
+}

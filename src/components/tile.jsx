@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '#src/components/card.jsx';
 import { IconDisc } from '#src/components/icon.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
 
 export function Tile({ badge, icon, subtitle, title, tone, ...props }) {
   return (
@@ -14,11 +14,7 @@ export function Tile({ badge, icon, subtitle, title, tone, ...props }) {
       </Row>
       <View>
         <Text variant="heading">{title}</Text>
-        {subtitle ? (
-          <Text tone="secondary" variant="caption">
-            {subtitle}
-          </Text>
-        ) : null}
+        <Caption>{subtitle}</Caption>
       </View>
     </Card>
   );
