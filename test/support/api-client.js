@@ -26,3 +26,10 @@ export function createApiClient(url, accessTokenOf = () => null) {
     post: (path, body, headers) => send('POST', path, body, headers),
   };
 }
+
+/** An answer in a few words to compare: `200`, `409 last_admin`, `422 invalid email:required`. */
+export function outcomeOf({ status, body: { error } }) {
+  const issues = error?.issues?.map(({ path, code }) => `${path}:${code}`) ?? [];
+
+  return [status, error?.code, ...issues].filter(Boolean).join(' ');
+}
