@@ -10,7 +10,7 @@ export default {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|@rneui|immer|react-error-boundary|react-redux|standard-navigation))',
   ],
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/screens/support/setup.js'],
   // React Native loads its modules on first use, so with a cold cache a file's first test also pays for Babel.
   testTimeout: 60_000,
 };

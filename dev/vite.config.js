@@ -17,6 +17,12 @@ export default defineConfig(({ mode }) => ({
     target: 'esnext',
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
-    rolldownOptions: { input: [join(root, 'index.html'), join(root, 'phone.html')] },
+    rolldownOptions: {
+      input: [join(root, 'index.html'), join(root, 'phone.html')],
+      onLog(level, log, report) {
+        // The stack navigator probes for InteractionManager, and does without it.
+        if (log.code !== 'IMPORT_IS_UNDEFINED' || !log.message.includes('InteractionManager')) report(level, log);
+      },
+    },
   },
 }));
