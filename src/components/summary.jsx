@@ -1,0 +1,20 @@
+import { IconDisc } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
+import { size } from '#src/theme/metrics.js';
+
+/** The opening line of a card: how things stand, beside an icon. */
+export function Summary({ icon, message, title, tone }) {
+  return (
+    <Row gap={3}>
+      <IconDisc name={icon} size={size.target} tone={tone} />
+      <Column grow gap={0.5}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Caption>{message}</Caption>
+      </Column>
+    </Row>
+  );
+}

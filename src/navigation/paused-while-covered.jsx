@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { Provider, useStore } from 'react-redux';
+
+function pausing(store, navigation) {
+  let shown = store.getState();
+
+  return {
+    ...store,
+
+    getState() {
+      if (navigation.isFocused()) shown = store.getState();
+
+      return shown;
+    },
+
+    subscribe(listener) {
+      const subscriptions = [store.subscribe(listener), navigation.addListener('focus', listener)];
+
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}
+
+/**
+ * A covered screen stays mounted, and each keystroke in the editor changes the store. So its selectors go on seeing the
+ * state that it last showed, and catch up when it is uncovered. `useWorkspace().store` is never paused.
+ */
+export function PausedWhileCovered({ children, navigation }) {
+  const store = useStore();
+  const paused = useMemo(() => pausing(store, navigation), [navigation, store]);
+
+  return <Provider store={paused}>{children}</Provider>;
+}

@@ -1,0 +1,50 @@
+import { signInSchema } from '@staffetta/domain/accounts/account-schemas';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { BrandHero } from '#src/components/brand-hero.jsx';
+import { Screen } from '#src/components/screen.jsx';
+import { describeError } from '#src/errors/describe-error.js';
+import { schemaResolver } from '#src/forms/schema-resolver.js';
+import { useSinglePress } from '#src/hooks/use-single-press.js';
+import { useAppSession } from '#src/session/session-context.js';
+import { toast } from '#src/toast/toast.js';
+
+import { AccountStanding, isStanding } from './account-standing.jsx';
+import { LanguageSwitch } from './language-switch.jsx';
+import { SignInForm } from './sign-in-form.jsx';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { signIn } = useAppSession();
+  const [failure, setFailure] = useState(null);
+  const form = useForm({
+    defaultValues: { email: '', password: '' },
+    resolver: schemaResolver(signInSchema),
+  });
+  const [submit, busy] = useSinglePress(form.handleSubmit((credentials) => signIn(credentials).catch(showFailure)));
+
+  function showFailure(next) {
+    const isNews = next.status === 401 || (isStanding(next) && next.code !== failure?.code);
+
+    if (isNews || !isStanding(failure)) setFailure(next);
+    else toast(isStanding(next) ? t('auth.unchanged') : describeError(t, next), { tone: 'neutral' });
+  }
+
+  function leaveStanding() {
+    form.reset({ email: form.getValues('email'), password: '' });
+    setFailure(null);
+  }
+
+  return (
+    <Screen gap={4} hero={<BrandHero />}>
+      {isStanding(failure) ? (
+        <AccountStanding busy={busy} refusal={failure} onCheck={submit} onLeave={leaveStanding} />
+      ) : (
+        <SignInForm busy={busy} failure={failure} form={form} onSubmit={submit} />
+      )}
+      <LanguageSwitch />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+
+import { Screen } from '#src/components/screen.jsx';
+import { Caption } from '#src/components/text.jsx';
+import { describeError } from '#src/errors/describe-error.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useWords } from '#src/i18n/use-words.js';
+import { ROUTES } from '#src/navigation/routes.js';
+import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
+import { SyncBanner } from '#src/screens/sync/sync-banner.jsx';
+import { useWorkspace } from '#src/session/session-context.js';
+import { selectUser } from '#src/store/account-slice.js';
+import { selectLink } from '#src/store/link-slice.js';
+import { selectEvents } from '#src/store/view.js';
+import { toast } from '#src/toast/toast.js';
+
+import { EventCard } from './event-card.jsx';
+import { byRelevance } from './event-order.js';
+import { NoEvents } from './no-events.jsx';
+
+export function EventsScreen({ navigation }) {
+  const { t, format } = useWords();
+  const workspace = useWorkspace();
+  const now = useNow();
+  const settingsAction = useSettingsAction();
+  const events = useSelector(selectEvents, shallowEqual);
+  const fullName = useSelector((state) => selectUser(state).fullName);
+  const listedAt = useSelector((state) => state.account.eventsListedAt);
+  const failure = useSelector((state) => selectLink(state).failure);
+
+  useFocusEffect(useCallback(() => void workspace.sync.refresh(), [workspace]));
+
+  function open({ id }) {
+    try {
+      workspace.openEvent(id);
+      navigation.navigate(ROUTES.home);
+    } catch (error) {
+      toast(describeError(t, error), { tone: 'danger' });
+    }
+  }
+
+  return (
+    <Screen
+      actions={[settingsAction]}
+      banners={listedAt ? <SyncBanner /> : null}
+      subtitle={fullName}
+      title={t('events.title')}
+    >
+      {[...events].sort(byRelevance).map((event) => (
+        <EventCard key={event.id} event={event} now={now} onPress={() => open(event)} />
+      ))}
+      {events.length === 0 ? <NoEvents failure={failure} listed={!!listedAt} /> : null}
+      {failure && listedAt ? (
+        <Caption align="center">{t('events.listedAt', { when: format.when(listedAt, now) })}</Caption>
+      ) : null}
+    </Screen>
+  );
+}

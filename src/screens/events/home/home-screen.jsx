@@ -1,0 +1,63 @@
+import { shallowEqual, useSelector } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { Grid } from '#src/components/layout/grid.jsx';
+import { Screen } from '#src/components/screen.jsx';
+import { useNow } from '#src/hooks/use-now.js';
+import { useWords } from '#src/i18n/use-words.js';
+import { ROUTES } from '#src/navigation/routes.js';
+import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
+import { SyncTile } from '#src/screens/sync/sync-tile.jsx';
+import { selectIsCoordinator } from '#src/store/account-slice.js';
+import { selectEvent } from '#src/store/view.js';
+
+import { describeDates } from '../describe-dates.js';
+import { ClockNotice } from './clock-notice.jsx';
+import { PostCard } from './post-card.jsx';
+import { RecordsTile } from './records-tile.jsx';
+import { ReviewsTile } from './reviews-tile.jsx';
+import { UnfinishedRecords } from './unfinished-records.jsx';
+
+export function HomeScreen({ navigation }) {
+  const words = useWords();
+  const now = useNow();
+  const settingsAction = useSettingsAction();
+  const event = useSelector(selectEvent, shallowEqual);
+  const isCoordinator = useSelector(selectIsCoordinator);
+
+  const { t } = words;
+
+  if (!event) {
+    return (
+      <Screen actions={[settingsAction]} title={t('common.appName')}>
+        <EmptyState
+          action={{ onPress: () => navigation.popToTop(), title: t('home.unassigned.action') }}
+          icon="account-off-outline"
+          message={t('home.unassigned.message')}
+          title={t('home.unassigned.title')}
+          tone="warning"
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen actions={[settingsAction]} subtitle={describeDates(event, now, words)} title={event.name}>
+      <PostCard status={event.status} />
+      <Button
+        icon="plus"
+        size="hero"
+        title={t('home.newIntervention')}
+        onPress={() => navigation.navigate(ROUTES.editor)}
+      />
+      <ClockNotice />
+      <Grid>
+        <RecordsTile now={now} />
+        <SyncTile />
+        {isCoordinator ? <ReviewsTile /> : null}
+      </Grid>
+      <UnfinishedRecords />
+    </Screen>
+  );
+}

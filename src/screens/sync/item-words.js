@@ -1,0 +1,73 @@
+import { operationOf } from '@staffetta/domain/operations/index';
+import { describePatient, dotted } from '@staffetta/domain/records/describe';
+import { shallowEqual, useSelector } from 'react-redux';
+
+import { describeError } from '#src/errors/describe-error.js';
+import { useWords } from '#src/i18n/use-words.js';
+import { confirmedTable } from '#src/store/tables.js';
+import { selectRow } from '#src/store/view.js';
+
+const patientOf = (record, rowOf, words) => describePatient(record, rowOf('participant', record.participantId), words);
+
+/** A new entity adds a line here, and words for each of its ops under `sync.item`. */
+const ENTITIES = {
+  intervention: { icon: 'clipboard-text-outline', name: patientOf },
+  event: { icon: 'calendar-outline', name: ({ name }) => name },
+  station: { icon: 'tent', name: ({ name }) => name },
+  vehicle: { icon: 'ambulance', name: ({ callSign }) => callSign },
+  participant: { icon: 'run', name: ({ bib, name }) => dotted([bib, name]) },
+  assignment: { icon: 'account-group-outline', name: ({ userId }, rowOf) => rowOf('person', userId)?.fullName },
+  review: {
+    icon: 'clipboard-check-outline',
+    name({ entityId }, rowOf, words) {
+      const record = rowOf('intervention', entityId);
+
+      return record && patientOf(record, rowOf, words);
+    },
+  },
+};
+
+// An item held for review was refused, so its payload can be anything.
+const textFields = (payload) =>
+  Object.fromEntries(Object.entries(payload ?? {}).filter(([, value]) => typeof value === 'string'));
+
+/** An item as `{ icon, action, subject }`: "Closed record", "58 · Sara D'Amico". The subject is null when unknown. */
+export function describeItem(item, rowOf, words) {
+  if (!operationOf(item ?? {})) {
+    return { icon: 'help-circle-outline', action: words.t('sync.item.unknown'), subject: null };
+  }
+
+  const { icon, name } = ENTITIES[item.entity];
+  const fields = textFields(item.payload);
+  const subject = name({ ...rowOf(item.entity, fields.id), ...fields }, rowOf, words) || null;
+
+  return { icon, action: words.t(`sync.item.${item.entity}.${item.op}`), subject };
+}
+
+/** `describeItem` over the rows of an event, by default the open one. */
+export function useItemWords(item, eventId) {
+  const words = useWords();
+
+  return useSelector((state) => {
+    const event = eventId ?? state.account.eventId;
+    // What the outbox deletes is hidden from the view, and still has its name among the confirmed rows.
+    const rowOf = (entity, id) =>
+      selectRow(state, entity, id, event) ?? confirmedTable(state.rows, event, entity).get(id);
+
+    return describeItem(item, rowOf, words);
+  }, shallowEqual);
+}
+
+function describeIssue(t, { path, code }) {
+  const label = t(`record.field.${path.split('.')[0].replace('participantId', 'patient')}`, { defaultValue: '' });
+  const value = t([`errors.issues.${code}`, 'errors.issues.malformed']);
+
+  return label ? t('common.labelled', { label, value }) : value;
+}
+
+/** Why the server refused an item, with a line for each fault of an invalid one. */
+export function describeRefusal(t, error) {
+  const issues = error.code === 'invalid' ? (error.issues ?? []) : [];
+
+  return [describeError(t, error), ...new Set(issues.map((issue) => `• ${describeIssue(t, issue)}`))].join('\n');
+}

@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectRefused } from '#src/store/outbox-selectors.js';
+
+/** One record refused three times for the same end is one line, as it is one in the pending counter. */
+const selectLatestRefusals = createSelector([selectRefused], (refused) => [
+  ...new Map(
+    refused.map((entry) => [[entry.item.entity, entry.item.payload.id, entry.decision?.outcome].join(), entry]),
+  ).values(),
+]);
+
+/** What the server did not accept, and no coordinator has dealt with yet. */
+export const selectHeld = createSelector([selectLatestRefusals], (refused) =>
+  refused.filter(({ decision }) => !decision),
+);
+
+export const selectHeldCount = (state) => selectHeld(state).length;
+
+export const selectDecided = createSelector([selectLatestRefusals], (refused) =>
+  refused.filter(({ decision }) => decision).reverse(),
+);

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Tile } from '#src/components/tile.jsx';
+import { ROUTES } from '#src/navigation/routes.js';
+
+import { useOutboxSummary } from './use-outbox-summary.js';
+
+export function SyncTile() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, title, tone } = useOutboxSummary();
+
+  return (
+    <Tile
+      icon={icon}
+      subtitle={title}
+      title={t('sync.title')}
+      tone={tone}
+      onPress={() => navigation.navigate(ROUTES.sync)}
+    />
+  );
+}

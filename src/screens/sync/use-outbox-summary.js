@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { selectPendingCount } from '#src/store/outbox-selectors.js';
+
+import { selectHeldCount } from './sync-selectors.js';
+
+/** The pending counter as `{ icon, tone, title, message }`. It never says "everything sent" over a refusal. */
+export function useOutboxSummary() {
+  const { t } = useTranslation();
+  const count = useSelector(selectPendingCount);
+  const held = useSelector(selectHeldCount);
+
+  if (count > 0) {
+    const message = t('sync.pendingHint', { count });
+
+    return { icon: 'cloud-upload-outline', tone: 'warning', title: t('sync.pending', { count }), message };
+  }
+
+  if (held > 0) {
+    const title = t('sync.held', { count: held });
+
+    return { icon: 'cloud-alert-outline', tone: 'danger', title, message: t('sync.heldHint') };
+  }
+
+  return { icon: 'cloud-check-outline', tone: 'success', title: t('sync.allSent'), message: t('sync.allSentHint') };
+}
