@@ -12,7 +12,8 @@ async function serve() {
   const services = await openServices(process.env);
   const { pool, settings, log } = services;
   const server = createServer(services);
-  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // Listening for good, since under npm one Ctrl-C arrives twice.
+  const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
   await registerDataKey(pool, createKeyring(settings));
   await once(server.listen(settings.port, settings.host), 'listening');

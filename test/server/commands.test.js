@@ -71,7 +71,9 @@ describe("the server's commands", () => {
 
     await once(request, 'continue');
     server.child.kill('SIGTERM');
-    await server.nextLog();
+    assert.match((await server.nextLog()).msg, /Phones need HTTPS/);
+    assert.match((await server.nextLog()).msg, /Finishing/);
+    server.child.kill('SIGTERM');
     const [response] = await once(request.end('{"email":"anna@example.org","password":"x"}'), 'response');
 
     assert.equal(response.resume().statusCode, 401);

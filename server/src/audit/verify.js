@@ -14,6 +14,7 @@ async function* pagesOf(db, { table, columns }) {
 
     // Nobody awaits it when the walk stops at a fault.
     next.catch(() => {});
+    // The pool sends a query on the next tick, which hashing would otherwise hold up.
     await new Promise(process.nextTick);
     yield rows;
     ({ rows } = await next);
