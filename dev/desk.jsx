@@ -13,5 +13,5 @@ if (wide.matches) {
   document.getElementById('phone').append(frame);
 } else {
   wide.addEventListener('change', () => location.reload());
-  import('./phone.js');
+  import('./phone.js').then(({ startPhone }) => startPhone());
 }

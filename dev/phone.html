@@ -9,6 +9,10 @@
   </head>
   <body>
     <div id="phone"></div>
-    <script type="module" src="./phone.js"></script>
+    <script type="module">
+      import { startPhone } from './phone.js';
+
+      startPhone();
+    </script>
   </body>
 </html>

@@ -7,6 +7,7 @@ import { createSession } from '#src/session/session.js';
 import { createFakeServer } from '../../fake-server/fake-server.js';
 import { createManualClock } from '../../support/memory-device.js';
 import { stageSmallRace } from '../../support/small-race.js';
+import { startAppProcess } from './app-process.js';
 import { createTestPhone } from './test-phone.jsx';
 
 /** The small race on a fake `server` of its own, whose clock stands still at `now` until a phone advances it. */
@@ -19,9 +20,12 @@ export async function stageFakeRace(now = '2027-06-12T12:30:00Z') {
 /** Renders the whole app on a new phone: signed in as `user`, or signed out without one. */
 export async function renderApp(race, user, { locale = 'en', ...options } = {}) {
   const phone = createTestPhone(race.server, { locale, ...options });
+  let running;
 
   async function launch() {
-    const App = createApp(phone.services);
+    running = startAppProcess(phone.services);
+
+    const App = createApp(running.services);
 
     await renderAsync(<App />);
   }
@@ -40,6 +44,7 @@ export async function renderApp(race, user, { locale = 'en', ...options } = {}) 
     ...phone,
     t: createI18n(locale).t,
     async relaunch() {
+      running.kill();
       await screen.unmountAsync();
       await launch();
     },
