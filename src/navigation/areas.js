@@ -1,7 +1,10 @@
 import { FIELD_ROLES } from '@staffetta/domain/accounts/roles';
 
 import { authScreens } from '#src/screens/auth/screens.js';
+import { editorScreens } from '#src/screens/editor/screens.js';
 import { eventScreens } from '#src/screens/events/screens.js';
+import { interventionScreens } from '#src/screens/interventions/screens.js';
+import { reviewScreens } from '#src/screens/review/screens.js';
 import { settingsScreens } from '#src/screens/settings/screens.js';
 import { syncScreens } from '#src/screens/sync/screens.js';
 import { selectUser } from '#src/store/account-slice.js';
@@ -12,8 +15,8 @@ import { ROUTES } from './routes.js';
 export const SIGNED_OUT_SCREENS = { ...authScreens };
 
 const everyone = { ...eventScreens, ...settingsScreens, ...syncScreens };
-const operator = { ...everyone };
-const coordinator = { ...operator };
+const operator = { ...everyone, ...editorScreens, ...interventionScreens };
+const coordinator = { ...operator, ...reviewScreens };
 
 export const SCREENS_BY_ROLE = { operator, coordinator, admin: everyone, auditor: everyone };
 

@@ -5,3 +5,6 @@ export * from './errors.js';
 export * from './events.js';
 export * from './settings.js';
 export * from './sync.js';
+export * from './review.js';
+export * from './editor.js';
+export * from './roster-search.js';

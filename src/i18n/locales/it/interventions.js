@@ -12,4 +12,98 @@ export const interventions = {
     noLocation: 'senza posizione',
     unfinished: { amend: 'rettifica da completare', takeover: 'chiusura da completare' },
   },
+
+  unknownPerson: 'Nome non disponibile',
+  quoted: '«{{text}}»',
+
+  pull: {
+    downloading: 'Scaricamento dei dati della gara…',
+    notDownloaded: 'Dati della gara non ancora scaricati',
+    partial: 'Elenco parziale: lo scaricamento non è finito',
+    asOf: 'Ultimo aggiornamento: {{time}}',
+  },
+
+  list: {
+    title: 'Interventi',
+    scope: { all: 'Tutte le postazioni', post: 'I miei e quelli di {{post}}', own: 'I miei' },
+    search: 'Pettorale o nome',
+    byStatus: 'Filtra per stato',
+    byClass: 'Filtra per classe',
+    status: { all: 'Tutte', draft: 'Bozze', closed: 'Chiuse', amended: 'Rettificate' },
+    new: 'Nuovo intervento',
+    empty: 'Ancora nessun intervento',
+    emptyHint: 'Tocca «Nuovo intervento» per aprire la prima scheda. Funziona anche senza rete.',
+    noMatch: 'Nessuna scheda trovata',
+    noMatchHint: 'Controlla il pettorale o il nome, oppure togli i filtri.',
+    showAll: 'Mostra tutte le schede',
+  },
+
+  page: {
+    title: 'Intervento',
+    age_one: '{{count}} anno',
+    age_other: '{{count}} anni',
+    recordedBib: 'pettorale in scheda {{bib}}',
+    trendSign: 'Parametro nel grafico',
+    timeline: 'Cronologia',
+    careBegan: 'Presa in carico',
+    atc: 'ATC {{code}}',
+    origin: 'Operatore, luogo e orari',
+    author: 'Compilata da',
+    noPost: 'Nessuna assegnata',
+    postRemoved: 'Non più in elenco',
+    noFix: 'Non rilevata',
+    accuracy: 'Precisione',
+    edit: {
+      amend: 'Rettifica',
+      resume: 'Riprendi la rettifica',
+      continue: 'Continua la bozza',
+      takeOver: 'Chiudi questa bozza',
+    },
+    gone: 'Scheda non disponibile',
+    goneHint: 'È stata scartata, oppure non è più tra quelle che puoi vedere.',
+    goBack: 'Torna indietro',
+  },
+
+  versions: {
+    title: 'Versioni',
+    numbered: 'Versione {{version}}',
+    rival: 'Versione parallela',
+    received: 'ricevuta {{time}}',
+    settles: 'Risolve il conflitto: «{{text}}»',
+    standing: {
+      current: 'In vigore',
+      waiting: 'Da inviare',
+      refused: 'Invio rifiutato',
+      conflict: 'In conflitto',
+      settled: 'Conflitto risolto',
+    },
+    showDrafts_one: 'Mostra {{count}} salvataggio in bozza',
+    showDrafts_other: 'Mostra {{count}} salvataggi in bozza',
+    hideDrafts: 'Nascondi i salvataggi in bozza',
+    loading: 'Caricamento delle versioni precedenti…',
+    needSignal: 'Qui vedi solo le versioni note a questo telefono. Per le precedenti serve la rete.',
+    failed: 'Versioni precedenti non caricate',
+  },
+
+  change: { changed: 'da', to: 'a', added: 'voce aggiunta:', removed: 'voce rimossa:', none: 'Contenuto invariato' },
+
+  fate: {
+    pending: { conflict: 'La tua versione è in conflitto', refused: 'Il tuo invio è stato rifiutato' },
+    pendingHint: {
+      conflict:
+        'La scheda è stata modificata anche da un altro telefono. Le due versioni sono al sicuro: deciderà il coordinatore.',
+      refused: 'Quello che hai scritto resta su questo telefono. Avvisa il coordinatore.',
+    },
+    decided: {
+      accepted: 'Il coordinatore ha accettato il tuo invio',
+      dismissed: 'Il coordinatore ha archiviato il tuo invio senza applicarlo',
+      settled: 'Il coordinatore ha risolto il conflitto',
+      superseded: 'Un invio successivo ha sostituito quello rifiutato',
+    },
+    cause: 'Causa del rifiuto: {{cause}}',
+    toReview: {
+      conflict: 'Questa scheda ha versioni in conflitto',
+      refused: 'Un invio di questa scheda è stato rifiutato',
+    },
+  },
 };

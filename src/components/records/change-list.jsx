@@ -1,0 +1,50 @@
+import { changesBetween } from '@staffetta/domain/records/changes';
+import { describeChange } from '@staffetta/domain/records/describe-change';
+import { View } from 'react-native';
+
+import { Column } from '#src/components/layout/column.jsx';
+import { useRowLookup } from '#src/components/records/use-row-lookup.js';
+import { Span, Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+
+/** What changed from one revision to another. Words go with the strike and the bold, which a screen reader skips. */
+export function ChangeList({ from, to }) {
+  const words = useWords();
+  const { participantOf } = useRowLookup();
+
+  const { t } = words;
+  const changes = changesBetween(from, to);
+
+  if (changes.length === 0) {
+    return (
+      <Text tone="secondary" variant="caption">
+        {t('interventions.change.none')}
+      </Text>
+    );
+  }
+
+  return (
+    <Column gap={2}>
+      {changes.map((change) => {
+        const { after, before, label } = describeChange(change, words, participantOf);
+
+        return (
+          <View key={change.key} accessible>
+            <Text tone="secondary" variant="small">
+              {label}
+            </Text>
+            <Text tone="secondary" variant="label" weight="regular">
+              {t(`interventions.change.${change.type}`)} {before ? <Span struck>{before}</Span> : null}
+              {before && after ? ` ${t('interventions.change.to')} ` : null}
+              {after ? (
+                <Span tone="text" weight="bold">
+                  {after}
+                </Span>
+              ) : null}
+            </Text>
+          </View>
+        );
+      })}
+    </Column>
+  );
+}

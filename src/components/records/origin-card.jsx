@@ -1,0 +1,45 @@
+import { describeField, dotted } from '@staffetta/domain/records/describe';
+
+import { Badge } from '#src/components/badge.jsx';
+import { Card } from '#src/components/card.jsx';
+import { useRowLookup } from '#src/components/records/use-row-lookup.js';
+import { ValueRow } from '#src/components/value-row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+
+/** Where, when and by whom a record was made. */
+export function OriginCard({ record }) {
+  const words = useWords();
+  const { nameOf, rowOf } = useRowLookup();
+
+  const { t, format } = words;
+  const profession = rowOf('person', record.authorId)?.profession;
+  const post = record.stationId && (rowOf('station', record.stationId)?.name ?? t('interventions.page.postRemoved'));
+
+  return (
+    <Card gap={0.5} title={t('interventions.page.origin')}>
+      <ValueRow
+        label={t('interventions.page.author')}
+        value={dotted([nameOf(record.authorId), profession && t(`vocabulary.profession.${profession}`)])}
+      />
+      <ValueRow label={t('record.field.stationId')} value={post ?? t('interventions.page.noPost')} />
+      {['startedAt', 'closedAt']
+        .filter((field) => record[field])
+        .map((field) => (
+          <ValueRow key={field} label={t(`record.field.${field}`)} value={describeField(field, record[field], words)} />
+        ))}
+      <ValueRow
+        label={t('record.field.location')}
+        value={
+          record.locationMissing ? (
+            <Badge icon="map-marker-off-outline" label={t('interventions.page.noFix')} tone="danger" />
+          ) : (
+            format.coordinates(record)
+          )
+        }
+      />
+      {!record.locationMissing && record.accuracyM != null ? (
+        <ValueRow label={t('interventions.page.accuracy')} value={`± ${format.distance(record.accuracyM)}`} />
+      ) : null}
+    </Card>
+  );
+}

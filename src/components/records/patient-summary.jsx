@@ -1,0 +1,75 @@
+import { describePatient, dotted } from '@staffetta/domain/records/describe';
+import { useSelector } from 'react-redux';
+
+import { Badge } from '#src/components/badge.jsx';
+import { Card } from '#src/components/card.jsx';
+import { Divider } from '#src/components/divider.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { SeverityBadge } from '#src/components/severity-badge.jsx';
+import { Text } from '#src/components/text.jsx';
+import { ValueRow } from '#src/components/value-row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { selectRow } from '#src/store/view.js';
+
+const SEVERITY_TONES = { I: 'success', II: 'warning', III: 'danger', IV: 'danger' };
+const DETAILS = ['complaintNote', 'allergies', 'hospital', 'transferVehicle'];
+
+/** Who the patient is, what was wrong and how it ended. */
+export function PatientSummary({ footer, record }) {
+  const words = useWords();
+  const participant = useSelector((state) => selectRow(state, 'participant', record.participantId));
+
+  const { t } = words;
+  const { bib, careRefused, complaint, outcome, schwellnus } = record;
+  const details = DETAILS.filter((field) => record[field]);
+  const about = dotted([
+    participant?.sex && t(`vocabulary.sex.${participant.sex}`),
+    participant?.birthYear &&
+      t('interventions.page.age', { count: new Date(record.startedAt).getFullYear() - participant.birthYear }),
+    participant && bib && bib !== participant.bib && t('interventions.page.recordedBib', { bib }),
+    participant && record.patientDescription,
+    t(`vocabulary.tier.${record.tier}`),
+  ]);
+
+  return (
+    <Card footer={footer} gap={2.5}>
+      <Row gap={2.5}>
+        <SeverityBadge severity={schwellnus} />
+        <Column grow>
+          <Text role="heading" variant="title">
+            {participant?.name ?? describePatient(record, null, words)}
+          </Text>
+          <Text tone="secondary" variant="caption">
+            {about}
+          </Text>
+        </Column>
+      </Row>
+      <Row wrap gap={1.5}>
+        {schwellnus ? (
+          <Badge label={t(`vocabulary.severity.${schwellnus}`)} tone={SEVERITY_TONES[schwellnus]} />
+        ) : (
+          <Badge label={t('common.severityUnset')} tone="neutral" />
+        )}
+        {complaint ? <Badge label={t(`vocabulary.complaint.${complaint}`)} /> : null}
+        {outcome ? <Badge label={t(`vocabulary.outcomeShort.${outcome}`)} /> : null}
+        {careRefused ? (
+          <Badge icon="hand-back-left-outline" label={t('record.field.careRefused')} tone="warning" />
+        ) : null}
+      </Row>
+      {details.length > 0 ? (
+        <Column gap={0.5}>
+          <Divider />
+          {details.map((field) => (
+            <ValueRow
+              key={field}
+              label={t(`record.field.${field}`)}
+              stacked={field === 'complaintNote'}
+              value={record[field]}
+            />
+          ))}
+        </Column>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import { describeEntry } from '@staffetta/domain/records/describe';
+import { inTimeOrder, timelineOf } from '@staffetta/domain/records/timeline';
+import { Fragment } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Card } from '#src/components/card.jsx';
+import { Icon } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { typography } from '#src/theme/typography.js';
+
+const TIME_WIDTH = 40;
+const LIST_ICONS = { vitals: 'heart-pulse', treatments: 'bandage', medications: 'pill' };
+const OUTCOME_ICONS = {
+  returned_to_race: 'run',
+  withdrawn: 'flag-remove-outline',
+  transferred_hospital: 'exit-to-app',
+};
+
+function momentsOf(record, words) {
+  const { t } = words;
+  const { closedAt, outcome, startedAt } = record;
+
+  return inTimeOrder(
+    [
+      { key: 'start', at: startedAt, icon: 'clock-start', text: t('interventions.page.careBegan') },
+      ...timelineOf(record).map(({ key, at, list, entry }) => ({
+        key,
+        at,
+        icon: LIST_ICONS[list],
+        text: describeEntry(list, entry, words),
+        detail: entry.atcCode && t('interventions.page.atc', { code: entry.atcCode }),
+      })),
+      closedAt && {
+        key: 'end',
+        at: closedAt,
+        icon: OUTCOME_ICONS[outcome] ?? 'clock-end',
+        text: t(`vocabulary.outcome.${outcome}`),
+      },
+    ].filter(Boolean),
+  );
+}
+
+export function TimelineCard({ record }) {
+  const words = useWords();
+  const { fontScale } = useWindowDimensions();
+
+  const { t, format } = words;
+  const moments = momentsOf(record, words);
+  const days = moments.map(({ at }) => format.date(at));
+  const spansDays = days[0] !== days.at(-1);
+
+  return (
+    <Card gap={2.5} title={t('interventions.page.timeline')}>
+      {moments.map(({ at, detail, icon, key, text }, index) => (
+        <Fragment key={key}>
+          {spansDays && days[index] !== days[index - 1] ? (
+            <Text tone="secondary" variant="small">
+              {days[index]}
+            </Text>
+          ) : null}
+          <Row accessible align="flex-start" gap={2}>
+            <Text style={[styles.time, { minWidth: TIME_WIDTH * fontScale }]} tone="secondary" variant="caption">
+              {format.time(at)}
+            </Text>
+            <Icon name={icon} size={21} tone="primary" />
+            <Column grow>
+              <Text>{text}</Text>
+              {detail ? (
+                <Text tone="secondary" variant="caption">
+                  {detail}
+                </Text>
+              ) : null}
+            </Column>
+          </Row>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ time: { flexShrink: 0, lineHeight: typography.body.lineHeight } });

@@ -1,0 +1,102 @@
+import { dotted } from '@staffetta/domain/records/describe';
+import { SHOWN_SIGNS, trendOf } from '@staffetta/domain/records/trend';
+import { useState } from 'react';
+
+import { Card } from '#src/components/card.jsx';
+import { ChoiceGrid } from '#src/components/choice-grid.jsx';
+import { Icon } from '#src/components/icon.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { TrendChart } from '#src/components/records/trend-chart.jsx';
+import { Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+
+const LEVEL_ICONS = { high: 'triangle', low: 'triangle-down' };
+const MOST_IN_A_ROW = 4;
+
+const pointsOf = ({ series }) => series.flatMap(({ points }) => points);
+const shareOutOfRange = (chart) => pointsOf(chart).filter(({ level }) => level).length / pointsOf(chart).length;
+
+/** A chart for each sign that was taken more than once. */
+function chartsOf(record) {
+  const trend = trendOf(record);
+
+  return SHOWN_SIGNS.map((shown) => ({
+    sign: shown,
+    series: trend.filter(({ sign }) => (shown === 'bp' ? ['sbp', 'dbp'].includes(sign) : sign === shown)),
+  })).filter(({ series }) => series.some(({ points }) => points.length > 1));
+}
+
+function spokenTrend(series, { t, format }) {
+  const spokenPoint = (sign, { at, level, mark, value }) =>
+    [
+      format.time(at),
+      mark ? t(`vocabulary.mark.${mark}`) : format.plain(value),
+      !mark && level && t(`vocabulary.${level}.${sign}`),
+    ]
+      .filter(Boolean)
+      .join(' ');
+
+  return dotted(
+    series.map(({ sign, points }) =>
+      t('common.labelled', {
+        label: t(`vocabulary.vital.${sign}`),
+        value: points.map((point) => spokenPoint(sign, point)).join('; '),
+      }),
+    ),
+  );
+}
+
+/** Opens on the sign that was most often out of range. */
+export function TrendCard({ record }) {
+  const words = useWords();
+  const [chosen, setChosen] = useState(null);
+
+  const { t } = words;
+  const charts = chartsOf(record);
+
+  if (charts.length === 0) return null;
+
+  const chart =
+    charts.find(({ sign }) => sign === chosen) ??
+    charts.reduce((worst, next) => (shareOutOfRange(next) > shareOutOfRange(worst) ? next : worst));
+  const levels = Object.keys(LEVEL_ICONS).filter((level) =>
+    pointsOf(chart).some((point) => point.level === level && !point.mark),
+  );
+
+  return (
+    <Card
+      gap={2.5}
+      title={t(`vocabulary.vital.${chart.sign}`)}
+      trailing={
+        <Row gap={2.5}>
+          {levels.map((level) => (
+            <Row key={level} aria-hidden gap={1}>
+              <Icon name={LEVEL_ICONS[level]} size={12} tone="warning" />
+              <Text tone="warning" variant="small">
+                {t(`vocabulary.${level}.${chart.sign}`)}
+              </Text>
+            </Row>
+          ))}
+          <Text tone="secondary" variant="small">
+            {t(`vocabulary.vitalUnit.${chart.sign}`)}
+          </Text>
+        </Row>
+      }
+    >
+      <TrendChart label={spokenTrend(chart.series, words)} series={chart.series} />
+      {charts.length > 1 ? (
+        <ChoiceGrid
+          columns={Math.ceil(charts.length / Math.ceil(charts.length / MOST_IN_A_ROW))}
+          options={charts.map(({ sign }) => ({
+            label: t(`vocabulary.vitalShort.${sign}`),
+            spokenLabel: t(`vocabulary.vital.${sign}`),
+            value: sign,
+          }))}
+          spokenLabel={t('interventions.page.trendSign')}
+          value={chart.sign}
+          onChange={setChosen}
+        />
+      ) : null}
+    </Card>
+  );
+}

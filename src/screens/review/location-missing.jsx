@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Notice } from '#src/components/notice.jsx';
+import { OriginCard } from '#src/components/records/origin-card.jsx';
+import { RecordCard } from '#src/components/records/record-card.jsx';
+import { selectRow } from '#src/store/view.js';
+
+import { patientOf } from './patient-of.js';
+
+const icon = 'map-marker-off-outline';
+
+function Body({ review }) {
+  const { t } = useTranslation();
+  const record = useSelector((state) => selectRow(state, 'intervention', review.entityId));
+
+  return (
+    <>
+      {review.status === 'open' ? (
+        <Notice icon={icon} message={t('review.locationMissing.hint')} tone="warning" />
+      ) : null}
+      {record ? <RecordCard record={record} /> : null}
+      {record ? <OriginCard record={record} /> : null}
+    </>
+  );
+}
+
+export const locationMissing = {
+  icon,
+  tone: 'warning',
+  describe: ({ entityId }, rowOf, words) => ({
+    title: words.t('review.locationMissing.title'),
+    subject: patientOf(rowOf('intervention', entityId), rowOf, words),
+  }),
+  Body,
+  decisions: (_review, t) => [
+    {
+      op: 'dismiss',
+      title: t('review.seen.action'),
+      hint: t('review.locationMissing.noteHint'),
+      done: t('review.seen.done'),
+    },
+  ],
+};

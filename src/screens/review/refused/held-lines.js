@@ -1,0 +1,85 @@
+import { instant } from '@staffetta/domain/fields';
+import { dotted } from '@staffetta/domain/records/describe';
+
+// A held item can be any JSON. Its keys and values are only ever looked up as own properties, never passed to t().
+const BOOKKEEPING = ['id', 'eventId', 'baseRevision', 'settles', 'formularyId'];
+const LABELS = ['record.field', 'record.entryField', 'vocabulary.vital', 'review.refused.field'];
+
+const VOCABULARIES = {
+  bodyRegion: 'region',
+  complaint: 'complaint',
+  outcome: 'outcome',
+  patientKind: 'patientKind',
+  route: 'route',
+  sex: 'sex',
+  side: 'side',
+  status: 'eventStatus',
+  tempSite: 'tempSite',
+  tier: 'tier',
+  type: 'stationType',
+  unit: 'unit',
+};
+const KIND_VOCABULARIES = { injuries: 'injury', pathologies: 'pathology', treatments: 'treatment' };
+
+const REFERENCES = {
+  participantId: ['participant', ({ bib, name }) => dotted([bib, name])],
+  stationId: ['station', ({ name }) => name],
+  userId: ['person', ({ fullName }) => fullName],
+  vehicleId: ['vehicle', ({ callSign }) => callSign],
+};
+
+const own = (table, key) => (Object.hasOwn(table, key) ? table[key] : undefined);
+const wordIn = (t, table, key) => own(t(table, { returnObjects: true }), key);
+const isObject = (value) => value !== null && typeof value === 'object' && !Array.isArray(value);
+
+function vocabularyOf(field, parent) {
+  if (parent === 'marks') return 'mark';
+
+  return field === 'kind' ? own(KIND_VOCABULARIES, parent) : own(VOCABULARIES, field);
+}
+
+function describePlain(value, [field, parent], { rowOf, words: { t, format } }) {
+  const [entity, nameOf] = own(REFERENCES, field) ?? [];
+  const vocabulary = vocabularyOf(field, parent);
+  const word = vocabulary && wordIn(t, `vocabulary.${vocabulary}`, value);
+
+  if (entity) return nameOf(rowOf(entity, value) ?? {}) || t('review.refused.notInEvent');
+  if (word) return word;
+  if (field === 'schwellnus') return dotted([String(value), wordIn(t, 'vocabulary.severity', value)]);
+  if (typeof value === 'boolean') return t(value ? 'record.yes' : 'record.no');
+  if (typeof value === 'number') return format.plain(value);
+
+  return instant.safeParse(value).success ? format.dateTime(value) : value;
+}
+
+function describeValue(value, path, context) {
+  if (value === null) return '';
+  if (Array.isArray(value)) return value.map((each) => `• ${describeValue(each, path, context)}`).join('\n');
+  if (!isObject(value)) return describePlain(value, path, context);
+
+  return dotted(
+    linesOf(value, path, context).map(({ label, value: text }) =>
+      context.words.t('common.labelled', { label, value: text }),
+    ),
+  );
+}
+
+function linesOf(object, path, context) {
+  const { t } = context.words;
+
+  return Object.entries(object)
+    .filter(([field]) => !BOOKKEEPING.includes(field))
+    .map(([field, value]) => ({
+      key: field,
+      label: LABELS.map((table) => wordIn(t, table, field)).find(Boolean) ?? t('review.refused.otherField', { field }),
+      value: describeValue(value, [field, ...path], context),
+    }))
+    .filter(({ value }) => value !== '');
+}
+
+/** All that a held item's payload says, as `[{ key, label, value }]`: in words where we have them, else as it came. */
+export function heldLines(item, rowOf, words) {
+  const payload = item?.payload ?? null;
+
+  return linesOf(isObject(payload) ? payload : { content: payload }, [], { rowOf, words });
+}

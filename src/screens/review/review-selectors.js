@@ -1,0 +1,14 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectRows } from '#src/store/view.js';
+
+import { rankOf } from './kinds.js';
+
+const latestBy = (field) => (a, b) => Date.parse(b[field]) - Date.parse(a[field]);
+
+export const selectReviews = createSelector([(state) => selectRows(state, 'review')], (reviews) => ({
+  open: reviews
+    .filter(({ status }) => status === 'open')
+    .sort((a, b) => rankOf(a) - rankOf(b) || latestBy('openedAt')(a, b)),
+  closed: reviews.filter(({ status }) => status !== 'open').sort(latestBy('closedAt')),
+}));

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { Freshness, OnceDownloaded, selectSyncedAt } from '#src/components/records/pull-state.jsx';
+import { Screen } from '#src/components/screen.jsx';
+import { Section } from '#src/components/section.jsx';
+import { useNow } from '#src/hooks/use-now.js';
+import { space } from '#src/theme/metrics.js';
+
+import { kindOf } from './kinds.js';
+import { ReviewRow } from './review-row.jsx';
+import { selectReviews } from './review-selectors.js';
+
+export function ReviewsScreen() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { closed, open } = useSelector(selectReviews);
+  const downloaded = useSelector((state) => Boolean(selectSyncedAt(state)));
+
+  const allClear = (
+    <OnceDownloaded>
+      <EmptyState icon="check-all" message={t('review.emptyHint')} title={t('review.empty')} tone="success" />
+    </OnceDownloaded>
+  );
+
+  function renderItem({ item: review }) {
+    const { Card } = kindOf(review);
+    const row =
+      Card && review.status === 'open' ? <Card now={now} review={review} /> : <ReviewRow now={now} review={review} />;
+
+    return review === closed[0] ? (
+      <Section style={{ marginTop: space(2) }} title={t('review.closed')}>
+        {row}
+      </Section>
+    ) : (
+      row
+    );
+  }
+
+  return (
+    <Screen
+      list={{ data: [...open, ...closed], ListEmptyComponent: allClear, renderItem, windowSize: 5 }}
+      subtitle={open.length > 0 ? t('review.open', { count: open.length }) : null}
+      title={t('review.title')}
+    >
+      {downloaded || open.length > 0 ? <Freshness /> : null}
+      {open.length === 0 && closed.length > 0 ? allClear : null}
+    </Screen>
+  );
+}
