@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { space } from '#src/theme/metrics.js';
 
 /** `gap` and `padding` count steps of 4. */
-export function Column({ align, gap = 0, grow, justify, padding, style, ...props }) {
+export function Column({ align, gap, grow, justify, padding, style, ...props }) {
   return (
     <View
       style={[
-        { alignItems: align, gap: space(gap), justifyContent: justify },
+        { alignItems: align, justifyContent: justify },
+        gap > 0 && { gap: space(gap) },
         padding > 0 && { padding: space(padding) },
         grow && { flex: 1 },
         style,

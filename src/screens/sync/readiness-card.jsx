@@ -10,6 +10,7 @@ import { selectPullState } from '#src/store/cursors-slice.js';
 import { selectEvent, selectRows } from '#src/store/view.js';
 
 import { DownloadProgress } from './download-progress.jsx';
+import { isReadyOffline } from './sync-selectors.js';
 
 /** Whether the open event can be worked with no signal. */
 export function ReadinessCard({ now }) {
@@ -22,7 +23,7 @@ export function ReadinessCard({ now }) {
 
   return (
     <Card gap={3}>
-      {syncedAt && !download ? (
+      {isReadyOffline({ download, syncedAt }) ? (
         <Summary icon="cellphone-check" message={eventName} title={t('sync.readiness.ready')} tone="success" />
       ) : (
         <Summary

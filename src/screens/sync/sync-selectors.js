@@ -19,3 +19,6 @@ export const selectHeldCount = (state) => selectHeld(state).length;
 export const selectDecided = createSelector([selectLatestRefusals], (refused) =>
   refused.filter(({ decision }) => decision).reverse(),
 );
+
+/** Whether an event's pull has reached its end, with no later download left half done. */
+export const isReadyOffline = (pull) => Boolean(pull?.syncedAt) && !pull.download;

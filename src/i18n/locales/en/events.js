@@ -7,6 +7,8 @@ export const events = {
   refresh: 'Refresh',
   listedAt: 'List last updated: {{when}}',
   today: 'Today',
+  downloaded: 'On this phone: works offline',
+  notDownloaded: 'Open it once with signal to download it',
 };
 
 export const home = {

@@ -7,6 +7,8 @@ export const events = {
   refresh: 'Aggiorna',
   listedAt: 'Ultimo aggiornamento dell’elenco: {{when}}',
   today: 'Oggi',
+  downloaded: 'Scaricata: funziona anche senza rete',
+  notDownloaded: 'Aprila una volta con la rete per scaricarla',
 };
 
 export const home = {

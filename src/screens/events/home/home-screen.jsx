@@ -2,7 +2,6 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
-import { Grid } from '#src/components/layout/grid.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
@@ -14,9 +13,11 @@ import { selectEvent } from '#src/store/view.js';
 
 import { describeDates } from '../describe-dates.js';
 import { ClockNotice } from './clock-notice.jsx';
+import { DownloadCard } from './download-card.jsx';
 import { PostCard } from './post-card.jsx';
 import { RecordsTile } from './records-tile.jsx';
 import { ReviewsTile } from './reviews-tile.jsx';
+import { TileGrid } from './tile-grid.jsx';
 import { UnfinishedRecords } from './unfinished-records.jsx';
 
 export function HomeScreen({ navigation }) {
@@ -52,11 +53,12 @@ export function HomeScreen({ navigation }) {
         onPress={() => navigation.navigate(ROUTES.editor)}
       />
       <ClockNotice />
-      <Grid>
+      <TileGrid>
         <RecordsTile now={now} />
         <SyncTile />
         {isCoordinator ? <ReviewsTile /> : null}
-      </Grid>
+      </TileGrid>
+      <DownloadCard />
       <UnfinishedRecords />
     </Screen>
   );
