@@ -1,14 +1,10 @@
 import { makeStyles } from '@rneui/themed';
-import { useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Rise } from '#src/components/frame/rise.jsx';
-import { useServices } from '#src/services/services-context.js';
+import { TapShield } from '#src/components/frame/tap-shield.jsx';
 import { space } from '#src/theme/metrics.js';
-
-// The second half of a gloved double tap would choose or confirm whatever has just appeared under the finger.
-const DOUBLE_TAP_MS = 300;
 
 /**
  * A panel over a dimmed screen, open while it is mounted. The modal itself is not animated: iOS drops a modal that is
@@ -17,17 +13,13 @@ const DOUBLE_TAP_MS = 300;
 export function Overlay({ children, label, onDismiss, style }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { clock } = useServices();
-  const [shielded, setShielded] = useState(true);
-
-  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setShielded(false)), [clock]);
 
   return (
     <Modal navigationBarTranslucent statusBarTranslucent transparent aria-label={label} onRequestClose={onDismiss}>
       <View style={[styles.scrim, { paddingTop: top + space(4) }]} onAccessibilityEscape={onDismiss}>
         <Pressable aria-hidden style={StyleSheet.absoluteFill} tabIndex={-1} onPress={onDismiss} />
         <Rise style={[styles.panel, style]}>{children}</Rise>
-        {shielded ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null}
+        <TapShield />
       </View>
     </Modal>
   );

@@ -1,0 +1,71 @@
+import { fold } from '../search-text.js';
+
+const plainBib = (bib) => bib.toUpperCase().replace(/[\s-]+/g, '');
+const withoutZeros = (bib) => bib.replace(/^0+(?=.)/, '');
+
+/** The participants whose bib is `typed`, give or take case, spacing and leading zeros. */
+function bibMatches(roster, typed) {
+  const key = withoutZeros(plainBib(typed));
+  const endings = [key.at(-1), key.at(-1)?.toLowerCase()];
+
+  // The last character rules out nine bibs in ten before any of them is rewritten.
+  return roster.filter(({ bib }) => endings.includes(bib[bib.length - 1]) && withoutZeros(plainBib(bib)) === key);
+}
+
+/** The one participant that a typed bib can mean. `7` means `007`, unless the roster also has a `7` or an `07`. */
+export function findByBib(roster, typed) {
+  const matches = bibMatches(roster, typed);
+
+  return matches.length === 1 ? matches[0] : matches.find(({ bib }) => bib === typed.trim());
+}
+
+const foldedRosters = new WeakMap();
+
+function foldedRows(roster) {
+  if (!foldedRosters.has(roster)) foldedRosters.set(roster, []);
+
+  return foldedRosters.get(roster);
+}
+
+const foldRow = ({ bib, name }) => ` ${fold(`${bib} ${bib.replace(/^\D*0*/, '')} ${name} ${afterElision(name)}`)} `;
+
+// Lets "amico" and "d amico" find D'Amico, which folds to one word.
+const afterElision = (name) => name.match(/['’](\S+)/)?.[1] ?? '';
+
+/**
+ * Folds `count` more rows ahead of the first search, and gives whether any are left. A large roster takes too long to
+ * fold within one keystroke, so a screen calls this between frames.
+ */
+export function prepareRoster(roster, count) {
+  const rows = foldedRows(roster);
+
+  rows.push(...roster.slice(rows.length, rows.length + count).map(foldRow));
+
+  return rows.length < roster.length;
+}
+
+/**
+ * Up to `limit` participants with a bib or a name that starts with each word of `query`, in any order. The bib itself
+ * comes first, then whole words, then beginnings.
+ */
+export function searchRoster(roster, query, limit) {
+  const folded = fold(query);
+
+  if (!folded) return [];
+
+  const rows = foldedRows(roster);
+  const starts = folded.split(' ').map((word) => ` ${word}`);
+  // One character is no word yet, and the first rows that start with it will do.
+  const wholes = folded.length > 1 ? starts.map((start) => `${start} `) : [];
+  const best = [];
+  const rest = [];
+
+  for (let index = 0; index < roster.length && best.length < limit; index += 1) {
+    const row = (rows[index] ??= foldRow(roster[index]));
+    const holds = (text) => row.includes(text);
+
+    if (starts.every(holds)) (wholes.every(holds) ? best : rest).push(roster[index]);
+  }
+
+  return [...new Set([...bibMatches(roster, query), ...best, ...rest.slice(0, limit)])].slice(0, limit);
+}

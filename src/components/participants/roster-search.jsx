@@ -1,0 +1,110 @@
+import { LIMITS } from '@staffetta/domain/limits';
+import { findByBib, searchRoster } from '@staffetta/domain/participants/roster-search';
+import { memo, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { BibPlate } from '#src/components/bib-plate.jsx';
+import { Divider } from '#src/components/divider.jsx';
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { SearchField } from '#src/components/search-field.jsx';
+import { Caption } from '#src/components/text.jsx';
+import { useServices } from '#src/services/services-context.js';
+
+import { describeSexAndAge } from './describe-participant.js';
+import { useRoster } from './use-roster.js';
+
+const SHOWN = 20;
+const BIB_LIKE = /^\S*\d\S*$/;
+
+const Separator = () => <Divider inset />;
+
+function Nobody({ query, roster }) {
+  const { t } = useTranslation();
+
+  if (roster.length === 0) {
+    return (
+      <EmptyState
+        icon="account-off-outline"
+        message={t('rosterSearch.noRosterHint')}
+        title={t('rosterSearch.noRoster')}
+      />
+    );
+  }
+
+  return query.trim() ? (
+    <EmptyState icon="magnify" message={t('common.noResultsHint')} title={t('common.noResults')} />
+  ) : (
+    <EmptyState icon="account-search-outline" message={t('rosterSearch.startHint')} title={t('rosterSearch.start')} />
+  );
+}
+
+const Results = memo(function Results({ onPick, onUnlisted, query }) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const roster = useRoster();
+
+  const found = searchRoster(roster, query, SHOWN + 1);
+  const bib = query.trim();
+  const isUnlisted = onUnlisted && BIB_LIKE.test(bib) && bib.length <= LIMITS.bib && !findByBib(roster, bib);
+
+  return (
+    <FlatList
+      data={found.slice(0, SHOWN)}
+      ItemSeparatorComponent={Separator}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={isUnlisted ? null : <Nobody query={query} roster={roster} />}
+      ListFooterComponent={
+        <>
+          {isUnlisted ? (
+            <ListRow
+              icon="pencil-outline"
+              subtitle={t('rosterSearch.unlistedHint')}
+              title={t('rosterSearch.unlisted', { bib })}
+              onPress={() => onUnlisted(bib)}
+            />
+          ) : null}
+          {found.length > SHOWN ? (
+            <Column padding={4}>
+              <Caption align="center">{t('rosterSearch.more')}</Caption>
+            </Column>
+          ) : null}
+        </>
+      }
+      renderItem={({ item }) => (
+        <ListRow
+          leading={<BibPlate bib={item.bib} />}
+          subtitle={describeSexAndAge(item, clock.now(), t)}
+          title={item.name}
+          onPress={() => onPick(item)}
+        />
+      )}
+    />
+  );
+});
+
+/**
+ * Searches the open event's roster by bib or name, and scrolls by itself. `onPick` gets the participant. With
+ * `onUnlisted`, a bib that the roster lacks can be chosen too.
+ */
+export function RosterSearch({ autoFocus = true, initialQuery = '', onPick, onUnlisted }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState(initialQuery);
+  const settledQuery = useDeferredValue(query);
+
+  return (
+    <Column grow>
+      <Column padding={3.5}>
+        <SearchField
+          autoFocus={autoFocus}
+          placeholder={t('rosterSearch.prompt')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </Column>
+      <Results query={settledQuery} onPick={onPick} onUnlisted={onUnlisted} />
+    </Column>
+  );
+}

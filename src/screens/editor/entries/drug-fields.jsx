@@ -1,0 +1,78 @@
+import { formularyDrug } from '@staffetta/domain/clinical/formulary';
+import { QUICK_ROUTES } from '@staffetta/domain/clinical/quick-picks';
+import { ROUTES, UNITS } from '@staffetta/domain/clinical/vocabulary';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Grid } from '#src/components/layout/grid.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { FormSelect, FormText } from '#src/forms/form-fields.jsx';
+
+import { optionsOf, QuickChoice } from '../quick-choice.jsx';
+import { AllergyNotice } from './allergy-notice.jsx';
+import { DrugByHand } from './drug-by-hand.jsx';
+import { DrugSearch } from './drug-search.jsx';
+import { EntryTime } from './entry-fields.jsx';
+
+const DOSE_LENGTH = 10;
+
+function Administration({ drug, form }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Grid>
+        <FormText
+          autoComplete="off"
+          autoFocus={!!drug && !form.getValues('dose')}
+          control={form.control}
+          inputMode="decimal"
+          label={t('record.entryField.dose')}
+          maxLength={DOSE_LENGTH}
+          messages={{ out_of_range: t('editor.medications.doseRange'), required: t('editor.medications.doseMissing') }}
+          name="dose"
+        />
+        <FormSelect
+          control={form.control}
+          label={t('record.entryField.unit')}
+          messages={{ required: t('editor.medications.unitMissing') }}
+          name="unit"
+          options={optionsOf(t, 'unit', [...new Set([...(drug?.units ?? []), ...UNITS])])}
+        />
+      </Grid>
+      <QuickChoice
+        all={ROUTES}
+        chipVocabulary="routeShort"
+        form={form}
+        label={t('record.entryField.route')}
+        messages={{ required: t('editor.medications.routeMissing') }}
+        name="route"
+        quick={drug?.routes ?? QUICK_ROUTES}
+        vocabulary="route"
+      />
+      <EntryTime form={form} />
+    </>
+  );
+}
+
+export function DrugFields({ form }) {
+  const { t } = useTranslation();
+  const [id, formularyId, byHand] = useWatch({ control: form.control, name: ['id', 'formularyId', 'byHand'] });
+
+  const drug = formularyDrug(formularyId);
+  const isByHand = byHand ?? (id != null && !drug);
+
+  function change(fields) {
+    for (const [name, value] of Object.entries({ byHand: isByHand, ...fields })) form.setValue(name, value);
+    form.clearErrors();
+  }
+
+  return (
+    <>
+      <AllergyNotice />
+      {isByHand ? <DrugByHand form={form} onChange={change} /> : <DrugSearch form={form} onChange={change} />}
+      {drug?.nsaid ? <Notice message={t('editor.medications.nsaid')} tone="warning" /> : null}
+      {drug || isByHand ? <Administration drug={drug} form={form} /> : null}
+    </>
+  );
+}

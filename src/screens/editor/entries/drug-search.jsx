@@ -1,0 +1,72 @@
+import { formularyDrug, searchFormulary } from '@staffetta/domain/clinical/formulary';
+import { useWatch } from 'react-hook-form';
+
+import { Badge } from '#src/components/badge.jsx';
+import { Button } from '#src/components/button.jsx';
+import { ListGroup } from '#src/components/list-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { SearchField } from '#src/components/search-field.jsx';
+import { useFormField } from '#src/forms/use-form-field.js';
+import { useWords } from '#src/i18n/use-words.js';
+
+const SHOWN = 6;
+const CODE_LIKE = /^[a-z]\d/i;
+
+// A dose typed for one drug must never carry over to another.
+export const NO_DRUG = { atcCode: '', dose: '', drugName: '', formularyId: null, route: null, unit: null };
+
+/** Finds a drug in the formulary. `onChange` gets the fields to set. */
+export function DrugSearch({ form, onChange }) {
+  const { format, t } = useWords();
+  const { control } = form;
+  const [typed, formularyId] = useWatch({ control, name: ['query', 'formularyId'] });
+  const code = useFormField({ control, messages: { default: t('editor.medications.choose') }, name: 'atcCode' });
+
+  const query = typed ?? '';
+  const chosen = formularyDrug(formularyId);
+  const found = searchFormulary(query, format.locale);
+  const rows = chosen
+    ? [found.find(({ drug }) => drug === chosen) ?? { drug: chosen, name: chosen.names[format.locale] }]
+    : found.slice(0, query.trim().length > 1 ? Infinity : SHOWN);
+
+  function choose({ atcCode, id, units }, drugName) {
+    // The unit is filled in only where there is no choice to make, and the route never is.
+    if (!chosen)
+      onChange({ ...NO_DRUG, atcCode, drugName, formularyId: id, unit: units.length === 1 ? units[0] : null });
+  }
+
+  function enterByHand() {
+    const field = CODE_LIKE.test(query.trim()) ? 'atcCode' : 'drugName';
+
+    onChange({ ...NO_DRUG, byHand: true, [field]: chosen ? '' : query.trim() });
+  }
+
+  return (
+    <>
+      <SearchField
+        ref={code.ref}
+        autoFocus={!chosen}
+        error={code.error}
+        placeholder={t('editor.medications.search')}
+        value={query}
+        onChangeText={(text) => onChange({ ...(chosen && NO_DRUG), query: text })}
+      />
+      <ListGroup>
+        {rows.map(({ alias, drug, name }) => (
+          <ListRow
+            key={drug.id}
+            selected={drug === chosen}
+            subtitle={alias}
+            title={name}
+            trailing={<Badge outline label={drug.atcCode} />}
+            onPress={() => choose(drug, name)}
+          />
+        ))}
+        {rows.length === 0 ? (
+          <ListRow subtitle={t('editor.medications.notFoundHint')} title={t('editor.medications.notFound')} />
+        ) : null}
+        <Button size="compact" title={t('editor.medications.byHand')} variant="text" onPress={enterByHand} />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { LIMITS } from '@staffetta/domain/limits';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '#src/components/card.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { FormText } from '#src/forms/form-fields.jsx';
+
+import { useEditor } from './editor-context.js';
+
+/** What sets an amendment, or the closing of someone else's draft, apart from one's own draft. */
+export function ModeNotice() {
+  const { t } = useTranslation();
+  const { form, record } = useEditor();
+
+  if (record.mode === 'draft') return null;
+
+  if (record.mode === 'takeover') {
+    return (
+      <Notice icon="account-switch-outline" message={t('editor.takeover.message')} title={t('editor.takeover.title')} />
+    );
+  }
+
+  return (
+    <Card>
+      <FormText
+        control={form.control}
+        hint={t('editor.amend.hint')}
+        label={t('record.field.reason')}
+        maxLength={LIMITS.shortText}
+        messages={{ required: t('editor.missing.reason') }}
+        name="reason"
+        placeholder={t('editor.amend.prompt')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { dotted } from '@staffetta/domain/records/describe';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '#src/components/card.jsx';
+import { Icon } from '#src/components/icon.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { describeSexAndAge } from '#src/components/participants/describe-participant.js';
+import { useRoster } from '#src/components/participants/use-roster.js';
+import { SeverityBadge } from '#src/components/severity-badge.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
+import { Touchable } from '#src/components/touchable.jsx';
+import { size, space } from '#src/theme/metrics.js';
+
+import { useEditor, useFields, usePatient } from '../editor-context.js';
+import { BibField } from './bib-field.jsx';
+
+/** The card's two lines, or null while nothing is known of the patient. */
+function linesOf({ bib, participant, participantId, patientDescription, patientKind }, { roster, startedAt, t }) {
+  if (participant) return [participant.name, describeSexAndAge(participant, startedAt, t)];
+  if (participantId) return [t('record.patient.unlisted'), t('editor.patient.removed')];
+
+  if (bib) {
+    return [
+      t(roster.length > 0 ? 'editor.patient.unlisted' : 'rosterSearch.noRoster'),
+      patientDescription || t('editor.patient.keptAsTyped'),
+    ];
+  }
+
+  if (patientKind === 'runner') return [t('record.patient.runner'), patientDescription];
+  if (patientKind) return [t(`vocabulary.patientKind.${patientKind}`), patientDescription];
+
+  return patientDescription ? [t('record.patient.unidentified'), patientDescription] : null;
+}
+
+/** One height in every state, so that nothing under it moves when the bib is taken. */
+export function PatientCard() {
+  const { t } = useTranslation();
+  const { showSheet } = useEditor();
+  const patient = usePatient();
+  const roster = useRoster();
+  const [tier, startedAt, schwellnus] = useFields('tier', 'startedAt', 'schwellnus');
+
+  const lines = linesOf(patient, { roster, startedAt, t });
+  const [title, detail] = lines ?? [t('editor.patient.search'), t('editor.patient.searchHint')];
+  // From Tier 2 the class's chips are far down the page.
+  const showsClass = tier > 1;
+  const subtitle = dotted([detail, showsClass && schwellnus && t(`vocabulary.severity.${schwellnus}`)]);
+
+  return (
+    <Card padding={1}>
+      <Row gap={2.5}>
+        <BibField bib={patient.bib} roster={roster} />
+        <Touchable
+          aria-label={t('common.labelled', { label: t('record.field.patient'), value: dotted([title, detail]) })}
+          style={styles.name}
+          onPress={() => showSheet('patient')}
+        >
+          <Column grow>
+            <Text numberOfLines={1} tone={lines ? 'text' : 'primary'} variant="heading">
+              {title}
+            </Text>
+
+            <Caption numberOfLines={1}>{subtitle}</Caption>
+          </Column>
+          {showsClass ? null : <Icon name="account-search-outline" tone={lines ? 'secondary' : 'primary'} />}
+        </Touchable>
+        {showsClass ? (
+          <Touchable style={styles.severity} onPress={() => showSheet('classes')}>
+            <SeverityBadge severity={schwellnus} />
+          </Touchable>
+        ) : null}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { alignItems: 'center', flex: 1, flexDirection: 'row', minHeight: size.control, paddingRight: space(2) },
+  severity: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -space(3),
+    minHeight: size.control,
+    minWidth: size.control,
+  },
+});

@@ -1,0 +1,82 @@
+import { dotted } from '@staffetta/domain/records/describe';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { Sheet } from '#src/components/sheet.jsx';
+import { TimeField } from '#src/components/time-field.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { useServices } from '#src/services/services-context.js';
+
+import { useEditor, useFields } from '../editor-context.js';
+
+const minuteOf = (instant) => Math.floor(Date.parse(instant) / 60_000);
+
+function PlaceNotice({ place: { fix, missing } }) {
+  const { format, t } = useWords();
+  const { location } = useServices();
+
+  if (fix) {
+    const accuracy = fix.accuracyM != null && `±${format.distance(fix.accuracyM)}`;
+    const message = dotted([format.coordinates(fix), accuracy]);
+
+    return <Notice icon="map-marker-check-outline" message={message} title={t('editor.place.taken')} tone="success" />;
+  }
+
+  if (!missing) {
+    return (
+      <Notice icon="crosshairs-gps" message={t('editor.place.searchingHint')} title={t('editor.place.searching')} />
+    );
+  }
+
+  const settings = { onPress: location.openSettings, title: t('editor.place.openSettings') };
+
+  return (
+    <Notice
+      action={['denied', 'disabled'].includes(missing) ? settings : null}
+      icon="map-marker-off-outline"
+      message={`${t(`editor.place.cause.${missing}`)} ${t('editor.place.savesAnyway')}`}
+      title={t('editor.place.missing')}
+      tone="warning"
+    />
+  );
+}
+
+export function PlaceSheet({ onClose, place }) {
+  const { t } = useTranslation();
+  const { change } = useEditor();
+  const [startedAt, closedAt] = useFields('startedAt', 'closedAt');
+  const [refused, setRefused] = useState(null);
+
+  const times = { closedAt, startedAt };
+
+  function correct(name, at) {
+    const next = { ...times, [name]: at };
+    const endsFirst = minuteOf(next.closedAt) < minuteOf(next.startedAt);
+
+    setRefused(endsFirst ? name : null);
+    if (!endsFirst) change({ [name]: at });
+  }
+
+  const field = (name) => (
+    <TimeField
+      error={refused === name ? t('editor.place.endsFirst') : null}
+      label={t(`record.field.${name}`)}
+      value={times[name]}
+      onChange={(at) => correct(name, at)}
+    />
+  );
+
+  return (
+    <Sheet
+      footer={<Button title={t('common.done')} onPress={onClose} />}
+      title={t('editor.place.title')}
+      onClose={onClose}
+    >
+      {field('startedAt')}
+      {closedAt ? field('closedAt') : null}
+      <PlaceNotice place={place} />
+    </Sheet>
+  );
+}

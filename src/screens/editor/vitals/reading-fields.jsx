@@ -1,0 +1,128 @@
+import { TEMPERATURE_SITES, VITALS } from '@staffetta/domain/clinical/vitals';
+import { isHalfTyped } from '@staffetta/domain/records/typed-entry';
+import { Fragment, useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+import { Button } from '#src/components/button.jsx';
+import { Chip } from '#src/components/chip.jsx';
+import { Field, FieldError } from '#src/components/field.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Grid } from '#src/components/layout/grid.jsx';
+import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
+
+import { readUnnumbered } from '../entries/use-entry-form.js';
+import { optionsOf } from '../quick-choice.jsx';
+import { MarksSheet } from './marks-sheet.jsx';
+
+const VALUE_LENGTH = 6;
+const LARGE_TEXT = 1.15;
+
+const ROWS_OF_THREE = [
+  ['hr', 'sbp', 'dbp'],
+  ['spo2', 'tempC', 'rr'],
+  ['gcs', 'glucoseMgDl', 'marks'],
+];
+const ROWS_OF_TWO = [['hr', 'spo2'], ['sbp', 'dbp'], ['tempC', 'rr'], ['gcs', 'glucoseMgDl'], ['marks']];
+
+/** A reading's signs, each refused under its own row as it is typed. `error` is about the reading as a whole. */
+export function ReadingFields({ error, form }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { control } = form;
+  const values = useWatch({ control });
+  const { submitCount } = useFormState({ control });
+  const [keystroke, setKeystroke] = useState(null);
+  const [marking, setMarking] = useState(false);
+
+  const rows = fontScale > LARGE_TEXT ? ROWS_OF_TWO : ROWS_OF_THREE;
+  // More digits may yet mend the field being typed in, until it is left or the reading is submitted.
+  const typingIn = keystroke?.submitCount === submitCount ? keystroke.sign : null;
+  const mayMend = ({ code, path }) =>
+    code === 'above_systolic' ? typingIn === 'sbp' : path === typingIn && isHalfTyped(path, values[path]);
+  const issues = readUnnumbered('vitals', values).issues?.filter((issue) => !mayMend(issue)) ?? [];
+  const issueOf = (sign) => issues.find(({ path }) => path === sign);
+  const isEmptied = submitCount > 0 && issueOf('');
+
+  function openMarks() {
+    Keyboard.dismiss();
+    setMarking(true);
+  }
+
+  function drawCell(sign) {
+    if (sign === 'marks') {
+      return (
+        <Column key={sign} grow justify="flex-end">
+          <Button size="compact" title={t('editor.vitals.mark')} variant="text" onPress={openMarks} />
+        </Column>
+      );
+    }
+
+    const label = t(`vocabulary.vitalShort.${sign}`);
+    const mark = values.marks?.[sign] && t(`vocabulary.mark.${values.marks[sign]}`);
+
+    return mark ? (
+      <Field key={sign} label={label} style={{ flexGrow: 1 }}>
+        <Chip
+          selected
+          label={mark}
+          role="button"
+          spokenLabel={t('common.labelled', { label, value: mark })}
+          onPress={openMarks}
+        />
+      </Field>
+    ) : (
+      <FormText
+        key={sign}
+        autoComplete="off"
+        control={control}
+        error={null}
+        inputMode={VITALS[sign].decimal ? 'decimal' : 'numeric'}
+        invalid={!!issueOf(sign)}
+        label={label}
+        maxLength={VALUE_LENGTH}
+        name={sign}
+        unit={t(`vocabulary.vitalUnit.${sign}`)}
+        onBlur={() => setKeystroke(null)}
+        onChangeText={() => setKeystroke({ sign, submitCount })}
+      />
+    );
+  }
+
+  function drawIssue({ code, path }) {
+    const { max, min } = VITALS[path];
+    const advice = t([`editor.vitals.invalid.${code}`, 'editor.vitals.invalid.out_of_range'], { max, min });
+
+    return (
+      <FieldError
+        key={path}
+        message={t('common.labelled', { label: t(`vocabulary.vitalShort.${path}`), value: advice })}
+      />
+    );
+  }
+
+  return (
+    <Column gap={2}>
+      {rows.map((row, index) => (
+        <Fragment key={row[0]}>
+          <Grid fixed columns={rows[0].length}>
+            {row.map(drawCell)}
+          </Grid>
+          {row.flatMap((sign) => issueOf(sign) ?? []).map(drawIssue)}
+          {index === 0 ? <FieldError message={isEmptied ? t('editor.missing.vitals') : error} /> : null}
+        </Fragment>
+      ))}
+      {values.tempC || values.marks?.tempC ? (
+        <FormChoice
+          clearable
+          control={control}
+          label={t('record.entryField.tempSite')}
+          name="tempSite"
+          options={optionsOf(t, 'tempSite', TEMPERATURE_SITES)}
+        />
+      ) : null}
+      {marking ? <MarksSheet form={form} marks={values.marks ?? {}} onClose={() => setMarking(false)} /> : null}
+    </Column>
+  );
+}
