@@ -1,4 +1,4 @@
-import { describeField, dotted } from '@staffetta/domain/records/describe';
+import { describeField } from '@staffetta/domain/records/describe';
 
 import { Badge } from '#src/components/badge.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -17,10 +17,10 @@ export function OriginCard({ record }) {
 
   return (
     <Card gap={0.5} title={t('interventions.page.origin')}>
-      <ValueRow
-        label={t('interventions.page.author')}
-        value={dotted([nameOf(record.authorId), profession && t(`vocabulary.profession.${profession}`)])}
-      />
+      <ValueRow label={t('interventions.page.author')} value={nameOf(record.authorId)} />
+      {profession ? (
+        <ValueRow label={t('interventions.page.profession')} value={t(`vocabulary.profession.${profession}`)} />
+      ) : null}
       <ValueRow label={t('record.field.stationId')} value={post ?? t('interventions.page.noPost')} />
       {['startedAt', 'closedAt']
         .filter((field) => record[field])

@@ -5,36 +5,45 @@ import { Icon } from '#src/components/icon.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { LoadingState } from '#src/components/loading-state.jsx';
 import { Text } from '#src/components/text.jsx';
+import { isNoSignal } from '#src/errors/no-signal.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectPullState } from '#src/store/cursors-slice.js';
 import { selectLink } from '#src/store/link-slice.js';
 
-export const selectSyncedAt = (state) => selectPullState(state)?.syncedAt;
+const selectSyncedAt = (state) => selectPullState(state)?.syncedAt;
+
 export const selectIsCutOff = (state) => Boolean(selectLink(state).failure);
+
+/** Whether a list needs its `Freshness`. An empty one that never arrived has `OnceDownloaded` to say so. */
+export const selectMayBeBehind = (state, hasRows) => (selectSyncedAt(state) ? selectIsCutOff(state) : hasRows);
 
 /** Shows an empty state only once the event has arrived whole: until then, nothing here does not mean none. */
 export function OnceDownloaded({ children }) {
   const { t } = useWords();
   const { sync } = useWorkspace();
   const syncedAt = useSelector(selectSyncedAt);
-  const cutOff = useSelector(selectIsCutOff);
+  const code = useSelector((state) => selectLink(state).failure);
 
   if (syncedAt) return children;
-  if (!cutOff) return <LoadingState message={t('interventions.pull.downloading')} />;
+  if (!code) return <LoadingState message={t('interventions.pull.downloading')} />;
 
-  return <ErrorState offline title={t('interventions.pull.notDownloaded')} onRetry={() => sync.pull()} />;
+  return (
+    <ErrorState
+      error={{ code }}
+      offline={isNoSignal(code)}
+      title={t('interventions.pull.notDownloaded')}
+      onRetry={() => sync.pull()}
+    />
+  );
 }
 
-/** Says how old a list and its counts are, whenever they may be behind the server. */
+/** Says how old a list and its counts are. */
 export function Freshness() {
   const { t, format } = useWords();
   const now = useNow();
   const syncedAt = useSelector(selectSyncedAt);
-  const cutOff = useSelector(selectIsCutOff);
-
-  if (syncedAt && !cutOff) return null;
 
   return (
     <Row gap={1.5}>

@@ -55,7 +55,7 @@ export const RecordCard = memo(function RecordCard({ record }) {
   return (
     <Card
       footer={<StatusStrip {...strip} />}
-      label={dotted([patient, grade, summary, post, time, strip.label])}
+      label={dotted([grade, patient, time, summary, post, strip.label])}
       onPress={() => navigation.navigate(route, { recordId: record.id })}
     >
       <Row gap={2.5}>

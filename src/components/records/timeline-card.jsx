@@ -19,6 +19,9 @@ const OUTCOME_ICONS = {
   transferred_hospital: 'exit-to-app',
 };
 
+// A line may not end between a number and its sign or unit, as in "GCS 14" or "500 mL".
+const unbroken = (text) => text.replace(/(\w) (?=\d)|(\d) (?=[\w°])/g, '$1$2\u00A0');
+
 function momentsOf(record, words) {
   const { t } = words;
   const { closedAt, outcome, startedAt } = record;
@@ -30,7 +33,7 @@ function momentsOf(record, words) {
         key,
         at,
         icon: LIST_ICONS[list],
-        text: describeEntry(list, entry, words),
+        text: unbroken(describeEntry(list, entry, words)),
         detail: entry.atcCode && t('interventions.page.atc', { code: entry.atcCode }),
       })),
       closedAt && {

@@ -3,15 +3,14 @@ import { SHOWN_SIGNS, trendOf } from '@staffetta/domain/records/trend';
 import { useState } from 'react';
 
 import { Card } from '#src/components/card.jsx';
-import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { TrendChart } from '#src/components/records/trend-chart.jsx';
+import { Segmented } from '#src/components/segmented.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
 const LEVEL_ICONS = { high: 'triangle', low: 'triangle-down' };
-const MOST_IN_A_ROW = 4;
 
 const pointsOf = ({ series }) => series.flatMap(({ points }) => points);
 const shareOutOfRange = (chart) => pointsOf(chart).filter(({ level }) => level).length / pointsOf(chart).length;
@@ -85,14 +84,13 @@ export function TrendCard({ record }) {
     >
       <TrendChart label={spokenTrend(chart.series, words)} series={chart.series} />
       {charts.length > 1 ? (
-        <ChoiceGrid
-          columns={Math.ceil(charts.length / Math.ceil(charts.length / MOST_IN_A_ROW))}
+        <Segmented
+          label={t('interventions.page.trendSign')}
           options={charts.map(({ sign }) => ({
             label: t(`vocabulary.vitalShort.${sign}`),
-            spokenLabel: t(`vocabulary.vital.${sign}`),
+            spokenLabel: dotted([t(`vocabulary.vitalShort.${sign}`), t(`vocabulary.vital.${sign}`)]),
             value: sign,
           }))}
-          spokenLabel={t('interventions.page.trendSign')}
           value={chart.sign}
           onChange={setChosen}
         />

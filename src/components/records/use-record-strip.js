@@ -1,10 +1,22 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { dotted } from '@staffetta/domain/records/describe';
 import { useSelector } from 'react-redux';
 
 import { useWords } from '#src/i18n/use-words.js';
 import { selectUser } from '#src/store/account-slice.js';
 import { selectSyncState, selectWorkingCopy } from '#src/store/outbox-selectors.js';
-import { selectRow } from '#src/store/view.js';
+import { selectRow, selectRows } from '#src/store/view.js';
+
+const selectDisputedIds = createSelector(
+  [(state) => selectRows(state, 'review')],
+  (reviews) =>
+    new Set(
+      reviews.filter(({ kind, status }) => kind === 'conflict' && status === 'open').map(({ entityId }) => entityId),
+    ),
+);
+
+/** A coordinator also knows of the conflicts between other people's phones. */
+const selectStanding = (state, id) => (selectDisputedIds(state).has(id) ? 'conflict' : selectSyncState(state, id));
 
 /** The strip says everything, but has one colour: that of the most pressing thing it says. */
 function lookOf(record, syncState, unfinished) {
@@ -21,7 +33,7 @@ function lookOf(record, syncState, unfinished) {
 /** Where a record stands, as the props of a `StatusStrip`. */
 export function useRecordStrip(record, now) {
   const { t, format } = useWords();
-  const syncState = useSelector((state) => selectSyncState(state, record.id));
+  const syncState = useSelector((state) => selectStanding(state, record.id));
   const unfinished = useSelector((state) => selectWorkingCopy(state, record.id)?.mode);
   const sender = useSelector((state) =>
     record.savedBy === selectUser(state)?.id ? null : selectRow(state, 'person', record.savedBy)?.fullName,

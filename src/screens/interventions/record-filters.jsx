@@ -8,7 +8,10 @@ import { useWords } from '#src/i18n/use-words.js';
 
 import { STATUS_FILTERS } from './record-search.js';
 
-export function RecordFilters({ counts, filters, onChange }) {
+// Longer counts go under their words, so that the four filters stay side by side.
+const MOST_ON_ONE_LINE = 99;
+
+export function RecordFilters({ counts, filters, onChange, total }) {
   const { t, format } = useWords();
 
   const change = (name) => (value) => onChange((current) => ({ ...current, [name]: value }));
@@ -16,8 +19,7 @@ export function RecordFilters({ counts, filters, onChange }) {
   const statuses = STATUS_FILTERS.map((value) => {
     const parts = [t(`interventions.list.status.${value}`), format.number(counts[value])];
 
-    // On a line of its own, a count in the thousands still leaves four filters side by side.
-    return { label: parts.join('\n'), spokenLabel: parts.join(' '), value };
+    return { label: parts.join(total > MOST_ON_ONE_LINE ? '\n' : ' '), spokenLabel: parts.join(' '), value };
   });
 
   const classes = SEVERITY_CLASSES.map((severity) => ({

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
-import { Freshness, OnceDownloaded, selectSyncedAt } from '#src/components/records/pull-state.jsx';
+import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/records/pull-state.jsx';
 import { RecordCard } from '#src/components/records/record-card.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { ROUTES } from '#src/navigation/routes.js';
@@ -32,7 +32,7 @@ export function RecordsScreen({ navigation }) {
   const index = useSelector(selectRecordIndex);
   const isCoordinator = useSelector(selectIsCoordinator);
   const post = useSelector(selectOwnPost);
-  const downloaded = useSelector((state) => Boolean(selectSyncedAt(state)));
+  const behind = useSelector((state) => selectMayBeBehind(state, index.length > 0));
   const [filters, setFilters] = useState(NO_FILTERS);
   const applied = useDeferredValue(filters);
   const { counts, records } = useMemo(() => searchRecords(index, applied), [applied, index]);
@@ -66,8 +66,10 @@ export function RecordsScreen({ navigation }) {
       subtitle={t(`interventions.list.scope.${scope}`, { post })}
       title={t('interventions.list.title')}
     >
-      {hasRecords ? <RecordFilters counts={counts} filters={filters} onChange={setFilters} /> : null}
-      {hasRecords || downloaded ? <Freshness /> : null}
+      {hasRecords ? (
+        <RecordFilters counts={counts} filters={filters} total={index.length} onChange={setFilters} />
+      ) : null}
+      {behind ? <Freshness /> : null}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { EmptyState } from '#src/components/empty-state.jsx';
-import { Freshness, OnceDownloaded, selectSyncedAt } from '#src/components/records/pull-state.jsx';
+import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/records/pull-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
 import { useNow } from '#src/hooks/use-now.js';
@@ -16,7 +16,7 @@ export function ReviewsScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const { closed, open } = useSelector(selectReviews);
-  const downloaded = useSelector((state) => Boolean(selectSyncedAt(state)));
+  const behind = useSelector((state) => selectMayBeBehind(state, open.length > 0));
 
   const allClear = (
     <OnceDownloaded>
@@ -44,7 +44,7 @@ export function ReviewsScreen() {
       subtitle={open.length > 0 ? t('review.open', { count: open.length }) : null}
       title={t('review.title')}
     >
-      {downloaded || open.length > 0 ? <Freshness /> : null}
+      {behind ? <Freshness /> : null}
       {open.length === 0 && closed.length > 0 ? allClear : null}
     </Screen>
   );

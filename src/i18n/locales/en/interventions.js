@@ -25,7 +25,7 @@ export const interventions = {
 
   list: {
     title: 'Interventions',
-    scope: { all: 'All posts', post: 'Mine and those of {{post}}', own: 'Mine' },
+    scope: { all: 'All stations', post: 'Mine and those of {{post}}', own: 'Mine' },
     search: 'Bib or name',
     byStatus: 'Filter by status',
     byClass: 'Filter by class',
@@ -49,6 +49,7 @@ export const interventions = {
     atc: 'ATC {{code}}',
     origin: 'Who, where and when',
     author: 'Recorded by',
+    profession: 'Profession',
     noPost: 'None assigned',
     postRemoved: 'No longer listed',
     noFix: 'Not captured',

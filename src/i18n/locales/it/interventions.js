@@ -17,9 +17,9 @@ export const interventions = {
   quoted: '«{{text}}»',
 
   pull: {
-    downloading: 'Scaricamento dei dati della gara…',
+    downloading: 'Download della gara…',
     notDownloaded: 'Dati della gara non ancora scaricati',
-    partial: 'Elenco parziale: lo scaricamento non è finito',
+    partial: 'Elenco parziale: il download non è finito',
     asOf: 'Ultimo aggiornamento: {{time}}',
   },
 
@@ -49,6 +49,7 @@ export const interventions = {
     atc: 'ATC {{code}}',
     origin: 'Operatore, luogo e orari',
     author: 'Compilata da',
+    profession: 'Qualifica',
     noPost: 'Nessuna assegnata',
     postRemoved: 'Non più in elenco',
     noFix: 'Non rilevata',

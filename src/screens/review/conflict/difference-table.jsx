@@ -28,9 +28,8 @@ export function DifferenceTable({ most, pair }) {
     <Column gap={1.5}>
       <Divided>
         <Row aria-hidden align="flex-end" gap={2}>
-          <Column grow />
           {SIDES.map((side) => (
-            <Text key={side} grow align="right" tone="secondary" variant="small">
+            <Text key={side} grow tone="primary" variant="small">
               {names[side]}
             </Text>
           ))}
@@ -41,31 +40,22 @@ export function DifferenceTable({ most, pair }) {
           const spoken = SIDES.map((side) => t('common.labelled', { label: names[side], value: shown(side) }));
 
           return (
-            <Row
-              key={difference.key}
-              accessible
-              align="flex-start"
-              aria-label={dotted([label, ...spoken])}
-              gap={2}
-              role="group"
-            >
-              <Text grow variant="label" weight="regular">
-                {label}
-              </Text>
-              {SIDES.map((side) => (
-                <Text
-                  key={side}
-                  grow
-                  align="right"
-                  numberOfLines={most ? 3 : undefined}
-                  tone={values[side] ? 'text' : 'secondary'}
-                  variant="label"
-                  weight={values[side] ? 'semibold' : 'regular'}
-                >
-                  {shown(side)}
-                </Text>
-              ))}
-            </Row>
+            <Column key={difference.key} accessible aria-label={dotted([label, ...spoken])} role="group">
+              <Caption>{label}</Caption>
+              <Row align="flex-start" gap={2}>
+                {SIDES.map((side) => (
+                  <Text
+                    key={side}
+                    grow
+                    numberOfLines={most ? 2 : undefined}
+                    tone={values[side] ? 'text' : 'secondary'}
+                    weight={values[side] ? 'semibold' : 'regular'}
+                  >
+                    {shown(side)}
+                  </Text>
+                ))}
+              </Row>
+            </Column>
           );
         })}
       </Divided>

@@ -1,5 +1,6 @@
 import { instant } from '@staffetta/domain/fields';
-import { dotted } from '@staffetta/domain/records/describe';
+import { describeEntry, dotted } from '@staffetta/domain/records/describe';
+import { ENTRY_SCHEMAS } from '@staffetta/domain/records/entry-schemas';
 
 // A held item can be any JSON. Its keys and values are only ever looked up as own properties, never passed to t().
 const BOOKKEEPING = ['id', 'eventId', 'baseRevision', 'settles', 'formularyId'];
@@ -52,9 +53,20 @@ function describePlain(value, [field, parent], { rowOf, words: { t, format } }) 
   return instant.safeParse(value).success ? format.dateTime(value) : value;
 }
 
+function describeSoundEntry(value, [list], { words }) {
+  const entry = own(ENTRY_SCHEMAS, list)?.safeParse(value).data;
+
+  return (
+    entry && dotted([entry.at && words.format.dateTime(entry.at), describeEntry(list, entry, words), entry.atcCode])
+  );
+}
+
 function describeValue(value, path, context) {
   if (value === null) return '';
-  if (Array.isArray(value)) return value.map((each) => `• ${describeValue(each, path, context)}`).join('\n');
+  if (Array.isArray(value))
+    return value
+      .map((each) => `• ${describeSoundEntry(each, path, context) ?? describeValue(each, path, context)}`)
+      .join('\n');
   if (!isObject(value)) return describePlain(value, path, context);
 
   return dotted(

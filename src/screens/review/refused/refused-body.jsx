@@ -15,6 +15,8 @@ import { describeItem, describeRefusal } from '#src/screens/sync/item-words.js';
 
 import { heldLines } from './held-lines.js';
 
+const LONGEST_BESIDE_LABEL = 28;
+
 function HeldRecord({ item, review }) {
   const { t } = useWords();
   const { rowOf } = useRowLookup();
@@ -50,7 +52,7 @@ function HeldFields({ item }) {
   return (
     <Card gap={1} title={words.t('review.refused.content')}>
       {lines.map(({ key, label, value }) => (
-        <ValueRow key={key} stacked label={label} value={value} />
+        <ValueRow key={key} label={label} stacked={value.length > LONGEST_BESIDE_LABEL} value={value} />
       ))}
       {lines.length === 0 ? <Caption>{words.t('review.refused.nothingElse')}</Caption> : null}
     </Card>
