@@ -1,13 +1,15 @@
 import { Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 
+import { FIX_DEADLINE_MS } from '#src/location/take-fix.js';
+
 import { askLocationPermission, openLocationSettings } from './location-permission.js';
 
 const FIX_OPTIONS = {
   // iOS holds a fix back while it tries to reach the accuracy asked for, so 'best' would only be slower.
   accuracy: { android: 'high', ios: 'nearestTenMeters' },
   // By default the library waits for ever and takes a cached fix of any age.
-  timeout: 20_000,
+  timeout: FIX_DEADLINE_MS,
   maximumAge: 10_000,
   distanceFilter: 0,
   // Satellites are enough: Android must neither insist on network location nor cover the editor to ask for it.

@@ -6,6 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DateTimeDialog } from '#src/device/date-time-dialog.js';
 import { DateTimeSheet } from '#src/device/date-time-sheet.jsx';
 import { createI18n } from '#src/i18n/create-i18n.js';
+import { ServicesContext } from '#src/services/services-context.js';
+import { systemClock } from '#src/services/system-clock.js';
 import { ThemeProvider } from '#src/theme/theme-provider.jsx';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -14,17 +16,22 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { dismiss: jest.fn(), open: jest.fn() },
 }));
 
+jest.useFakeTimers();
+
 const NOON = new Date('2027-09-11T12:00:00Z');
 const EARLIER = new Date('2027-09-11T11:40:00Z');
 const METRICS = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } };
 
 const i18n = createI18n('it');
+const services = { clock: systemClock };
 const props = { mode: 'time', title: 'Ora', value: NOON, onCancel: jest.fn(), onPick: jest.fn() };
 
 const wrapper = ({ children }) => (
   <SafeAreaProvider initialMetrics={METRICS}>
     <I18nextProvider i18n={i18n}>
-      <ThemeProvider>{children}</ThemeProvider>
+      <ThemeProvider>
+        <ServicesContext value={services}>{children}</ServicesContext>
+      </ThemeProvider>
     </I18nextProvider>
   </SafeAreaProvider>
 );

@@ -1,0 +1,35 @@
+import axios from 'axios';
+import { AppRegistry, Platform } from 'react-native';
+import Config from 'react-native-config';
+
+import { createApp } from '#src/app.jsx';
+import { DateTimeDialog } from '#src/device/date-time-dialog.js';
+import { DateTimeSheet } from '#src/device/date-time-sheet.jsx';
+import { encryptedStorage } from '#src/device/encrypted-storage.js';
+import { keychainSecrets } from '#src/device/keychain-secrets.js';
+import { networkLink } from '#src/device/network-link.js';
+import { phoneLocation } from '#src/device/phone-location.js';
+import { preferredLanguages } from '#src/device/preferred-languages.js';
+import { secureRandomBytes } from '#src/device/secure-random.js';
+import { parseServerUrl } from '#src/device/server-url.js';
+import { appLifecycle } from '#src/services/app-lifecycle.js';
+import { systemClock } from '#src/services/system-clock.js';
+
+import app from './app.json';
+
+// Built once, outside the provider: the system may mount the root again, and there must be one outbox runner.
+const App = createApp({
+  serverUrl: parseServerUrl(Config.SERVER_URL, { allowHttp: __DEV__ }),
+  transport: axios.getAdapter('xhr'),
+  clock: systemClock,
+  randomBytes: secureRandomBytes,
+  secrets: keychainSecrets,
+  storage: encryptedStorage,
+  languages: preferredLanguages,
+  network: networkLink,
+  lifecycle: appLifecycle,
+  location: phoneLocation,
+  DateTimePicker: Platform.select({ android: DateTimeDialog, ios: DateTimeSheet }),
+});
+
+AppRegistry.registerComponent(app.name, () => App);
