@@ -23,6 +23,9 @@ export const text = (max) =>
 
 export const requiredText = (max) => text(max).min(1);
 
+/** Counts before it reads, so that a list far past its limit is refused at once and with one issue. */
+export const list = (element, max) => z.array(z.unknown()).max(max).pipe(z.array(element));
+
 const CUSTOM_CODE = /^[a-z_]+$/;
 
 function codeOf(issue) {

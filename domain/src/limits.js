@@ -2,7 +2,8 @@
 export const LIMITS = {
   requestBytes: 8 * 1024 * 1024,
   requestItems: 500,
-  itemBytes: 2 * 1024 * 1024,
+  // Characters of JSON. The fullest record fits even when every character of its text needs an escape.
+  itemBytes: 5 * 1024 * 1024,
   itemDepth: 8,
   recordEntries: 200,
   bib: 20,

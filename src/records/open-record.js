@@ -1,5 +1,5 @@
 import { ENTRY_LISTS } from '@staffetta/domain/records/entry-schemas';
-import { contentOf, placeOf } from '@staffetta/domain/records/record-schema';
+import { contentOf, placeOf, timesOf } from '@staffetta/domain/records/record-schema';
 import { isClosed } from '@staffetta/domain/records/revision';
 
 import { selectEventId, selectUser } from '#src/store/account-slice.js';
@@ -73,7 +73,8 @@ export function openRecord(workspace, recordId) {
 
       keepCopy(changed || typing ? { eventId, mode, baseRevision: revision, content: whole, typing } : null);
     } else if (changed || (typing && !writer.base())) {
-      releaseTyping ??= holdTyping();
+      // A save that is already free to leave is not held again: on a busy link, steady typing would keep it for ever.
+      if (!writer.isWaiting()) releaseTyping ??= holdTyping();
       writer.write('save', next, typing && { eventId, typing });
       saved = next;
     } else {
@@ -88,7 +89,11 @@ export function openRecord(workspace, recordId) {
     act();
     ended = true;
     releaseTyping?.();
+    sync.wake();
   }
+
+  // A clock that was set back must not close a record before it began.
+  const closingTime = (next) => timesOf(next).reduce((latest, [, at]) => (at > latest ? at : latest), now());
 
   return {
     id,
@@ -110,7 +115,7 @@ export function openRecord(workspace, recordId) {
     finish: (next, reason) =>
       end(() => {
         if (mode === 'amend') writer.write('amend', { ...next, reason });
-        else writer.write('close', { ...next, closedAt: next.closedAt ?? now() });
+        else writer.write('close', { ...next, closedAt: next.closedAt ?? closingTime(next) });
       }),
 
     /** Hides one's own draft. In the other modes it drops the working copy, and the record stays as it was. */

@@ -1,3 +1,5 @@
+import { placeOf } from '@staffetta/domain/records/record-schema';
+
 import { takeFix } from '#src/location/take-fix.js';
 import { itemQueued, itemWithdrawn, recordLocated } from '#src/store/outbox-slice.js';
 import { makeItem } from '#src/sync/make-item.js';
@@ -19,9 +21,14 @@ export function createRecordWriter(workspace, { id, eventId, revision, place }) 
 
   return {
     base: () => base,
+    isWaiting: () => Boolean(replaceable()),
 
     write(op, content, workingCopy = null) {
       const replaced = replaceable();
+
+      // The fix may have reached that save through an earlier editor of this record.
+      if (replaced && place.locationMissing) place = placeOf(replaced.payload);
+
       const baseRevision = replaced ? replaced.payload.baseRevision : base;
       const payload = { ...content, ...place, id, eventId, baseRevision };
       const item = makeItem(workspace, { entity: 'intervention', op, payload });

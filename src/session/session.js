@@ -24,6 +24,16 @@ export function createSession(services) {
   const listeners = new Set();
   let state = { status: 'opening', locale: pickLocale(services.languages()) };
   let device;
+  let lastTurn = Promise.resolve();
+
+  // Two stores over one disk would write their outboxes over each other, so a workspace ends before the next one opens.
+  function inTurn(task) {
+    const turn = lastTurn.then(() => state.workspace?.close()).then(task);
+
+    lastTurn = turn.catch(() => {});
+
+    return turn;
+  }
 
   function publish(next) {
     state = { locale: state.locale, ...next };
@@ -48,6 +58,9 @@ export function createSession(services) {
 
   async function signOut(code) {
     const { workspace } = state;
+
+    if (!workspace) return;
+
     const before = workspace.store.getState();
     const steps = [() => device.remove('userId'), workspace.clear, () => forgetToken(selectUser(before).id)];
 
@@ -59,6 +72,7 @@ export function createSession(services) {
   }
 
   async function restore() {
+    publish({ status: 'opening' });
     device = await openDisk(services, 'device');
     publish({ status: 'opening', locale: device.getString('locale') ?? state.locale });
 
@@ -70,6 +84,8 @@ export function createSession(services) {
   }
 
   async function admit({ user, accessToken, refreshToken }) {
+    if (state.workspace) publish({ status: 'signedOut' });
+
     const workspace = await openWorkspace(services, { userId: user.id, accessToken, onRevoked: signOut });
 
     await secrets.write(refreshTokenName(user.id), refreshToken);
@@ -89,14 +105,15 @@ export function createSession(services) {
 
     /** Reads the disk and needs no network, so the app opens on a mountain as it was left. */
     async open() {
-      publish({ status: 'opening' });
-      await restore().catch((error) => publish({ status: 'unreadable', failure: asStorageFailure(error).code }));
+      const showFailure = (error) => publish({ status: 'unreadable', failure: asStorageFailure(error).code });
+
+      await inTurn(() => restore().catch(showFailure));
     },
 
     async signIn(credentials) {
       const granted = await requestTokens(services, '/auth/login', credentials);
 
-      await admit(granted).catch((error) => Promise.reject(asStorageFailure(error)));
+      await inTurn(() => admit(granted)).catch((error) => Promise.reject(asStorageFailure(error)));
     },
 
     signOut: () => signOut(),

@@ -37,9 +37,8 @@ export function createTokens(services, { userId, accessToken, onRefreshed, onRev
 
     if (closed) throw new RequestFailure({ code: 'signed_out' });
 
-    // The old token stays good until its successor is used, so a failed write costs nothing.
-    await secrets.write(name, granted.refreshToken).catch(() => {});
-    onRefreshed(granted);
+    // The old token stays good until its successor is used, so a full disk need not keep anyone from the server.
+    await Promise.allSettled([secrets.write(name, granted.refreshToken), onRefreshed(granted)]);
     held = { accessToken: granted.accessToken, since: clock.now() };
 
     return granted.accessToken;

@@ -30,7 +30,7 @@ function clearDelivered({ store, commit }) {
 
 /** Everything that belongs to one signed-in user: their store, their requests and their sync runner. */
 export async function openWorkspace(services, { userId, accessToken, onRevoked }) {
-  const onRefreshed = ({ user }) => workspace.commit(userKnown(user));
+  const onRefreshed = async ({ user }) => workspace.commit(userKnown(user));
   const tokens = createTokens(services, { userId, accessToken, onRefreshed, onRevoked });
   const http = createHttp(services, tokens);
   const { store, commit } = await openStore(await openDisk(services, `user-${userId}`), http);

@@ -14,14 +14,22 @@ export const selectPending = createSelector([selectEntries], (entries) => [
 
 export const selectPendingCount = (state) => selectPending(state).length;
 
+function decisionOn(item, rows) {
+  const table = (entity) => confirmedTable(rows, eventIdOf(item), entity);
+
+  if (item.entity !== 'review') return table('receipt').get(item.id);
+
+  // A refused decision is never itself reviewed. Its matter ends with the review that it was about.
+  const { closedAt: decidedAt, closedBy: decidedBy, note } = table('review').get(item.payload.id) ?? {};
+
+  return decidedAt ? { outcome: 'settled', note, decidedAt, decidedBy } : undefined;
+}
+
 /** Refused entries. Once a coordinator has dealt with one, `decision` is `{ outcome, note, decidedAt, decidedBy }`. */
 export const selectRefused = createSelector([selectEntries, (state) => state.rows], (entries, rows) =>
   entries
     .filter(({ state }) => state === 'refused')
-    .map((entry) => ({
-      ...entry,
-      decision: confirmedTable(rows, eventIdOf(entry.item), 'receipt').get(entry.item.id),
-    })),
+    .map((entry) => ({ ...entry, decision: decisionOn(entry.item, rows) })),
 );
 
 const selectSyncStates = createSelector([selectRefused, selectPending], (refused, pending) => {

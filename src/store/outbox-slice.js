@@ -1,7 +1,8 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
 function keepWorkingCopy(state, recordId, workingCopy) {
-  if (workingCopy) state.workingCopies[recordId] = workingCopy;
+  // Copied, since Immer freezes what it is given and a form goes on writing to its own values.
+  if (workingCopy) state.workingCopies[recordId] = JSON.parse(JSON.stringify(workingCopy));
   else delete state.workingCopies[recordId];
 }
 

@@ -109,6 +109,7 @@ export function createSyncRunner(workspace) {
     const { eventId } = store.getState().account;
 
     if (eventId) eventsToPull.add(eventId);
+    else wantsEventList = true;
 
     return wake();
   }
@@ -117,6 +118,12 @@ export function createSyncRunner(workspace) {
     wantsEventList = true;
 
     return pull();
+  }
+
+  // A request made on the old network may still be hanging, and its failure must not bring the long wait back.
+  function reconnect() {
+    failures = 0;
+    pull();
   }
 
   return {
@@ -141,7 +148,7 @@ export function createSyncRunner(workspace) {
     start() {
       active = true;
       subscriptions = [
-        services.network.subscribe((online) => (online ? pull() : report({ failure: 'offline' }))),
+        services.network.subscribe((online) => (online ? reconnect() : report({ failure: 'offline' }))),
         services.lifecycle.subscribe((inFront) => inFront && pull()),
       ];
 

@@ -44,9 +44,12 @@ export function storeAnswer({ store, commit, services }, { eventId, items, accep
   const keepFrom = { ...position?.keepFrom, ...marks };
   const changes = [...rebuiltRecords(items, answer, account.user.id), ...answer.changes];
 
+  // The old cursor must not outlive its rows: were the change of station undone, the server would take it as good.
+  if (position?.cursor && replaced.length > 0) commit(cursorMoved({ eventId, cursor: null }));
+
   commit(rowsReceived({ eventId, changes, keepFrom, last: !more }));
 
-  const received = (position?.download?.received ?? 0) + answer.changes.length;
+  const received = (replaced.length > 0 ? 0 : (position.download?.received ?? 0)) + answer.changes.length;
   const progress = more
     ? { keepFrom, download: { received, remaining } }
     : { keepFrom: null, download: null, syncedAt: new Date(services.clock.now()).toISOString() };

@@ -1,10 +1,18 @@
 import { recordIssues, recordSchema } from '../records/record-schema.js';
 import { isClosed, isClosing, reviseRecord } from '../records/revision.js';
-import { advanceConflict, raiseConflict } from '../reviews/conflicts.js';
+import { advanceConflict, isInConflict, raiseConflict } from '../reviews/conflicts.js';
 import { supersede } from '../reviews/refusals.js';
 import { openReview } from '../reviews/review-rows.js';
 import { clash, CONFLICT, forbidden, invalid } from '../sync/verdicts.js';
 import { requireCoordinator, requireReferences, requireStaff } from './access.js';
+
+/** Asks for all of a record's refused saves together, where the server would load a long run of them one by one. */
+function foreseeRefused({ id, eventId }, ledger) {
+  for (const { itemId } of ledger.where('review', eventId, 'entityId', id)) {
+    ledger.get('receipt', itemId);
+    ledger.get('revision', itemId);
+  }
+}
 
 /** The revision that an item is judged against. A refused base stands for its own base, and is listed in `skipped`. */
 function resolveBase({ id, op, payload }, { ledger, actor }) {
@@ -24,6 +32,7 @@ function resolveBase({ id, op, payload }, { ledger, actor }) {
       return { current, base: op === 'amend' && isClosed(current) ? current : undefined, skipped, lost: true };
     }
 
+    if (skipped.length === 0) foreseeRefused(payload, ledger);
     seen.add(next);
     skipped.push(receipt);
     next = receipt.baseRevision;
@@ -53,6 +62,9 @@ function verify(item, context) {
 
   if (op === 'settle') {
     if (!current) return invalid([{ path: 'id', code: 'unknown_reference' }]);
+
+    // With nothing to settle, this would be a way to amend without a reason, or to edit another person's draft.
+    if (base?.revision === current.revision && !isInConflict(current, context)) return clash('review_closed');
 
     return isClosed(base) && !isClosing(item) ? invalid([{ path: 'closedAt', code: 'required' }]) : undefined;
   }
@@ -95,7 +107,7 @@ function apply(item, context) {
 
   if (!conflict) return becomeCurrent(record, { op: item.op, current }, context);
 
-  raiseConflict(record, { base, current }, context);
+  raiseConflict(record, { base: lost ? undefined : base, current }, context);
 
   return CONFLICT;
 }

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { SEXES } from '../clinical/vocabulary.js';
-import { requiredText } from '../fields.js';
+import { list, requiredText } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { tagUid } from '../participants/tag-uid.js';
 import { clash } from '../sync/verdicts.js';
 import { setupEntity } from './setup-entity.js';
 
-const historyList = z.array(requiredText(LIMITS.shortText)).max(LIMITS.recordEntries).default([]);
+const historyList = list(requiredText(LIMITS.shortText), LIMITS.recordEntries).default([]);
 
 export const historySchema = z.object({ allergies: historyList, pathologies: historyList, medications: historyList });
 

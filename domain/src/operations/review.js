@@ -21,7 +21,11 @@ function decision(status, { allows, verify, carryOut }) {
   return {
     // `entityId` repeats the review's, so that the server can lock the thing under review before reading anything.
     schema: z.object({ id: uuid, eventId: uuid, entityId: uuid.nullish(), note: text(LIMITS.shortText).nullish() }),
-    locks: ({ id, eventId, entityId }) => [entityId ?? id, `setup:${eventId}`],
+    locks: ({ id, eventId, entityId }) => [
+      entityId ?? id,
+      `setup:${eventId}`,
+      ...(entityId === eventId ? [`event:${eventId}`] : []),
+    ],
     authorize: ({ payload }, context) => requireCoordinator(payload.eventId, context),
     check(item, context) {
       const { eventId, entityId = null } = item.payload;

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
 import { COMPLAINTS, OUTCOMES, PATIENT_KINDS, SEVERITY_CLASSES } from '../clinical/vocabulary.js';
-import { instant, latitude, longitude, text, uuid, withoutNulls } from '../fields.js';
+import { instant, latitude, list, longitude, text, uuid, withoutNulls } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { ENTRY_LISTS, ENTRY_SCHEMAS } from './entry-schemas.js';
 import { missingToClose, partsAbove, TIERS } from './tiers.js';
 
 const listOf = (entry) =>
-  z
-    .array(entry)
-    .max(LIMITS.recordEntries)
+  list(entry, LIMITS.recordEntries)
     .refine((entries) => new Set(entries.map(({ id }) => id)).size === entries.length, 'duplicate_entry')
     .default([]);
 
@@ -31,7 +29,7 @@ export const CONTENT_FIELDS = {
   transferVehicle: text(LIMITS.name).nullish(),
   allergies: text(LIMITS.shortText).nullish(),
   careRefused: z.boolean().nullish(),
-  ...Object.fromEntries(ENTRY_LISTS.map((list) => [list, listOf(ENTRY_SCHEMAS[list])])),
+  ...Object.fromEntries(ENTRY_LISTS.map((name) => [name, listOf(ENTRY_SCHEMAS[name])])),
   notes: text(LIMITS.notes).nullish(),
 };
 
@@ -50,7 +48,7 @@ export const recordSchema = z
     eventId: uuid,
     baseRevision: uuid.nullish(),
     reason: text(LIMITS.shortText).nullish(),
-    settles: z.array(uuid).max(LIMITS.recordEntries).nullish(),
+    settles: list(uuid, LIMITS.recordEntries).nullish(),
     ...PLACE_FIELDS,
     ...CONTENT_FIELDS,
   })
@@ -67,8 +65,8 @@ export function timesOf(record) {
 
   if (record.closedAt) times.push(['closedAt', record.closedAt]);
 
-  for (const list of ENTRY_LISTS) {
-    record[list]?.forEach(({ at }, index) => at && times.push([`${list}.${index}.at`, at]));
+  for (const name of ENTRY_LISTS) {
+    record[name]?.forEach(({ at }, index) => at && times.push([`${name}.${index}.at`, at]));
   }
 
   return times;

@@ -1,14 +1,18 @@
 import { closeReview, openReview, tellAuthor } from './review-rows.js';
 
-// A record has one conflict review. `rivals` are the latest revisions of each line that lost, and `lines` lists, for
-// each rival, the items that led to it. `current` is there because a discarded draft is on no phone.
+// A record has one conflict review. `rivals` are the latest revisions of each line that lost. For each of them, `lines`
+// lists the items that led to it, and `bases` has the revision where its line began, or null if that is unknown.
+// `current` is there because a discarded draft is on no phone.
 const conflictOf = (record, { ledger }) =>
   ledger.where('review', record.eventId, 'entityId', record.id).find(({ kind }) => kind === 'conflict');
 
+export const isInConflict = (record, context) => conflictOf(record, context)?.status === 'open';
+
 export function raiseConflict(rival, { base, current }, context) {
   const earlier = conflictOf(current, context);
-  const { rivals = [], lines = {} } = earlier?.status === 'open' ? earlier : {};
+  const { rivals = [], lines = {}, bases = {} } = earlier?.status === 'open' ? earlier : {};
   const { [base?.revision]: line = [], ...otherLines } = lines;
+  const { [base?.revision]: fork = base ?? null, ...otherBases } = bases;
 
   openReview(
     'conflict',
@@ -20,6 +24,7 @@ export function raiseConflict(rival, { base, current }, context) {
       current,
       rivals: [...rivals.filter(({ revision }) => revision !== base?.revision), rival],
       lines: { ...otherLines, [rival.revision]: [...line, rival.revision] },
+      bases: { ...otherBases, [rival.revision]: fork },
     },
     context,
   );

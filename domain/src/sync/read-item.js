@@ -15,10 +15,13 @@ const envelope = z.object({
 
 export const eventIdOf = ({ entity, payload }) => (entity === 'event' ? payload?.id : payload?.eventId);
 
-function nestsDeeper(value, levels) {
-  if (value === null || typeof value !== 'object') return false;
+/** Why a value could not even be digested. JSON.parse reads `1e999` as Infinity, which has no canonical form. */
+function flawOf(value, levels) {
+  if (typeof value === 'number' && !Number.isFinite(value)) return 'out_of_range';
+  if (value === null || typeof value !== 'object') return null;
+  if (levels === 0) return 'too_deep';
 
-  return levels === 0 || Object.values(value).some((child) => nestsDeeper(child, levels - 1));
+  return Object.values(value).reduce((flaw, child) => flaw ?? flawOf(child, levels - 1), null);
 }
 
 const asId = (value) => uuid.safeParse(value).data ?? null;
@@ -45,8 +48,9 @@ export function parseItem(raw) {
  * ids that could be made out. One without an id, or past a limit, can only be refused.
  */
 export function readItem(raw) {
-  if (nestsDeeper(raw, LIMITS.itemDepth)) return { raw, refusal: invalid([{ path: '', code: 'too_deep' }]) };
-  if (JSON.stringify(raw).length > LIMITS.itemBytes) return { raw, refusal: invalid([{ path: '', code: 'too_long' }]) };
+  const flaw = flawOf(raw, LIMITS.itemDepth) ?? (JSON.stringify(raw).length > LIMITS.itemBytes ? 'too_long' : null);
+
+  if (flaw) return { raw, refusal: invalid([{ path: '', code: flaw }]) };
 
   const { item, refusal } = parseItem(raw);
   const source = item ?? Object(raw);

@@ -19,6 +19,9 @@ function locksOf({ id, item }) {
   return [id, ...own];
 }
 
+// A record's foreign key locks its participant's row, in no order: without this it could deadlock with a roster edit.
+const sharedLocksOf = ({ eventId, item }) => [`event:${eventId}`, item?.payload.participantId].filter(Boolean);
+
 /** Asks for what nearly every rule reads, so that most batches are judged in one run. */
 function foresee(source, { id, item, eventId }, actor) {
   source.get('receipt', id);
@@ -48,7 +51,7 @@ export async function pushBatch({ pool, keyring }, { submissions, actor, receive
     const source = createBatchSource({ db, keyring });
     let outcome;
 
-    await takeLocks(db, known.flatMap(locksOf), [...new Set(known.map(({ eventId }) => `event:${eventId}`))]);
+    await takeLocks(db, known.flatMap(locksOf), [...new Set(known.flatMap(sharedLocksOf))]);
     for (const submission of known) foresee(source, submission, actor);
     while (await source.load()) outcome = judgeWith(source);
 
