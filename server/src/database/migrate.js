@@ -3,12 +3,13 @@ import { fileURLToPath } from 'node:url';
 
 const quiet = () => {};
 
-/** Gives the names of the migrations it applied. Processes that start together take turns. */
-export async function migrate(databaseUrl) {
+/** Gives the names of the migrations it applied, at most `count`. Processes that start together take turns. */
+export async function migrate(databaseUrl, { count } = {}) {
   const applied = await runner({
     databaseUrl,
     dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
     direction: 'up',
+    count,
     migrationsTable: 'migrations',
     advisoryLockMode: 'wait',
     singleTransaction: true,
