@@ -1,3 +1,6 @@
+// As in the browser tests, so that a time reads the same on every machine.
+process.env.TZ = 'Europe/Rome';
+
 export default {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test/screens'],

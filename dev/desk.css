@@ -59,6 +59,7 @@
     width: 390px;
     height: min(844px, 100vh - 40px);
     border-radius: 24px;
+    background: #0d2a32;
     box-shadow:
       0 0 0 7px #050b0d,
       0 16px 48px #0005;
