@@ -25,7 +25,10 @@ export function takeFix({ location, clock }) {
         const { lat, lon, accuracyM, at } = await location.getFix();
 
         // A satellite's time can disagree with a wrong phone clock. A fix newer than the last one is live regardless.
-        if (Math.abs(clock.now() - at) <= FRESH_MS || at > staleAt) {
+        const isLive = Math.abs(clock.now() - at) <= FRESH_MS || at > staleAt;
+
+        // iOS marks invalid coordinates with a negative accuracy, which would get every save of the record refused.
+        if (isLive && accuracyM >= 0) {
           settle({
             fix: { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)), accuracyM: Math.ceil(accuracyM) },
           });

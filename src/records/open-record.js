@@ -46,6 +46,7 @@ export function openRecord(workspace, recordId) {
   const content = copy?.content ?? saved;
   let lastEntryId = Math.max(0, ...ENTRY_LISTS.flatMap((list) => [...saved[list], ...content[list]]).map((e) => e.id));
   let releaseTyping = null;
+  let hasTyped = false;
   let ended = false;
 
   function holdTyping() {
@@ -73,9 +74,10 @@ export function openRecord(workspace, recordId) {
 
       keepCopy(changed || typing ? { eventId, mode, baseRevision: revision, content: whole, typing } : null);
     } else if (changed || (typing && !writer.base())) {
-      // A save that is already free to leave is not held again: on a busy link, steady typing would keep it for ever.
-      if (!writer.isWaiting()) releaseTyping ??= holdTyping();
+      // A save that has had its 30 s is not held again: on a busy link, steady typing would keep it for ever.
+      if (!hasTyped || !writer.isWaiting()) releaseTyping ??= holdTyping();
       writer.write('save', next, typing && { eventId, typing });
+      hasTyped = true;
       saved = next;
     } else {
       keepCopy(typing && { eventId, typing });

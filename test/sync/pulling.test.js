@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+
+import { selectPullState } from '#src/store/cursors-slice.js';
+import { selectEvents } from '#src/store/view.js';
+
+import { store } from '../support/bare-race.js';
+import { dumpData, restoreData } from '../support/database-dump.js';
+import { createTestPhone } from '../support/test-phone.js';
+import { startTestServer } from '../support/test-server.js';
+import { idsOf, killAfterWrites, notesOf, phonesAtARace, queueRecords } from './phones.js';
+
+const { server, race, phoneOf } = await phonesAtARace();
+
+const recordsAt = (post, length) =>
+  Array.from({ length }, () => race.record('close', { stationId: race[post], complaintNote: post }));
+
+it('resumes an interrupted roster download where it stopped, and counts its progress', async () => {
+  const phone = await phoneOf(race.giulia);
+
+  await store(race.elena, ...race.runners(200));
+  Object.assign(phone.link, { smallPages: true, faults: ['none', 'none', 'lostAnswer'] });
+  await phone.sync();
+
+  const { cursor, download } = selectPullState(phone.state());
+  const held = phone.rows('participant').length;
+
+  assert.ok(held > 0 && held < 200);
+  assert.deepEqual(download, { received: held, remaining: 200 - held });
+
+  phone.link.requests.length = 0;
+  await phone.launch();
+  assert.equal(phone.link.requests.find(({ path }) => path === '/sync').body.pull.cursor, cursor);
+  assert.deepEqual(phone.rows('participant'), await race.pulled('participant'));
+  assert.equal(selectPullState(phone.state()).download, null);
+});
+
+it('asks for half as much after each timeout', async () => {
+  const phone = await phoneOf(race.giulia);
+
+  phone.link.faults = ['hang', 'hang'];
+  for (let tries = 0; tries < 4; tries += 1) await phone.sync();
+  assert.deepEqual(
+    phone.link.requests.map(({ body }) => body.pull.maxBytes / 1024),
+    [64, 32, 16, 32],
+  );
+});
+
+it('keeps its old rows during a reset, and drops those that nobody named only at the last page', async () => {
+  await store(race.elena, ...recordsAt('rifugio', 1), ...recordsAt('malga', 30));
+
+  const phone = await phoneOf(race.giulia);
+  const posts = () => [...new Set(notesOf(phone.rows('intervention')))];
+
+  await store(race.elena, race.assign(race.giulia, race.malga));
+  Object.assign(phone.link, { smallPages: true, faults: ['none', 'lostRequest', 'lostRequest'] });
+  await phone.sync();
+  await phone.launch();
+  assert.deepEqual(posts(), ['rifugio', 'malga']);
+
+  await phone.sync();
+  assert.deepEqual([posts(), phone.rows('intervention').length], [['malga'], 30]);
+});
+
+it('has the right records when a change of station is undone after a kill in mid-reset', async () => {
+  await store(race.elena, ...recordsAt('rifugio', 1), ...recordsAt('malga', 1));
+
+  const phone = await phoneOf(race.giulia);
+
+  for (const writes of [0, 1, 2, 3, 4]) {
+    await store(race.elena, race.assign(race.giulia, race.malga));
+    killAfterWrites(phone, writes);
+    await phone.sync();
+    phone.beforeWrite = () => {};
+
+    await store(race.elena, race.assign(race.giulia, race.rifugio));
+    await phone.launch();
+    assert.deepEqual(notesOf(phone.rows('intervention')), ['rifugio']);
+  }
+});
+
+it('starts over with a restored database, even one whose counter has passed its cursor', async (test) => {
+  let { url } = server;
+  const phone = createTestPhone(() => url);
+
+  await phone.launch();
+  await phone.signIn(race.giulia, race.eventId);
+
+  const backup = await dumpData(server.pool);
+
+  await store(race.elena, race.runner({ name: 'Dopo il backup' }));
+  await phone.sync();
+
+  const unsent = await queueRecords(phone, 1);
+  const database = await restoreData(backup);
+  const restored = await startTestServer({ env: { ...server.env, DATABASE_URL: database.url } });
+  const runners = race.runners(3);
+
+  test.after(() => restored.stop().then(database.drop));
+  for (const runner of runners) await store(restored.withToken(race.elena.accessToken), runner);
+  ({ url } = restored);
+  await phone.sync();
+
+  assert.deepEqual(idsOf(phone.rows('participant')), idsOf(runners.map(({ payload }) => payload)));
+  assert.deepEqual([idsOf(phone.rows('intervention')), phone.pending()], [unsent, 0]);
+});
+
+it('finds a first assignment by itself while no event is open', async () => {
+  const newcomer = await server.signedIn('operator');
+  const phone = createTestPhone(() => server.url);
+
+  await phone.launch();
+  await phone.signIn(newcomer, null);
+  await store(race.elena, race.assign(newcomer));
+  await phone.wait(30_000);
+  assert.deepEqual(idsOf(selectEvents(phone.state())), [race.eventId]);
+});

@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+
+import { store } from '../support/bare-race.js';
+import { editorOn, fillDisk, idsOf, notesOf, phonesAtARace, queueRecords } from './phones.js';
+
+const { race, phoneOf, revisionsOf } = await phonesAtARace();
+
+/** A phone with three unsent records and no signal, and the list of what is written to it from now on. */
+async function watchedPhone() {
+  const phone = await phoneOf(race.giulia);
+  const ids = await queueRecords(phone, 3);
+  const writes = [];
+
+  phone.link.offline = true;
+  phone.beforeWrite = (name) => writes.push(name);
+
+  return { phone, ids, writes, disk: phone.device.disks.get(`user-${race.giulia.id}`).values };
+}
+
+function swap(map, key, value) {
+  const right = map.get(key);
+
+  map.set(key, value);
+
+  return () => map.set(key, right);
+}
+
+it('writes nothing over a store that takes 10 s to read', async (test) => {
+  const { phone, ids, writes } = await watchedPhone();
+  const { clock, secrets, keychain } = phone.device;
+  const slowly = (name) => new Promise((resolve) => clock.after(10_000, () => resolve(keychain.get(name))));
+
+  // The disk itself is read synchronously, so the wait can only come with its key.
+  test.mock.method(secrets, 'read').mock.mockImplementationOnce(slowly, 1);
+
+  const launching = phone.launch();
+
+  await phone.rest();
+  await phone.wait(9999);
+  assert.deepEqual([phone.session.getState().status, writes], ['opening', []]);
+  await Promise.all([phone.wait(1), launching]);
+  assert.deepEqual([idsOf(phone.rows('intervention')), phone.pending()], [ids, 3]);
+});
+
+// Each breaks the phone, and gives the function that mends it.
+const UNREADABLE = {
+  'whose read throws'({ disk }, test) {
+    const { mock } = test.mock.method(disk, 'get', () => assert.fail('Input/output error'));
+
+    return () => mock.restore();
+  },
+  'whose key is missing': ({ phone }) => swap(phone.device.keychain, `store-key.user-${race.giulia.id}`, null),
+  'that gives half its outbox': ({ disk }) => swap(disk, 'outbox', disk.get('outbox').slice(0, 200)),
+  'of a newer format': ({ disk }) => swap(disk, 'outbox', '{"_persist":{"version":1000}}'),
+};
+
+for (const [trouble, cause] of Object.entries(UNREADABLE)) {
+  it(`leaves a store ${trouble} untouched, and has every record after a retry`, async (test) => {
+    const watched = await watchedPhone();
+    const { phone, ids, writes } = watched;
+    const mend = cause(watched, test);
+
+    await phone.launch();
+
+    const { status, failure } = phone.session.getState();
+
+    assert.equal(failure, trouble.includes('newer') ? 'storage_newer' : 'storage_unreadable');
+    assert.deepEqual([status, writes], ['unreadable', []]);
+    mend();
+    await phone.session.open();
+    assert.deepEqual([idsOf(phone.rows('intervention')), phone.pending()], [ids, 3]);
+  });
+}
+
+it('reports a failed write, shows nothing as saved, and lets the same editor try again', async () => {
+  const phone = await phoneOf(race.giulia);
+  const editor = editorOn(phone);
+  const freeSpace = fillDisk(phone);
+
+  assert.throws(() => editor.type({ complaintNote: 'Polpaccio' }), { code: 'storage_write_failed' });
+  assert.throws(() => editor.close(), { code: 'storage_write_failed' });
+  assert.deepEqual([phone.rows('intervention'), phone.pending()], [[], 0]);
+
+  freeSpace();
+  editor.close();
+  await phone.rest();
+  assert.deepEqual(notesOf(await revisionsOf(editor.id)), ['Polpaccio']);
+});
+
+for (const [button, press] of [
+  ['retry', ({ session }) => session.open()],
+  ['sign in', ({ session }) => session.signIn({ email: race.giulia.email, password: race.giulia.password })],
+]) {
+  it(`never has two stores writing to one disk after two presses on ${button}`, async () => {
+    const phone = await phoneOf(race.giulia);
+    const workspaces = new Set([phone.workspace()]);
+
+    phone.session.subscribe(() => phone.workspace() && workspaces.add(phone.workspace()));
+    await Promise.all([press(phone), press(phone)]);
+    await phone.rest();
+    workspaces.delete(phone.workspace());
+
+    assert.equal(workspaces.size, 2);
+    for (const earlier of workspaces) assert.throws(() => earlier.openEvent(race.eventId), { code: 'signed_out' });
+  });
+}
+
+it('writes the outbox alone on a save, however large the roster', async () => {
+  await store(race.elena, ...race.runners(50));
+
+  const { phone, writes } = await watchedPhone();
+
+  editorOn(phone).type({ bib: '12' }, { reading: { hr: '9' } });
+  assert.deepEqual(writes, ['outbox']);
+});
