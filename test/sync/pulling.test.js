@@ -5,7 +5,7 @@ import { selectPullState } from '#src/store/cursors-slice.js';
 import { selectEvents } from '#src/store/view.js';
 
 import { store } from '../support/bare-race.js';
-import { dumpData, restoreData } from '../support/database-dump.js';
+import { dumpData, restoreData } from '../support/database-copy.js';
 import { createTestPhone } from '../support/test-phone.js';
 import { startTestServer } from '../support/test-server.js';
 import { idsOf, killAfterWrites, notesOf, phonesAtARace, queueRecords } from './phones.js';
