@@ -59,7 +59,7 @@ export function useItemWords(item, eventId) {
 }
 
 function describeIssue(t, { path, code }) {
-  const label = t(`record.field.${path.split('.')[0].replace('participantId', 'patient')}`, { defaultValue: '' });
+  const label = t(`record.field.${path.split('.')[0]}`, { defaultValue: '' });
   const value = t([`errors.issues.${code}`, 'errors.issues.malformed']);
 
   return label ? t('common.labelled', { label, value }) : value;

@@ -24,8 +24,8 @@ export const sync = {
     ready: 'Pronto per l’uso senza rete',
     notReady: 'Non ancora pronto per l’uso senza rete',
     notReadyHint:
-      'Resta dove c’è segnale fino alla fine del download. Se si interrompe, riprende da dove era arrivato.',
-    downloading: 'Download della gara…',
+      'Resta dove c’è segnale finché la gara non è scaricata. Se il segnale cade, si riprende dallo stesso punto.',
+    downloading: 'Scaricamento…',
     progress: '{{received}} di {{total}}',
     participants: 'Partecipanti sul telefono',
     lastUpdate: 'Ultimo aggiornamento',

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectRecordCounts, selectUnfinished } from '#src/screens/events/home/home-selectors.js';
+
+import { createManualClock } from '../../support/memory-device.js';
+import { stageFakeRace } from '../support/render-app.jsx';
+import { closeRecord, expectNoText, expectText, openHome, press, startDraft } from './steps.js';
+
+test('home counts the day’s records of the post, and lists only one’s own drafts to finish', async () => {
+  const race = await stageFakeRace();
+
+  await race.addRecord({ ago: 10 });
+  await race.addRecord({ ago: 30 * 60 });
+  await race.addRecord({ ago: 5, bib: '1284', lasted: null });
+  await race.addRecord({ ago: 5, bib: '902', by: 'paolo', lasted: null });
+  await race.addRecord({ ago: 10, bib: '58', by: 'luca' });
+  await openHome('giulia', { race });
+
+  await expectText('3 today · 2 drafts');
+  await expectText('1284 · Marco Bellini');
+  expectNoText(/Jonas Huber/);
+  expectNoText('To review');
+});
+
+test('a coordinator sees how much there is to review', async () => {
+  const race = await stageFakeRace();
+
+  await race.addRecord({ locationMissing: true });
+  await openHome('elena', { race });
+
+  expect(screen.getByRole('button', { name: /To review/ })).toHaveTextContent(/1 open/);
+});
+
+test('someone taken off the staff is told so, and led to their events', async () => {
+  const { race, phone } = await openHome();
+
+  await race.setUp('assignment', 'delete', { id: race.assignments.find(({ userId }) => userId === race.giulia.id).id });
+  await phone.advance(30_000);
+
+  await expectText('You are no longer on this event’s staff');
+  expectNoText('New intervention');
+
+  await press('See your events');
+  await expectText('No events assigned');
+});
+
+test.each([
+  [7, ['This phone’s clock is 7 min ahead']],
+  [-60, ['This phone’s clock is 1 h behind']],
+  [2, []],
+])('a phone clock %i minutes off gives the warnings %j', async (minutes, warnings) => {
+  const race = await stageFakeRace();
+  const clock = createManualClock(race.server.clock.now() + minutes * 60_000);
+
+  await openHome('giulia', { race, services: { clock } });
+
+  expect(screen.queryAllByText(/phone’s clock/).map(({ props }) => props.children)).toEqual(warnings);
+});
+
+test('home does no work beneath the editor, and has caught up when it is uncovered', async () => {
+  const { phone } = await openHome();
+  const passes = () => selectRecordCounts.recomputations() + selectUnfinished.recomputations();
+  const before = passes();
+
+  await startDraft(phone, '1284');
+  expect(passes()).toBe(before);
+
+  await press('Save draft');
+  await expectText('1 today · 1 draft');
+});
+
+describe('without Intl.PluralRules', () => {
+  const { PluralRules } = Intl;
+
+  beforeAll(() => {
+    delete Intl.PluralRules;
+  });
+  afterAll(() => {
+    Intl.PluralRules = PluralRules;
+  });
+
+  test.each([
+    ['en', 'Everything sent', '1 item to send', '2 items to send'],
+    ['it', 'Tutto inviato', '1 elemento da inviare', '2 elementi da inviare'],
+  ])('the pending counter reads correctly for 0, 1 and 2 in %s', async (locale, none, one, two) => {
+    const { phone } = await openHome('giulia', { locale });
+
+    await phone.setAirplaneMode(true);
+    await expectText(none);
+    await closeRecord(phone, '377');
+    await expectText(one);
+    await closeRecord(phone, '58');
+    await expectText(two);
+  });
+});

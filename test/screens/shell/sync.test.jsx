@@ -1,0 +1,131 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { outboxItem } from '../../../dev/race-client.js';
+import { renderApp, stageFakeRace } from '../support/render-app.jsx';
+import { closeRecord, expectNoText, expectText, failure, interceptable, openHome, press, startDraft } from './steps.js';
+
+async function openHomeOnLink() {
+  const race = await stageFakeRace();
+  const link = interceptable(race.server);
+
+  return { link, ...(await openHome('giulia', { race, services: { transport: link.transport } })) };
+}
+
+/** Giulia closes a record offline while she is being taken off the staff. Gives the coordinator's `decide`. */
+async function refusedRecord() {
+  const { race, phone } = await openHome();
+
+  await phone.setAirplaneMode(true);
+  await closeRecord(phone, '377');
+  await race.setUp('assignment', 'delete', { id: race.assignments.find(({ userId }) => userId === race.giulia.id).id });
+  await phone.setAirplaneMode(false);
+  await screen.findByText('You are no longer on this event’s staff');
+  await press(/1 item not accepted/);
+
+  async function decide(op, note) {
+    const { changes } = await race.elena.api.pull(race.event.id);
+    const { id, entityId } = changes.find(({ entity }) => entity === 'review').data;
+
+    await race.setUp('review', op, { id, entityId, note });
+    await press('Update now');
+  }
+
+  return decide;
+}
+
+describe('the banner', () => {
+  test('says nothing of an item on its way, until it is slow', async () => {
+    const { link, phone } = await openHomeOnLink();
+
+    link.answer = () => new Promise(() => {});
+    await closeRecord(phone, '377');
+    await expectText('1 item to send');
+    expectNoText(/saved here/);
+
+    await phone.advance(3000);
+    await expectText('1 to send, saved here');
+  });
+
+  test('never comes into the editor', async () => {
+    const { phone } = await openHome();
+
+    await startDraft(phone, '377');
+    await phone.advance(5000);
+    await phone.setAirplaneMode(true);
+    expectNoText(/saved here/);
+
+    await press('Save draft');
+    await expectText('No signal · 1 to send, saved here');
+  });
+});
+
+test('behind a captive portal the screen says what waits, why and until when, and "Send now" sends it', async () => {
+  const { link, race, phone } = await openHomeOnLink();
+
+  link.answer = () => ({ status: 200, data: '<html>Benvenuti al rifugio</html>' });
+  await closeRecord(phone, '1284');
+  await press(/Sync on hold/);
+
+  await expectText('1284 · Marco Bellini');
+  await expectText(/^Closed record · \d\d:\d\d$/);
+  await expectText(/This network does not reach the server/);
+  await expectText(/^Next try in \d s$/);
+  await expectText('Ready to work offline');
+
+  link.answer = () => null;
+  await press('Send now');
+  await expectText('Everything sent');
+  expectNoText(/Next try/);
+  expect(await race.records()).toHaveLength(1);
+});
+
+test('a refused record shows its cause, and opens', async () => {
+  await refusedRecord();
+
+  await expectText('The sender is not on this event’s staff.');
+  await press(/Refused · kept on this phone/);
+  await expectText('Versions');
+});
+
+test('the author sees that a refused record was accepted', async () => {
+  const decide = await refusedRecord();
+
+  await decide('accept');
+
+  await expectText('Accepted by the coordinator');
+  await expectText('Everything sent');
+});
+
+test('the author reads the note with which a refused record was dismissed', async () => {
+  const decide = await refusedRecord();
+
+  await decide('dismiss', "Già registrato dall'altro PMA");
+
+  await expectText('Dismissed by the coordinator');
+  await expectText(/Note: “Già registrato dall'altro PMA”/);
+});
+
+test('an interrupted download shows how far it got, and the phone is ready only at its end', async () => {
+  const race = await stageFakeRace();
+  const link = interceptable(race.server);
+  const runner = (_, index) =>
+    outboxItem('participant', 'put', { id: randomUUID(), eventId: race.event.id, bib: `X${index}`, name: 'Ada Neri' });
+  let pages = 0;
+
+  await race.elena.api.send(Array.from({ length: 2500 - race.participants.length }, runner));
+  link.answer = ({ url }) => url === '/sync' && (pages += 1) > 1 && failure(503, 'database_unavailable');
+  await renderApp(race, race.giulia, { services: { transport: link.transport } });
+  await press(new RegExp(race.event.name));
+  await press(/Sync on hold/);
+
+  await expectText('Not ready to work offline yet');
+  await expectText(/^1,\d{3} of 2,5\d\d$/);
+  await expectText('Never');
+
+  link.answer = () => null;
+  await press('Update now');
+  await expectText('Ready to work offline');
+  await expectText('2,500');
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+});
