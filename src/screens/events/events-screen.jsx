@@ -30,7 +30,15 @@ export function EventsScreen({ navigation }) {
   const listedAt = useSelector((state) => state.account.eventsListedAt);
   const failure = useSelector((state) => selectLink(state).failure);
 
-  useFocusEffect(useCallback(() => void workspace.sync.refresh(), [workspace]));
+  useFocusEffect(
+    useCallback(() => {
+      const { services, sync } = workspace;
+
+      sync.refresh();
+
+      return services.lifecycle.subscribe((inFront) => inFront && sync.refresh());
+    }, [workspace]),
+  );
 
   function open({ id }) {
     try {

@@ -26,5 +26,5 @@ export function SignOutButton() {
     if (confirmed && session.getState().status === 'signedIn') await session.signOut();
   }
 
-  return <Button icon="logout" title={t('settings.signOut')} variant="outline" onPress={signOut} />;
+  return <Button icon="logout" title={t('settings.signOut')} variant="outline" onPress={() => void signOut()} />;
 }

@@ -1,13 +1,17 @@
+import { useSelector } from 'react-redux';
+
 import { Column } from '#src/components/layout/column.jsx';
 import { ProgressBar } from '#src/components/progress-bar.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+import { selectLink } from '#src/store/link-slice.js';
 
 export function DownloadProgress({ received, remaining }) {
   const { t, format } = useWords();
+  const stopped = useSelector((state) => selectLink(state).failure !== null);
 
   const total = received + remaining;
-  const label = t('sync.readiness.downloading');
+  const label = t(stopped ? 'sync.readiness.paused' : 'sync.readiness.downloading');
 
   return (
     <Column gap={1}>
@@ -15,7 +19,7 @@ export function DownloadProgress({ received, remaining }) {
         label={label}
         value={t('sync.readiness.progress', { received: format.number(received), total: format.number(total) })}
       />
-      <ProgressBar label={label} max={total} value={received} />
+      <ProgressBar label={label} max={total} tone={stopped ? 'warning' : 'primary'} value={received} />
     </Column>
   );
 }

@@ -56,3 +56,26 @@ test('coming back to the picker refreshes it: the event under way, the next ones
   ]);
   expect(screen.getAllByText('On this phone: works offline')).toHaveLength(1);
 });
+
+test('a new assignment appears on return to the foreground', async () => {
+  const race = await stageFakeRace();
+  const chiara = await race.enrol({ role: 'operator' });
+  const phone = await renderApp(race, chiara);
+
+  await screen.findByText('No events assigned');
+  await act(async () => {
+    await race.setUp('assignment', 'put', { userId: chiara.id });
+    phone.services.lifecycle.emit(true);
+  });
+
+  await expectText(race.event.name);
+});
+
+test('an auditor is offered no event', async () => {
+  const race = await stageFakeRace();
+
+  await renderApp(race, await race.enrol({ role: 'auditor' }));
+
+  await expectText(/auditors do not work at events/);
+  expectNoText(race.event.name);
+});

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { outboxItem } from '../../../dev/race-client.js';
@@ -10,6 +10,18 @@ async function openHomeOnLink() {
   const link = interceptable(race.server);
 
   return { link, ...(await openHome('giulia', { race, services: { transport: link.transport } })) };
+}
+
+async function firstReview(race) {
+  const { changes } = await race.elena.api.pull(race.event.id);
+
+  return changes.find(({ entity }) => entity === 'review').data;
+}
+
+async function editDraft() {
+  await press(/Élodie Marchand/);
+  await press('Withdrawn', 'radio');
+  await press('Save draft');
 }
 
 /** Giulia closes a record offline while she is being taken off the staff. Gives the coordinator's `decide`. */
@@ -24,10 +36,9 @@ async function refusedRecord() {
   await press(/1 item not accepted/);
 
   async function decide(op, note) {
-    const { changes } = await race.elena.api.pull(race.event.id);
-    const { id, entityId } = changes.find(({ entity }) => entity === 'review').data;
+    const { id, entityId } = await act(() => firstReview(race));
 
-    await race.setUp('review', op, { id, entityId, note });
+    await act(() => race.setUp('review', op, { id, entityId, note }));
     await press('Update now');
   }
 
@@ -104,6 +115,48 @@ test('the author reads the note with which a refused record was dismissed', asyn
 
   await expectText('Dismissed by the coordinator');
   await expectText(/Note: “Già registrato dall'altro PMA”/);
+});
+
+test('a refused draft that is saved again after reassignment shows as replaced', async () => {
+  const { race, phone } = await openHome();
+  const { id, ...post } = race.assignments.find(({ userId }) => userId === race.giulia.id);
+
+  await startDraft(phone, '377');
+  await act(() => race.setUp('assignment', 'delete', { id }));
+  await press('Save draft');
+  await screen.findByText('1 item not accepted');
+  await act(() => race.setUp('assignment', 'put', post));
+  await phone.advance(30_000);
+  await editDraft();
+  await screen.findByText('Everything sent');
+  await press(/Everything sent/);
+
+  await expectText('Replaced by a later save');
+});
+
+test('a version in conflict waits for the coordinator, and then shows how it was settled', async () => {
+  const race = await stageFakeRace();
+  const { revision, ...draft } = await race.addRecord({ lasted: null });
+  const closed = { ...draft, closedAt: draft.startedAt };
+
+  await openHome('giulia', { race });
+
+  await act(() => race.setUp('intervention', 'close', { ...closed, baseRevision: revision }));
+  await editDraft();
+  await screen.findAllByText('1 item not accepted');
+  await press(/Sync/);
+  await expectText('Two versions · the coordinator will settle them');
+
+  await act(async () => {
+    const { current, rivals } = await firstReview(race);
+    const settlement = { baseRevision: current.revision, settles: [rivals[0].revision], reason: 'Sentita via radio' };
+
+    await race.setUp('intervention', 'settle', { ...closed, ...settlement });
+  });
+  await press('Update now');
+
+  await expectText('Settled by the coordinator');
+  await expectText('Note: “Sentita via radio”');
 });
 
 test('an interrupted download shows how far it got, and the phone is ready only at its end', async () => {

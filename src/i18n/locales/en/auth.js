@@ -28,8 +28,9 @@ export const auth = {
   checkAgain: 'Check again',
   unchanged: 'Nothing has changed yet.',
   backToSignIn: 'Back to sign-in',
-  unsent_one: '{{count}} item has not been sent. It stays on this phone, and leaves when you sign in here again.',
-  unsent_other: '{{count}} items have not been sent. They stay on this phone, and leave when you sign in here again.',
+  unsent_one: '{{count}} item has not been sent. It stays on this phone, and is sent when you sign in here again.',
+  unsent_other:
+    '{{count}} items have not been sent. They stay on this phone, and are sent when you sign in here again.',
 
   storage: {
     storage_unreadable: {

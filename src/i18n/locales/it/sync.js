@@ -25,7 +25,8 @@ export const sync = {
     notReady: 'Non ancora pronto per l’uso senza rete',
     notReadyHint:
       'Resta dove c’è segnale finché la gara non è scaricata. Se il segnale cade, si riprende dallo stesso punto.',
-    downloading: 'Scaricamento…',
+    downloading: 'Scaricamento gara…',
+    paused: 'Gara scaricata in parte',
     progress: '{{received}} di {{total}}',
     participants: 'Partecipanti sul telefono',
     lastUpdate: 'Ultimo aggiornamento',
