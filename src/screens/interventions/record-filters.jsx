@@ -1,4 +1,6 @@
 import { SEVERITY_CLASSES } from '@staffetta/domain/clinical/vocabulary';
+import { memo, startTransition, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
@@ -11,18 +13,35 @@ import { STATUS_FILTERS } from './record-search.js';
 // Longer counts go under their words, so that the four filters stay side by side.
 const MOST_ON_ONE_LINE = 99;
 
-export function RecordFilters({ counts, filters, onChange, total }) {
+/** A keystroke redraws this field alone. The list follows in a transition, which the next keystroke can interrupt. */
+export function PatientFilter({ defaultValue, onChange }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(defaultValue);
+
+  function type(text) {
+    setTyped(text);
+    startTransition(() => onChange(text));
+  }
+
+  return <SearchField placeholder={t('interventions.list.search')} value={typed} onChangeText={type} />;
+}
+
+export function StatusFilter({ counts, onChange, total, value }) {
   const { t, format } = useWords();
 
-  const change = (name) => (value) => onChange((current) => ({ ...current, [name]: value }));
+  const options = STATUS_FILTERS.map((status) => {
+    const parts = [t(`interventions.list.status.${status}`), format.number(counts[status])];
 
-  const statuses = STATUS_FILTERS.map((value) => {
-    const parts = [t(`interventions.list.status.${value}`), format.number(counts[value])];
-
-    return { label: parts.join(total > MOST_ON_ONE_LINE ? '\n' : ' '), spokenLabel: parts.join(' '), value };
+    return { label: parts.join(total > MOST_ON_ONE_LINE ? '\n' : ' '), spokenLabel: parts.join(' '), value: status };
   });
 
-  const classes = SEVERITY_CLASSES.map((severity) => ({
+  return <Segmented label={t('interventions.list.byStatus')} options={options} value={value} onChange={onChange} />;
+}
+
+export const ClassFilter = memo(function ClassFilter({ onChange, value }) {
+  const { t } = useTranslation();
+
+  const options = SEVERITY_CLASSES.map((severity) => ({
     label: severity,
     leading: <SeverityDot severity={severity} />,
     spokenLabel: t('common.severityClass', { name: t(`vocabulary.severity.${severity}`), severity }),
@@ -30,23 +49,14 @@ export function RecordFilters({ counts, filters, onChange, total }) {
   }));
 
   return (
-    <>
-      <SearchField placeholder={t('interventions.list.search')} value={filters.query} onChangeText={change('query')} />
-      <Segmented
-        label={t('interventions.list.byStatus')}
-        options={statuses}
-        value={filters.status}
-        onChange={change('status')}
-      />
-      <ChoiceGrid
-        fixed
-        multiple
-        columns={classes.length}
-        options={classes}
-        spokenLabel={t('interventions.list.byClass')}
-        value={filters.classes}
-        onChange={change('classes')}
-      />
-    </>
+    <ChoiceGrid
+      fixed
+      multiple
+      columns={options.length}
+      options={options}
+      spokenLabel={t('interventions.list.byClass')}
+      value={value}
+      onChange={onChange}
+    />
   );
-}
+});

@@ -13,12 +13,15 @@ function searchable(record, participant) {
 
   if (known && known.participant === participant) return known;
 
+  const bib = fold(participant?.bib ?? record.bib ?? '');
   const entry = {
     record,
     participant,
     startedAt: Date.parse(record.startedAt),
-    bib: fold(participant?.bib ?? record.bib ?? ''),
-    name: fold(participant?.name ?? record.patientDescription ?? ''),
+    status: record.status,
+    severity: record.schwellnus,
+    bib,
+    text: [bib, fold(participant?.name ?? record.patientDescription ?? '')].join(' '),
   };
 
   searchables.set(record, entry);
@@ -43,13 +46,14 @@ export function searchRecords(index, { query, status, classes }) {
   const exact = [];
   const others = [];
 
-  for (const { record, bib, name } of index) {
-    if (classes.length > 0 && !classes.includes(record.schwellnus)) continue;
-    if (!terms.every((term) => bib.includes(term) || name.includes(term))) continue;
+  for (const entry of index) {
+    if (classes.length > 0 && !classes.includes(entry.severity)) continue;
+    if (wanted && !terms.every((term) => entry.text.includes(term))) continue;
 
     counts.all += 1;
-    counts[record.status] += 1;
-    if (status === 'all' || status === record.status) (wanted && bib === wanted ? exact : others).push(record);
+    counts[entry.status] += 1;
+    if (status === 'all' || status === entry.status)
+      (wanted && entry.bib === wanted ? exact : others).push(entry.record);
   }
 
   return { counts, records: exact.concat(others) };

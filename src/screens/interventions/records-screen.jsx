@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -11,15 +11,15 @@ import { ROUTES } from '#src/navigation/routes.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectOwnAssignment, selectRow } from '#src/store/view.js';
 
-import { RecordFilters } from './record-filters.jsx';
+import { ClassFilter, PatientFilter, StatusFilter } from './record-filters.jsx';
 import { searchRecords, selectRecordIndex } from './record-search.js';
 
-const NO_FILTERS = { query: '', status: 'all', classes: [] };
-
-// A search redraws every card that is mounted, so few are.
+// A search changes every card that is mounted. So few are, and they are keyed by place: it rewrites their text,
+// where keys by id would build each one anew.
 const CARDS = {
-  initialNumToRender: 6,
+  initialNumToRender: 5,
   keyboardDismissMode: 'on-drag',
+  keyExtractor: (_record, place) => String(place),
   maxToRenderPerBatch: 4,
   renderItem: ({ item }) => <RecordCard record={item} />,
   windowSize: 3,
@@ -33,16 +33,28 @@ export function RecordsScreen({ navigation }) {
   const isCoordinator = useSelector(selectIsCoordinator);
   const post = useSelector(selectOwnPost);
   const behind = useSelector((state) => selectMayBeBehind(state, index.length > 0));
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const applied = useDeferredValue(filters);
-  const { counts, records } = useMemo(() => searchRecords(index, applied), [applied, index]);
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState('all');
+  const [classes, setClasses] = useState([]);
+  const [clearings, setClearings] = useState(0);
+  const { counts, records } = useMemo(
+    () => searchRecords(index, { query, status, classes }),
+    [classes, index, query, status],
+  );
 
   const hasRecords = index.length > 0;
   const scope = (isCoordinator && 'all') || (post && 'post') || 'own';
 
+  function showAll() {
+    setQuery('');
+    setStatus('all');
+    setClasses([]);
+    setClearings(clearings + 1);
+  }
+
   const emptyState = hasRecords ? (
     <EmptyState
-      action={{ onPress: () => setFilters(NO_FILTERS), title: t('interventions.list.showAll') }}
+      action={{ onPress: showAll, title: t('interventions.list.showAll') }}
       icon="magnify"
       message={t('interventions.list.noMatchHint')}
       title={t('interventions.list.noMatch')}
@@ -67,7 +79,11 @@ export function RecordsScreen({ navigation }) {
       title={t('interventions.list.title')}
     >
       {hasRecords ? (
-        <RecordFilters counts={counts} filters={filters} total={index.length} onChange={setFilters} />
+        <>
+          <PatientFilter key={clearings} defaultValue={query} onChange={setQuery} />
+          <StatusFilter counts={counts} total={index.length} value={status} onChange={setStatus} />
+          <ClassFilter value={classes} onChange={setClasses} />
+        </>
       ) : null}
       {behind ? <Freshness /> : null}
     </Screen>

@@ -18,6 +18,8 @@ export function ReviewsScreen() {
   const { closed, open } = useSelector(selectReviews);
   const behind = useSelector((state) => selectMayBeBehind(state, open.length > 0));
 
+  const allSettled = open.length === 0 && closed.length > 0;
+
   const allClear = (
     <OnceDownloaded>
       <EmptyState icon="check-all" message={t('review.emptyHint')} title={t('review.empty')} tone="success" />
@@ -44,8 +46,12 @@ export function ReviewsScreen() {
       subtitle={open.length > 0 ? t('review.open', { count: open.length }) : null}
       title={t('review.title')}
     >
-      {behind ? <Freshness /> : null}
-      {open.length === 0 && closed.length > 0 ? allClear : null}
+      {behind || allSettled ? (
+        <>
+          {behind ? <Freshness /> : null}
+          {allSettled ? allClear : null}
+        </>
+      ) : null}
     </Screen>
   );
 }

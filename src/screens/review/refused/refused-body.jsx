@@ -37,6 +37,11 @@ function HeldRecord({ item, review }) {
         </Card>
       ) : null}
       <Section gap={3} title={t('review.refused.content')}>
+        {held.reason ? (
+          <Card>
+            <ValueRow stacked label={t('record.field.reason')} value={held.reason} />
+          </Card>
+        ) : null}
         <WholeRecord record={held} />
       </Section>
     </>
