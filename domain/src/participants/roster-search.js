@@ -1,15 +1,14 @@
 import { fold } from '../search-text.js';
 
-const plainBib = (bib) => bib.toUpperCase().replace(/[\s-]+/g, '');
-const withoutZeros = (bib) => bib.replace(/^0+(?=.)/, '');
+const escaped = (character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
 
 /** The participants whose bib is `typed`, give or take case, spacing and leading zeros. */
 function bibMatches(roster, typed) {
-  const key = withoutZeros(plainBib(typed));
-  const endings = [key.at(-1), key.at(-1)?.toLowerCase()];
+  const characters = [...typed.replace(/[\s-]+/g, '').replace(/^0+(?=.)/, '')];
+  // The query bends to the bibs, so that a large roster needs no index before its first digit.
+  const pattern = new RegExp(`^[\\s0-]*${characters.map(escaped).join('[\\s-]*')}$`, 'i');
 
-  // The last character rules out nine bibs in ten before any of them is rewritten.
-  return roster.filter(({ bib }) => endings.includes(bib[bib.length - 1]) && withoutZeros(plainBib(bib)) === key);
+  return characters.length > 0 ? roster.filter(({ bib }) => pattern.test(bib)) : [];
 }
 
 /** The one participant that a typed bib can mean. `7` means `007`, unless the roster also has a `7` or an `07`. */
@@ -27,10 +26,21 @@ function foldedRows(roster) {
   return foldedRosters.get(roster);
 }
 
-const foldRow = ({ bib, name }) => ` ${fold(`${bib} ${bib.replace(/^\D*0*/, '')} ${name} ${afterElision(name)}`)} `;
+// By participant too, since each page of a download makes a new roster out of the same rows.
+const foldedParticipants = new WeakMap();
 
-// Lets "amico" and "d amico" find D'Amico, which folds to one word.
-const afterElision = (name) => name.match(/['’](\S+)/)?.[1] ?? '';
+function foldRow(participant) {
+  if (!foldedParticipants.has(participant)) {
+    const { bib, name } = participant;
+    const digits = bib.replace(/^\D*0*/, '');
+    // Lets "amico" and "d amico" find D'Amico, which folds to one word.
+    const afterElision = name.match(/['’](\S+)/)?.[1] ?? '';
+
+    foldedParticipants.set(participant, ` ${fold([bib, digits, name, afterElision].join(' '))} `);
+  }
+
+  return foldedParticipants.get(participant);
+}
 
 /**
  * Folds `count` more rows ahead of the first search, and gives whether any are left. A large roster takes too long to

@@ -1,9 +1,9 @@
-import { LIMITS } from '@staffetta/domain/limits';
 import { partsAbove, TIERS } from '@staffetta/domain/records/tiers';
 import { writtenFields } from '@staffetta/domain/records/typed-entry';
 import { Keyboard } from 'react-native';
 
 import { createSharedState } from '#src/hooks/shared-state.js';
+import { dismissToast } from '#src/toast/toast.js';
 
 /**
  * Joins the record's form to the open record. The form holds only valid fields and finished entries. What is still
@@ -63,7 +63,7 @@ export function createEditor(record, form) {
     // An undo can bring an entry back after the tier was lowered.
     const tier = TIERS.find((each) => each >= form.getValues('tier') && partsAbove(next, each).length === 0);
 
-    if (next[list].length <= LIMITS.recordEntries) change({ ...next, tier });
+    change({ ...next, tier });
   }
 
   return {
@@ -91,6 +91,8 @@ export function createEditor(record, form) {
     typedReading: () => typing.reading,
 
     typeReading(values) {
+      // An undo ends when the next entry starts, or together they could take a list past its limit.
+      if (values) dismissToast();
       typing.reading = values;
       keep();
     },
@@ -102,6 +104,7 @@ export function createEditor(record, form) {
 
     /** Gives the screen to an entry. `touched` says that it already holds something worth keeping. */
     startEntry(list, values, touched = false) {
+      dismissToast();
       showEntry({ list, values, touched });
       keep();
     },

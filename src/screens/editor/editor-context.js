@@ -21,5 +21,5 @@ export function usePatient() {
   );
   const participant = useSelector((state) => selectRow(state, 'participant', participantId));
 
-  return { bib, participant, participantId, patientDescription, patientKind };
+  return { bib: participant?.bib ?? bib, participant, participantId, patientDescription, patientKind };
 }

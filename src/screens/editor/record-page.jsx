@@ -13,7 +13,7 @@ import { useWords } from '#src/i18n/use-words.js';
 
 import { Assessment } from './assessment.jsx';
 import { DetailsRow } from './details-row.jsx';
-import { useEditor, useFields } from './editor-context.js';
+import { useEditor, useFields, usePatient } from './editor-context.js';
 import { EntryList } from './entries/entry-list.jsx';
 import { QuickTreatments } from './entries/quick-treatments.jsx';
 import { FailureBanner } from './failure-banner.jsx';
@@ -67,7 +67,8 @@ export function RecordPage({ endings, place, readingRef }) {
   const words = useWords();
   const now = useNow();
   const { record, showSheet } = useEditor();
-  const [bib, startedAt] = useFields('bib', 'startedAt');
+  const { bib } = usePatient();
+  const [startedAt] = useFields('startedAt');
 
   const { format, t } = words;
   const { isNew, mode } = record;

@@ -10,7 +10,7 @@ export const editor = {
   more: 'More…',
   notesPrompt: 'History, examination, progress',
   notSaved: 'Latest changes not saved',
-  tierTooLow: 'A {{tier}} has no room for: {{parts}}. Remove them first.',
+  tierTooLow: 'A {{tier}} cannot hold {{parts}}. Remove them first.',
   listFull: 'This list has reached its {{limit}} entries. Carry on in a new record.',
 
   missing: {
@@ -75,10 +75,12 @@ export const editor = {
 
   patient: {
     search: 'Search by name',
-    searchHint: 'or a bib like F12, or none',
+    searchHint: 'or add without a bib',
     roster: 'Start list',
     changeBib: 'Change bib {{bib}}',
     unlisted: 'Not on the start list',
+    nowListed: 'Now on the start list',
+    link: 'Tap to link',
     keptAsTyped: 'Kept as you type it',
     removed: 'The record keeps the bib',
     descriptionPrompt: 'E.g. man, about 50, red jacket',

@@ -75,10 +75,12 @@ export const editor = {
 
   patient: {
     search: 'Cerca per nome',
-    searchHint: 'sigla o senza pettorale',
+    searchHint: 'o senza pettorale',
     roster: 'Iscritti',
     changeBib: 'Cambia il pettorale {{bib}}',
     unlisted: 'Non in elenco',
+    nowListed: 'Ora è in elenco',
+    link: 'Tocca per collegare',
     keptAsTyped: 'Resta come lo scrivi',
     removed: 'Il pettorale resta in scheda',
     descriptionPrompt: 'Es. uomo sui 50 anni, giacca rossa',

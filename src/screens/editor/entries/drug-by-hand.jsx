@@ -7,6 +7,10 @@ import { FormText } from '#src/forms/form-fields.jsx';
 
 import { useEditor } from '../editor-context.js';
 import { NO_DRUG } from './drug-search.jsx';
+import { checkedOnLeaving } from './use-entry-form.js';
+
+// Longer than a code, so that a wrong one is refused and never cut down to a valid one.
+const CODE_LENGTH = 12;
 
 /** Any drug that the formulary lacks, by its name and ATC code. */
 export function DrugByHand({ form, onChange }) {
@@ -42,9 +46,10 @@ export function DrugByHand({ form, onChange }) {
         control={form.control}
         hint={t('editor.medications.codeHint')}
         label={t('record.entryField.atcCode')}
-        maxLength={LIMITS.bib}
+        maxLength={CODE_LENGTH}
         messages={{ default: t('editor.medications.codeMalformed') }}
         name="atcCode"
+        {...checkedOnLeaving(form, 'atcCode')}
       />
       {form.getValues('id') == null ? (
         <Button size="compact" title={t('editor.medications.asTreatment')} variant="tint" onPress={recordAsTreatment} />

@@ -13,6 +13,7 @@ import { AllergyNotice } from './allergy-notice.jsx';
 import { DrugByHand } from './drug-by-hand.jsx';
 import { DrugSearch } from './drug-search.jsx';
 import { EntryTime } from './entry-fields.jsx';
+import { checkedOnLeaving } from './use-entry-form.js';
 
 const DOSE_LENGTH = 10;
 
@@ -31,6 +32,7 @@ function Administration({ drug, form }) {
           maxLength={DOSE_LENGTH}
           messages={{ out_of_range: t('editor.medications.doseRange'), required: t('editor.medications.doseMissing') }}
           name="dose"
+          {...checkedOnLeaving(form, 'dose')}
         />
         <FormSelect
           control={form.control}

@@ -56,7 +56,7 @@ export function DrugSearch({ form, onChange }) {
           <ListRow
             key={drug.id}
             selected={drug === chosen}
-            subtitle={alias}
+            subtitle={name.includes(alias) ? null : alias}
             title={name}
             trailing={<Badge outline label={drug.atcCode} />}
             onPress={() => choose(drug, name)}

@@ -8,24 +8,22 @@ import { toast } from '#src/toast/toast.js';
 import { useEditor, useFields } from '../editor-context.js';
 import { optionsOf } from '../quick-choice.jsx';
 
-// The same treatment twice within this time is a finger that bounced.
-const REPEAT_MS = 5000;
-
-/** One tap records a treatment as given now. */
+/** One tap records a treatment as given now. A second tap opens it, so a finger that bounces never records two. */
 export function QuickTreatments() {
   const { t } = useTranslation();
-  const { form, putEntry, record, removeEntry } = useEditor();
+  const { form, putEntry, record, removeEntry, startEntry } = useEditor();
   const [treatments] = useFields('treatments');
 
-  function give(kind, name) {
-    const at = record.now();
-    const isRepeat = (given) => given.kind === kind && Math.abs(Date.parse(at) - Date.parse(given.at)) < REPEAT_MS;
+  const isGiven = (kind) => treatments.some((treatment) => treatment.kind === kind);
 
-    if (form.getValues('treatments').some(isRepeat)) return;
+  function give(kind, name) {
+    const given = form.getValues('treatments').findLast((treatment) => treatment.kind === kind);
+
+    if (given) return startEntry('treatments', given);
 
     const id = record.newEntryId();
 
-    putEntry('treatments', { at, id, kind });
+    putEntry('treatments', { at: record.now(), id, kind });
     toast(t('editor.treatments.added', { name }), {
       action: { onPress: () => removeEntry('treatments', id), title: t('common.remove') },
     });
@@ -38,8 +36,8 @@ export function QuickTreatments() {
           key={value}
           label={label}
           role="button"
-          selected={treatments.some(({ kind }) => kind === value)}
-          spokenLabel={t('common.labelled', { label: t('common.add'), value: label })}
+          selected={isGiven(value)}
+          spokenLabel={t('common.labelled', { label: t(isGiven(value) ? 'common.edit' : 'common.add'), value: label })}
           onPress={() => give(value, label)}
         />
       ))}

@@ -16,6 +16,12 @@ function entryResolver(typed, { list }) {
   return { errors: toFormErrors(issues), values: value };
 }
 
+/** A text field's props for refusing a wrong value as the field is left. An empty one waits for the submit. */
+export const checkedOnLeaving = (form, name) => ({
+  onBlur: () => form.getValues(name) && form.trigger(name),
+  onChangeText: () => form.clearErrors(name),
+});
+
 /**
  * Gives `[form, submit]` for one entry. `onType` hears of every change, and `onFinish` gets the finished entry.
  * `submit` resolves to whether it was finished, and otherwise leads to its first error.

@@ -1,4 +1,6 @@
+import { findByBib } from '@staffetta/domain/participants/roster-search';
 import { dotted } from '@staffetta/domain/records/describe';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,9 +19,13 @@ import { useEditor, useFields, usePatient } from '../editor-context.js';
 import { BibField } from './bib-field.jsx';
 
 /** The card's two lines, or null while nothing is known of the patient. */
-function linesOf({ bib, participant, participantId, patientDescription, patientKind }, { roster, startedAt, t }) {
+function linesOf(
+  { bib, participant, participantId, patientDescription, patientKind },
+  { isNowListed, roster, startedAt, t },
+) {
   if (participant) return [participant.name, describeSexAndAge(participant, startedAt, t)];
-  if (participantId) return [t('record.patient.unlisted'), t('editor.patient.removed')];
+  if (participantId) return [t('record.patient.unlisted'), bib && t('editor.patient.removed')];
+  if (isNowListed) return [t('editor.patient.nowListed'), t('editor.patient.link')];
 
   if (bib) {
     return [
@@ -42,7 +48,10 @@ export function PatientCard() {
   const roster = useRoster();
   const [tier, startedAt, schwellnus] = useFields('tier', 'startedAt', 'schwellnus');
 
-  const lines = linesOf(patient, { roster, startedAt, t });
+  // A bib typed before the roster arrived is never linked unseen.
+  const unlinkedBib = patient.participantId ? null : patient.bib;
+  const isNowListed = useMemo(() => unlinkedBib && findByBib(roster, unlinkedBib), [roster, unlinkedBib]);
+  const lines = linesOf(patient, { isNowListed, roster, startedAt, t });
   const [title, detail] = lines ?? [t('editor.patient.search'), t('editor.patient.searchHint')];
   // From Tier 2 the class's chips are far down the page.
   const showsClass = tier > 1;
@@ -53,7 +62,7 @@ export function PatientCard() {
       <Row gap={2.5}>
         <BibField bib={patient.bib} roster={roster} />
         <Touchable
-          aria-label={t('common.labelled', { label: t('record.field.patient'), value: dotted([title, detail]) })}
+          aria-label={t('common.labelled', { label: t('record.field.patient'), value: dotted([title, subtitle]) })}
           style={styles.name}
           onPress={() => showSheet('patient')}
         >

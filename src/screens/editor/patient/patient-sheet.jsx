@@ -30,7 +30,7 @@ export function PatientSheet({ onClose }) {
 
   return (
     <Sheet
-      footer={hasBib ? null : <Button title={t('common.done')} onPress={onClose} />}
+      footer={hasBib ? null : <Button title={t('common.done')} onPress={() => take(patientWithoutBib(patientKind))} />}
       scroll={false}
       title={t('record.field.patient')}
       onClose={onClose}

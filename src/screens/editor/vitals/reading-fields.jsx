@@ -7,7 +7,7 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
 import { Chip } from '#src/components/chip.jsx';
-import { Field, FieldError } from '#src/components/field.jsx';
+import { Field } from '#src/components/field.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
@@ -15,6 +15,7 @@ import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
 import { readUnnumbered } from '../entries/use-entry-form.js';
 import { optionsOf } from '../quick-choice.jsx';
 import { MarksSheet } from './marks-sheet.jsx';
+import { RowError } from './row-error.jsx';
 
 const VALUE_LENGTH = 6;
 const LARGE_TEXT = 1.15;
@@ -95,7 +96,7 @@ export function ReadingFields({ error, form }) {
     const advice = t([`editor.vitals.invalid.${code}`, 'editor.vitals.invalid.out_of_range'], { max, min });
 
     return (
-      <FieldError
+      <RowError
         key={path}
         message={t('common.labelled', { label: t(`vocabulary.vitalShort.${path}`), value: advice })}
       />
@@ -110,7 +111,7 @@ export function ReadingFields({ error, form }) {
             {row.map(drawCell)}
           </Grid>
           {row.flatMap((sign) => issueOf(sign) ?? []).map(drawIssue)}
-          {index === 0 ? <FieldError message={isEmptied ? t('editor.missing.vitals') : error} /> : null}
+          {index === 0 ? <RowError message={isEmptied ? t('editor.missing.vitals') : error} /> : null}
         </Fragment>
       ))}
       {values.tempC || values.marks?.tempC ? (
