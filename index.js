@@ -6,9 +6,11 @@ import { createApp } from '#src/app.jsx';
 import { DateTimeDialog } from '#src/device/date-time-dialog.js';
 import { DateTimeSheet } from '#src/device/date-time-sheet.jsx';
 import { encryptedStorage } from '#src/device/encrypted-storage.js';
+import { GoogleMap } from '#src/device/google-map.jsx';
 import { keychainSecrets } from '#src/device/keychain-secrets.js';
 import { networkLink } from '#src/device/network-link.js';
 import { phoneLocation } from '#src/device/phone-location.js';
+import { phoneNfc } from '#src/device/phone-nfc.js';
 import { preferredLanguages } from '#src/device/preferred-languages.js';
 import { secureRandomBytes } from '#src/device/secure-random.js';
 import { parseServerUrl } from '#src/device/server-url.js';
@@ -29,6 +31,8 @@ const App = createApp({
   network: networkLink,
   lifecycle: appLifecycle,
   location: phoneLocation,
+  nfc: phoneNfc,
+  MapView: GoogleMap,
   DateTimePicker: Platform.select({ android: DateTimeDialog, ios: DateTimeSheet }),
 });
 

@@ -2,7 +2,9 @@ import icon from '../icon.svg';
 import { wipePhone } from '../stand-ins/phone-disk.js';
 import { phoneNumber } from '../stand-ins/phone-number.js';
 import { GpsSection } from './gps-section.jsx';
+import { MapSection } from './map-section.jsx';
 import { NetworkSection } from './network-section.jsx';
+import { NfcSection } from './nfc-section.jsx';
 import { PanelIcon } from './panel-icon.jsx';
 import { SignInSection } from './sign-in-section.jsx';
 import './panel.css';
@@ -32,6 +34,8 @@ export function Panel() {
         <SignInSection />
         <NetworkSection />
         <GpsSection />
+        <NfcSection />
+        <MapSection />
       </aside>
     </>
   );

@@ -2,7 +2,7 @@ import { STATIONS } from '../demo/places.js';
 import { openFolder } from './phone-disk.js';
 
 const { lat, lon } = STATIONS.rifugio;
-const INITIAL = { airplane: false, gps: 'fix', position: { lat, lon } };
+const INITIAL = { airplane: false, gps: 'fix', position: { lat, lon }, nfc: 'ready', tiles: true };
 
 const folder = openFolder('');
 const listeners = new Set();
@@ -23,7 +23,8 @@ window.addEventListener('storage', ({ key }) => key?.endsWith('/conditions') && 
 
 /**
  * The world around this phone, as the panel or a test sets it: `airplane`, the `position` where it stands, and what
- * its `gps` does there (fix, away, searching, timeout, unavailable, disabled or denied).
+ * its `gps` does there (fix, away, searching, timeout, unavailable, disabled or denied). Also whether the map's
+ * `tiles` load, the state of its `nfc`, whether that is `scanning`, and the last `tag` held against it.
  */
 export const conditions = {
   get: () => current,

@@ -3,7 +3,9 @@ import { systemClock } from '#src/services/system-clock.js';
 
 import { DateTimePicker } from './date-time-picker.jsx';
 import { location } from './location.js';
+import { DrawnMap } from './map/drawn-map.jsx';
 import { network } from './network.js';
+import { nfc } from './nfc.js';
 import { secrets } from './secrets.js';
 import { storage } from './storage.js';
 import { transport } from './transport.js';
@@ -19,5 +21,7 @@ export const services = {
   network,
   lifecycle: appLifecycle,
   location,
+  nfc,
+  MapView: DrawnMap,
   DateTimePicker,
 };

@@ -24,6 +24,11 @@ function withControls(page, locale) {
     t: createI18n(pickLocale([locale])).t,
     setConditions: set,
     setAirplaneMode: (airplane) => set({ airplane }),
+    setNfc: (nfc) => set({ nfc }),
+    async presentTag(uid) {
+      await page.waitForFunction(() => window.phoneConditions?.get().scanning);
+      await set({ tag: { uid, touch: crypto.randomUUID() } });
+    },
     setGps: (gps, position) => set(position ? { gps, position } : { gps }),
   });
 }

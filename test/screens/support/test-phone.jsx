@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { STATIONS } from '../../../dev/demo/places.js';
 import { withAirplaneMode } from '../../../dev/stand-ins/airplane-mode.js';
+import { createPretendReader } from '../../../dev/stand-ins/pretend-reader.js';
 import { createMemoryDevice } from '../../support/memory-device.js';
+import { PlainMap } from './plain-map.jsx';
 
 const DateTimePicker = (props) => <View testID="date-time-picker" {...props} />;
 
@@ -11,7 +13,12 @@ const DateTimePicker = (props) => <View testID="date-time-picker" {...props} />;
 export function createTestPhone(server, { locale, gps = 'fix', services: overrides }) {
   const { clock } = server;
   const { lat, lon } = STATIONS.rifugio;
-  const conditions = { airplane: false, gps };
+  const conditions = { airplane: false, gps, nfc: 'ready', scanning: false };
+  const reader = createPretendReader({
+    getState: () => conditions.nfc,
+    onScanning: (scanning) => (conditions.scanning = scanning),
+    openSettings: jest.fn(),
+  });
 
   async function getFix() {
     if (conditions.gps === 'fix') return { lat, lon, accuracyM: 8, at: clock.now() };
@@ -25,6 +32,8 @@ export function createTestPhone(server, { locale, gps = 'fix', services: overrid
     clock,
     languages: () => [locale],
     location: { getFix, openSettings: jest.fn() },
+    nfc: reader.nfc,
+    MapView: PlainMap,
     DateTimePicker,
     ...overrides,
   });
@@ -35,6 +44,14 @@ export function createTestPhone(server, { locale, gps = 'fix', services: overrid
     setAirplaneMode(airplane) {
       conditions.airplane = airplane;
       return act(async () => services.network.emit(!airplane));
+    },
+    setNfc(state) {
+      conditions.nfc = state;
+      return act(async () => reader.stateChanged());
+    },
+    async presentTag(uid) {
+      await waitFor(() => expect(conditions.scanning).toBe(true));
+      await act(async () => reader.present(uid));
     },
     advance: (ms) => act(() => clock.advance(ms)),
     pickDateTime: (date) => fireEvent(screen.getByTestId('date-time-picker'), 'pick', date),

@@ -8,3 +8,5 @@ export * from './sync.js';
 export * from './review.js';
 export * from './editor.js';
 export * from './roster-search.js';
+export * from './trail.js';
+export * from './map.js';
