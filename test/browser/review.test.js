@@ -95,7 +95,7 @@ test('someone unassigned while offline is refused, and the coordinator accepts t
   const elena = await openRace(openPhone, race, race.elena);
 
   await press(elena, /^To review/);
-  await press(elena, /^Refused item .* 377 · Élodie Marchand · Luca Conti/);
+  await press(elena, /^Refused item · 377 · Élodie Marchand .* Luca Conti/);
   await shown(elena, 'Blisters');
   await expectAccessible(elena);
   await button(elena, 'review.refused.accept.action').click();

@@ -69,3 +69,15 @@ test('crowded labels give way, but never the first or the latest', () => {
   assert.deepEqual([inOrder[0].text, inOrder.at(-1).text], ['10:00', '10:59']);
   inOrder.slice(1).forEach(({ x, half }, index) => assert.ok(x - half > inOrder[index].x + inOrder[index].half));
 });
+
+test('a mark keeps its word among crowded readings', () => {
+  const { labels } = chartOf([
+    [0, 60],
+    [29, 40],
+    [30, 'not_measurable'],
+    [31, 41],
+    [60, 90],
+  ]);
+
+  assert.ok(labels.some(({ text }) => text === 'Not measurable'));
+});

@@ -6,6 +6,7 @@ import { Card } from '#src/components/card.jsx';
 import { Divider } from '#src/components/divider.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
+import { describeSexAndAge } from '#src/components/participants/describe-participant.js';
 import { SeverityBadge } from '#src/components/severity-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
@@ -24,9 +25,7 @@ export function PatientSummary({ footer, record }) {
   const { bib, careRefused, complaint, outcome, schwellnus } = record;
   const details = DETAILS.filter((field) => record[field]);
   const about = dotted([
-    participant?.sex && t(`vocabulary.sex.${participant.sex}`),
-    participant?.birthYear &&
-      t('interventions.page.age', { count: new Date(record.startedAt).getFullYear() - participant.birthYear }),
+    participant && describeSexAndAge(participant, record.startedAt, t),
     participant && bib && bib !== participant.bib && t('interventions.page.recordedBib', { bib }),
     participant && record.patientDescription,
     t(`vocabulary.tier.${record.tier}`),

@@ -14,6 +14,7 @@ import { Text } from '#src/components/text.jsx';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
+import { useServices } from '#src/services/services-context.js';
 import { selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
 import { selectRow } from '#src/store/view.js';
 
@@ -32,12 +33,20 @@ function summaryOf({ schwellnus, complaint, complaintNote, outcome }, t) {
   );
 }
 
+/** Only a draft shows its age, so the others seldom tick. The clock is read anyway: a list reuses its cards. */
+function useCardTime({ status }) {
+  const { clock } = useServices();
+
+  useNow(status === 'draft' ? MINUTE_MS : 15 * MINUTE_MS);
+
+  return clock.now();
+}
+
 /** A record in a list. One's own draft opens in the editor, and any other record on its page. */
 export const RecordCard = memo(function RecordCard({ record }) {
   const words = useWords();
   const navigation = useNavigation();
-  // Only a draft shows its age. The others need the time just to add the day after midnight.
-  const now = useNow(record.status === 'draft' ? MINUTE_MS : 15 * MINUTE_MS);
+  const now = useCardTime(record);
   const strip = useRecordStrip(record, now);
   const isOwn = useSelector((state) => record.authorId === selectUser(state)?.id);
   const participant = useSelector((state) => selectRow(state, 'participant', record.participantId));

@@ -19,8 +19,8 @@ const OUTCOME_ICONS = {
   transferred_hospital: 'exit-to-app',
 };
 
-// A line may not end between a number and its sign or unit, as in "GCS 14" or "500 mL".
-const unbroken = (text) => text.replace(/(\w) (?=\d)|(\d) (?=[\w°])/g, '$1$2\u00A0');
+// A line may not end between a number and its sign or unit, as in "GCS 14" or "500 mL", nor begin with a dot.
+const unbroken = (text) => text.replace(/(\w) (?=\d)|(\d) (?=[\w°])| (?=·)/g, '$1$2\u00A0');
 
 function momentsOf(record, words) {
   const { t } = words;

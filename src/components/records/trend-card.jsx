@@ -3,6 +3,7 @@ import { SHOWN_SIGNS, trendOf } from '@staffetta/domain/records/trend';
 import { useState } from 'react';
 
 import { Card } from '#src/components/card.jsx';
+import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { TrendChart } from '#src/components/records/trend-chart.jsx';
@@ -11,6 +12,7 @@ import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
 const LEVEL_ICONS = { high: 'triangle', low: 'triangle-down' };
+const MOST_IN_A_ROW = 5;
 
 const pointsOf = ({ series }) => series.flatMap(({ points }) => points);
 const shareOutOfRange = (chart) => pointsOf(chart).filter(({ level }) => level).length / pointsOf(chart).length;
@@ -43,6 +45,21 @@ function spokenTrend(series, { t, format }) {
       }),
     ),
   );
+}
+
+function SignChoice({ signs, ...choice }) {
+  const { t } = useWords();
+
+  const label = t('interventions.page.trendSign');
+  const options = signs.map((sign) => ({
+    label: t(`vocabulary.vitalShort.${sign}`),
+    spokenLabel: dotted([t(`vocabulary.vitalShort.${sign}`), t(`vocabulary.vital.${sign}`)]),
+    value: sign,
+  }));
+
+  if (signs.length <= MOST_IN_A_ROW) return <Segmented label={label} options={options} {...choice} />;
+
+  return <ChoiceGrid columns={Math.ceil(signs.length / 2)} options={options} spokenLabel={label} {...choice} />;
 }
 
 /** Opens on the sign that was most often out of range. */
@@ -84,16 +101,7 @@ export function TrendCard({ record }) {
     >
       <TrendChart label={spokenTrend(chart.series, words)} series={chart.series} />
       {charts.length > 1 ? (
-        <Segmented
-          label={t('interventions.page.trendSign')}
-          options={charts.map(({ sign }) => ({
-            label: t(`vocabulary.vitalShort.${sign}`),
-            spokenLabel: dotted([t(`vocabulary.vitalShort.${sign}`), t(`vocabulary.vital.${sign}`)]),
-            value: sign,
-          }))}
-          value={chart.sign}
-          onChange={setChosen}
-        />
+        <SignChoice signs={charts.map(({ sign }) => sign)} value={chart.sign} onChange={setChosen} />
       ) : null}
     </Card>
   );

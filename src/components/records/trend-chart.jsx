@@ -9,7 +9,13 @@ import { useColors } from '#src/theme/use-colors.js';
 
 const SHAPES = { high: 'm0 -7l7 12h-14z', low: 'm0 7l7 -12h-14z' };
 const CROSS = 'm-5 -5l10 10m0 -10l-10 10';
-const LABEL = { fontSize: typography.small.fontSize, textAnchor: 'middle' };
+const BASELINE_SHIFT = 4.5;
+
+const Label = ({ box: { text, x, y }, ...props }) => (
+  <SvgText fontSize={typography.small.fontSize} textAnchor="middle" x={x} y={y + BASELINE_SHIFT} {...props}>
+    {text}
+  </SvgText>
+);
 
 /** Shape tells what colour tells: a triangle points the way a value is out, and a cross stands for a mark. */
 function Point({ color, point: { level, mark, x, y } }) {
@@ -23,7 +29,7 @@ export function TrendChart({ label, series }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
 
-  const { bands, lines, ticks, times } = layOutTrend(series, width, words);
+  const { bands, labels, lines, ticks, times } = layOutTrend(series, width, words);
 
   return (
     <View
@@ -42,30 +48,19 @@ export function TrendChart({ label, series }) {
           {ticks.map(({ id, x }) => (
             <Line key={id} stroke={colors.border} x1={x} x2={x} y1={AXIS_Y} y2={AXIS_Y + 4} />
           ))}
-          {times.map(({ id, text, x }) => (
-            <SvgText key={id} {...LABEL} fill={colors.secondary} fontFamily={fonts.regular} x={x} y={CHART_HEIGHT - 4}>
-              {text}
-            </SvgText>
+          {times.map((box) => (
+            <Label key={box.id} box={box} fill={colors.secondary} fontFamily={fonts.regular} />
           ))}
-          {lines.map(({ labels, path, points, sign }) => (
+          {lines.map(({ path, points, sign }) => (
             <G key={sign}>
               <Path d={path} fill="none" stroke={colors.primary} strokeLinejoin="round" strokeWidth={2.5} />
               {points.map((point) => (
                 <Point key={point.id} color={point.level ? colors.warning : colors.primary} point={point} />
               ))}
-              {labels.map(({ id, level, text, x, y }) => (
-                <SvgText
-                  key={id}
-                  {...LABEL}
-                  fill={level ? colors.warning : colors.text}
-                  fontFamily={fonts.bold}
-                  x={x}
-                  y={y}
-                >
-                  {text}
-                </SvgText>
-              ))}
             </G>
+          ))}
+          {labels.map((box) => (
+            <Label key={box.id} box={box} fill={box.level ? colors.warning : colors.text} fontFamily={fonts.bold} />
           ))}
         </Svg>
       ) : null}

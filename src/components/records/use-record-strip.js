@@ -39,17 +39,22 @@ export function useRecordStrip(record, now) {
     record.savedBy === selectUser(state)?.id ? null : selectRow(state, 'person', record.savedBy)?.fullName,
   );
 
-  const label = dotted([
-    t(`vocabulary.recordStatus.${record.status}`),
-    syncState === 'sent' && sender
-      ? t('interventions.strip.sentBy', { name: sender })
-      : t(`interventions.strip.${syncState}`),
+  const remarks = dotted([
     record.status === 'draft' &&
       t('interventions.strip.openFor', {
         duration: format.duration(Math.max(now - Date.parse(record.startedAt), 60_000)),
       }),
     unfinished && t(`interventions.strip.unfinished.${unfinished}`),
     record.locationMissing && t('interventions.strip.noLocation'),
+  ]);
+
+  // Beside remarks, the sender's name alone keeps the strip to one line.
+  const byColleague =
+    syncState === 'sent' && sender && (remarks ? sender : t('interventions.strip.sentBy', { name: sender }));
+  const label = dotted([
+    t(`vocabulary.recordStatus.${record.status}`),
+    byColleague || t(`interventions.strip.${syncState}`),
+    remarks,
   ]);
 
   return { label, ...lookOf(record, syncState, unfinished) };

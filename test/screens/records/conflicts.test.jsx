@@ -117,6 +117,22 @@ test('a record that moves on is compared again, and the typed reason is kept', a
   await expectStored(race, { version: 5, reason: 'Half typed', medications: [{ dose: 800 }] });
 });
 
+test('a settlement that the disk refuses is reported, and the form keeps it', async () => {
+  const { race } = await disputedDose();
+  const phone = await openConflict(race);
+  const write = jest.spyOn(phone.services.disks.get(`user-${race.elena.id}`).values, 'set').mockImplementation(() => {
+    throw new Error('The disk is full.');
+  });
+
+  await press('Elena Moretti: 1000 mL', 'radio');
+  await settle();
+  await see(phone.t('errors.storage_write_failed'));
+
+  write.mockRestore();
+  await press('Settle the conflict');
+  await expectStored(race, { reason: 'Checked by radio', medications: [{ dose: 1000 }] });
+});
+
 test('leaving a settlement half made asks first', async () => {
   const { race } = await disputedDose();
 

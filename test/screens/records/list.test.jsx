@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { selectRecordIndex } from '#src/screens/interventions/record-search.js';
+
 import { amend } from '../../support/race-disputes.js';
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
 import { openTile, press, see, type } from './steps.js';
@@ -29,7 +31,7 @@ test('an operator sees their own records and their station’s, latest first, ea
       /377 · Élodie Marchand · .* · Minor · Blisters · Back in race or discharged · Closed · sent$/,
     ),
     expect.stringMatching(/1284 · Marco Bellini · .* · Draft · sent · open for 14 min$/),
-    expect.stringMatching(/58 · Sara D’Amico · .* · Closed · sent by Paolo Riva · no location$/),
+    expect.stringMatching(/58 · Sara D’Amico · .* · Closed · Paolo Riva · no location$/),
   ]);
 });
 
@@ -42,7 +44,7 @@ test('a coordinator sees every record with its station, and which are in conflic
   await openTile(race, race.elena, 'Interventions');
 
   expect(bibs()).toEqual(['377', '1284', '58', '902', '640']);
-  expect(cards()[3]).toContain(race.stations.malga.name);
+  expect(cards()[3]).toContain(`${race.stations.malga.name} · Closed · sent by Luca Conti`);
   expect(cards()[4]).toMatch(/Amended · in conflict$/);
 });
 
@@ -89,6 +91,19 @@ test('one’s own draft opens in the editor, and a colleague’s on its page', a
   await press('Back');
   await press(/1284 · Marco/);
   await see('Save draft');
+});
+
+test('the list rests while the editor covers it, and shows the change on return', async () => {
+  const race = await busyRace();
+
+  await openTile(race, race.giulia, 'Interventions');
+  await press(/1284 · Marco/);
+  selectRecordIndex.resetRecomputations();
+  await press('Withdrawn', 'radio');
+  expect(selectRecordIndex.recomputations()).toBe(0);
+
+  await press('Save draft');
+  await see('Moderate · Blisters · Withdrawn');
 });
 
 test('an amendment left unfinished shows on its card', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addHeatStroke, amend, revise } from '../../support/race-disputes.js';
+import { addHeatStroke, amend, revise, unassign } from '../../support/race-disputes.js';
 import { stageFakeRace } from '../support/render-app.jsx';
 import { openTile, press, reconnect, see, type } from './steps.js';
 
@@ -112,6 +112,23 @@ test('an author whose amendment conflicts is told so, and sees both versions', a
   await see('Parallel version');
   await see('“She stopped”');
   await see('“Kept an hour”');
+});
+
+test('an author whose amendment was refused still has it, and reads why', async () => {
+  const race = await stageFakeRace();
+
+  await race.addRecord();
+
+  const phone = await openRecord(race, race.giulia, '377');
+
+  await unassign(race, race.giulia);
+  await amendToWithdrawn('She stopped');
+
+  await see('What you sent was refused');
+  await see(new RegExp(phone.t('errors.not_assigned')));
+  await see('“She stopped”');
+  await see('Giulia Ferri');
+  expect(screen.queryByRole('button', { name: 'Amend' })).toBeNull();
 });
 
 test.each([

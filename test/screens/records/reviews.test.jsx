@@ -9,7 +9,7 @@ test('a refused amendment shows what it would change, and accepting applies it',
 
   await amend(race.paolo, await race.addRecord(), { reason: 'She stopped', outcome: 'withdrawn' });
   await openTile(race, race.elena, 'To review');
-  await press(/^Refused item · Amendment · 377 · Élodie Marchand · Paolo Riva/);
+  await press(/^Refused item · 377 · Élodie Marchand · Amendment · Paolo Riva/);
   await see('from Back in the race or discharged to Withdrawn');
   await see('She stopped');
   await press('Accept');

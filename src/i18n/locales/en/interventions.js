@@ -40,8 +40,6 @@ export const interventions = {
 
   page: {
     title: 'Intervention',
-    age_one: '{{count}} year',
-    age_other: '{{count}} years',
     recordedBib: 'recorded as bib {{bib}}',
     trendSign: 'Sign in the chart',
     timeline: 'Timeline',

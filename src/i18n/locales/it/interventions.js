@@ -40,8 +40,6 @@ export const interventions = {
 
   page: {
     title: 'Intervento',
-    age_one: '{{count}} anno',
-    age_other: '{{count}} anni',
     recordedBib: 'pettorale in scheda {{bib}}',
     trendSign: 'Parametro nel grafico',
     timeline: 'Cronologia',

@@ -20,7 +20,7 @@ export const refused = {
     const { action, subject } = describeItem(item, rowOf, words);
 
     // A name that is far too long may be the very reason for the refusal.
-    return { title: words.t('review.refused.title'), subject: dotted([action, subject?.slice(0, LIMITS.name)]) };
+    return { title: words.t('review.refused.title'), subject: dotted([subject?.slice(0, LIMITS.name), action]) };
   },
   Body: RefusedBody,
   decisions: ({ acceptable }, t) => (acceptable ? ['dismiss', 'accept'] : ['dismiss']).map((op) => decision(op, t)),
