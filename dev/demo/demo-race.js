@@ -4,6 +4,7 @@ import { v4 } from 'react-native-uuid/dist/v4.js';
 
 import { stageRace } from '../stage-race.js';
 import { caseItems } from './case-items.js';
+import { demoCourseForm } from './course.js';
 import { EVERYDAY_CASES } from './everyday-cases.js';
 import { startList } from './participants.js';
 import { PEOPLE } from './people.js';
@@ -24,6 +25,8 @@ export async function stageDemoRace(services, api, now) {
   const participants = startList(new Date(now).getUTCFullYear());
   const plan = { event: raceUnderWay(now), stations: STATIONS, vehicles: VEHICLES, people, participants };
   const race = await stageRace(api, await api.signIn(marta), plan, { newId, createdAt: plan.event.startAt });
+
+  await race.people.elena.api.post(`/events/${race.event.id}/course`, demoCourseForm());
 
   for (const record of [...EVERYDAY_CASES, ...SERIOUS_CASES]) {
     await race.people[record.by].api.send(caseItems(race, record, { now, newId }));

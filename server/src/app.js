@@ -8,6 +8,7 @@ import { authenticate } from '#server/auth/authenticate.js';
 import { passwordResetRoutes, passwordRoutes } from '#server/auth/password-routes.js';
 import { registrationRoutes } from '#server/auth/registration-routes.js';
 import { authRoutes } from '#server/auth/routes.js';
+import { courseRoutes } from '#server/courses/routes.js';
 import { erasureRoutes } from '#server/erasure/routes.js';
 import { eventRoutes } from '#server/events/routes.js';
 import { answerErrors, notFound } from '#server/http/error-handler.js';
@@ -43,6 +44,7 @@ export function createApp(context) {
   app.use(syncRoutes(context));
   app.use(smallJsonBody);
   app.use(eventRoutes(context));
+  app.use(courseRoutes(context));
   app.use(interventionRoutes(context));
   app.use(tagRoutes(context));
   app.use(accessLogRoutes(context));

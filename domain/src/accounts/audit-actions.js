@@ -7,7 +7,7 @@ const OUTSIDE_THE_OUTBOX = {
     ...['approve', 'reject', 'suspend', 'restore', 'changeRole', 'signOutPhone', 'erase'],
   ],
   erasureRequest: ['open', 'carryOut', 'refuse'],
-  event: ['giveCoordinator'],
+  event: ['giveCoordinator', 'importParticipants', 'setCourse', 'deleteHistories'],
   intervention: ['read', 'conflict'],
   participant: ['readHistory'],
   accessLog: ['read'],

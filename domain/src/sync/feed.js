@@ -5,6 +5,7 @@ const staff = () => ['staff'];
 /** The entities that phones pull, each with the groups that may read a row of it. No other row leaves the server. */
 const READERS = {
   event: staff,
+  course: staff,
   station: staff,
   vehicle: staff,
   assignment: staff,

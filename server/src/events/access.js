@@ -12,3 +12,9 @@ export async function requireEventStaff(db, user, eventId) {
 
   return assignment;
 }
+
+export async function requireEventCoordinator(db, user, eventId) {
+  if (user.role !== 'coordinator') throw new ApiError(403, 'coordinator_only');
+
+  await requireEventStaff(db, user, eventId);
+}

@@ -34,6 +34,7 @@ export const TABLES = {
   account: table('users', 'role status'),
   person: table('users', 'fullName profession'),
   event: table('events', 'name startAt endAt timeZone status emergencyPhone deleted'),
+  course: table('courses', 'eventId geoJson lengthKm waypoints'),
   station: table('stations', 'eventId name type lat lon radiusM active deleted'),
   vehicle: table('vehicles', 'eventId callSign type deleted'),
   assignment: table('assignments', 'eventId userId stationId vehicleId deleted'),

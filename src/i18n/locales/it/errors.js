@@ -51,6 +51,26 @@ export const errors = {
   must_be_settled: 'Le versioni in conflitto vanno confrontate e risolte.',
   invalid: 'Alcuni dati non sono validi.',
 
+  file_unavailable: 'Il telefono non riesce ad aprire questo file. Salvane una copia sul telefono e scegli quella.',
+  file_empty: 'Il file è vuoto. Fattelo inviare di nuovo o scegline un altro.',
+  file_too_large: 'Il file supera il limite di 20 MB. Esportane uno più leggero o dividilo.',
+  file_too_heavy: 'Una volta aperto, il file è troppo grande da leggere. Salvane una copia con i soli dati necessari.',
+  file_damaged: 'Il file è incompleto o danneggiato. Scaricalo o esportalo di nuovo.',
+  not_a_start_list:
+    'Questo file non è un elenco di iscritti. Scegli un CSV, un testo con tabulazioni o un Excel (.xlsx).',
+  old_workbook: 'È un vecchio file Excel (.xls), oppure ha una password. Salvalo come .xlsx o CSV, senza password.',
+  too_many_rows: 'Il file ha più di 200.000 righe. Dividilo e importa una parte alla volta.',
+  broken_quotes: 'Ci sono virgolette fuori posto e le righe si confondono. Toglile o salva il file come .xlsx.',
+  no_participants: 'Il file ha le intestazioni, ma sotto non c’è nessun partecipante.',
+  columns_missing:
+    'La colonna del pettorale o del nome non è stata riconosciuta. Sceglila o controlla che il file sia quello giusto.',
+  history_column: 'Quella colonna contiene dati sanitari: si può importare solo come anamnesi.',
+  not_a_course: 'Questo file non è un percorso. Scegli un file GPX, KML, KMZ o GeoJSON.',
+  course_without_line: 'Il file non contiene una traccia da disegnare. Chiedi all’organizzatore la traccia della gara.',
+  not_in_degrees: 'Le posizioni del file non sono in latitudine e longitudine. Esportalo in WGS 84.',
+  too_many_parts: 'Il file ha più di 1.000 tratti o punti. Esporta solo il percorso della gara.',
+  event_not_closed: 'Le anamnesi si possono eliminare solo a gara conclusa.',
+
   issues: {
     required: 'dato mancante',
     malformed: 'valore non valido',
