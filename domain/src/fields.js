@@ -23,8 +23,28 @@ export const text = (max) =>
 
 export const requiredText = (max) => text(max).min(1);
 
-/** Counts before it reads, so that a list far past its limit is refused at once and with one issue. */
-export const list = (element, max) => z.array(z.unknown()).max(max).pipe(z.array(element));
+/** Counts first, and stops at the first wrong element: z.array would spend seconds on the issues of a long bad list. */
+export function list(element, max) {
+  function readElements(inputs, { issues }) {
+    const values = [];
+
+    for (const input of inputs) {
+      const { data, error } = element.safeParse(input, { reportInput: true });
+
+      if (error) {
+        issues.push(...error.issues.map((issue) => ({ ...issue, path: [values.length, ...issue.path] })));
+
+        return z.NEVER;
+      }
+
+      values.push(data);
+    }
+
+    return values;
+  }
+
+  return z.array(z.unknown()).max(max).transform(readElements);
+}
 
 const CUSTOM_CODE = /^[a-z_]+$/;
 

@@ -83,6 +83,12 @@ it('needs words for a treatment that is not in the list', () => {
   );
 });
 
+it('names the first wrong entry of each list, and reads no further', () => {
+  const injuries = [{ id: 1, kind: 'blister' }, { id: 2 }, { id: 3 }];
+
+  assert.equal(faultsOf({ injuries, pathologies: [null, null] }), 'injuries.1.kind:required pathologies.0:required');
+});
+
 it('refuses two entries of a list under one number', () => {
   assert.equal(faultsOf({ injuries: Array(2).fill({ id: 1, kind: 'blister' }) }), 'injuries:duplicate_entry');
 });

@@ -15,13 +15,22 @@ const envelope = z.object({
 
 export const eventIdOf = ({ entity, payload }) => (entity === 'event' ? payload?.id : payload?.eventId);
 
-/** Why a value could not even be digested. JSON.parse reads `1e999` as Infinity, which has no canonical form. */
-function flawOf(value, levels) {
-  if (typeof value === 'number' && !Number.isFinite(value)) return 'out_of_range';
-  if (value === null || typeof value !== 'object') return null;
-  if (levels === 0) return 'too_deep';
+/** Why an item is not even digested. JSON.parse reads `1e999` as Infinity, which has no canonical form. */
+function flawOf(raw) {
+  let level = [raw];
+  let room = LIMITS.itemValues;
 
-  return Object.values(value).reduce((flaw, child) => flaw ?? flawOf(child, levels - 1), null);
+  for (let depth = 0; level.length > 0; depth += 1) {
+    const nested = level.filter((value) => value !== null && typeof value === 'object').map(Object.values);
+
+    if (level.includes(Infinity) || level.includes(-Infinity)) return 'out_of_range';
+    if (nested.length > 0 && depth === LIMITS.itemDepth) return 'too_deep';
+    if (nested.some(({ length }) => (room -= length) < 0)) return 'too_many';
+
+    level = nested.flat();
+  }
+
+  return JSON.stringify(raw).length > LIMITS.itemBytes ? 'too_long' : null;
 }
 
 const asId = (value) => uuid.safeParse(value).data ?? null;
@@ -48,7 +57,7 @@ export function parseItem(raw) {
  * ids that could be made out. One without an id, or past a limit, can only be refused.
  */
 export function readItem(raw) {
-  const flaw = flawOf(raw, LIMITS.itemDepth) ?? (JSON.stringify(raw).length > LIMITS.itemBytes ? 'too_long' : null);
+  const flaw = flawOf(raw);
 
   if (flaw) return { raw, refusal: invalid([{ path: '', code: flaw }]) };
 
