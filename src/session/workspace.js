@@ -4,7 +4,7 @@ import { accountCleared, eventOpened, userKnown } from '#src/store/account-slice
 import { serverApi } from '#src/store/api/server-api.js';
 import { cursorsCleared } from '#src/store/cursors-slice.js';
 import { openStore } from '#src/store/open-store.js';
-import { selectRefused } from '#src/store/outbox-selectors.js';
+import { awaitsDecision, selectRefused } from '#src/store/outbox-selectors.js';
 import { itemQueued, verdictsReceived } from '#src/store/outbox-slice.js';
 import { rowsCleared } from '#src/store/rows-slice.js';
 import { makeItem } from '#src/sync/make-item.js';
@@ -19,7 +19,7 @@ function clearDelivered({ store, commit }) {
   const state = store.getState();
   const delivered = [
     ...state.outbox.entries.filter((entry) => entry.state === 'accepted'),
-    ...selectRefused(state).filter(({ decision }) => decision),
+    ...selectRefused(state).filter((entry) => !awaitsDecision(entry)),
   ];
 
   commit(cursorsCleared());

@@ -32,6 +32,9 @@ export const selectRefused = createSelector([selectEntries, (state) => state.row
     .map((entry) => ({ ...entry, decision: decisionOn(entry.item, rows) })),
 );
 
+/** Whether a coordinator has yet to deal with one of those. */
+export const awaitsDecision = ({ item, decision }) => !decision && item.entity !== 'review';
+
 const selectSyncStates = createSelector([selectRefused, selectPending], (refused, pending) => {
   const states = new Map();
 

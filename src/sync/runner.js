@@ -1,7 +1,7 @@
 import { eventIdOf } from '@staffetta/domain/sync/read-item';
 
 import { linkChanged } from '#src/store/link-slice.js';
-import { selectRefused } from '#src/store/outbox-selectors.js';
+import { awaitsDecision, selectRefused } from '#src/store/outbox-selectors.js';
 
 import { backOffMs } from './back-off.js';
 import { createExchange } from './exchange.js';
@@ -55,7 +55,7 @@ export function createSyncRunner(workspace) {
     // An author hears what became of their items even in an event that is no longer theirs.
     const state = store.getState();
     const awaited = [
-      ...selectRefused(state).filter(({ decision }) => !decision),
+      ...selectRefused(state).filter(awaitsDecision),
       ...state.outbox.entries.filter((entry) => entry.state === 'accepted'),
     ];
 

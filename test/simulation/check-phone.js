@@ -51,7 +51,7 @@ export async function checkView(world, phone) {
   const state = phone.state();
   const unfinished = [
     ...state.outbox.entries.filter((entry) => entry.state !== 'refused'),
-    ...selectRefused(state).filter(({ decision }) => !decision),
+    ...selectRefused(state).filter(({ item, decision }) => !decision && item.entity !== 'review'),
   ];
 
   assert.deepEqual(unfinished, [], `Phone ${phone.number} has items whose end it never heard`);

@@ -20,7 +20,13 @@ export const anyStep = fc.record({
   phone: fc.nat(3),
   pick: fc.nat(9999),
   link: oneTimeIn(4, fc.array(fc.constantFrom(...LINK_FAULTS), { minLength: 1, maxLength: 2 })),
-  disk: oneTimeIn(6, fc.record({ fault: fc.constantFrom('kill', 'kill', 'failOnce', 'full'), after: fc.nat(6) })),
+  disk: oneTimeIn(
+    5,
+    fc.record({
+      fault: fc.constantFrom('kill', 'kill', 'failOnce', 'full', 'fullThenKill'),
+      after: fc.oneof(fc.constant(0), fc.nat(6)),
+    }),
+  ),
   crash: oneTimeIn(40, fc.nat(20)),
 });
 
@@ -60,6 +66,9 @@ export async function runStep(world, step) {
   phone.beforeWrite = () => {};
 
   if (await world.host.recover()) world.count('server crashes');
+
+  // Otherwise the next write that works would hide what a failed one had lost.
+  if (step.disk?.fault === 'fullThenKill') phone.kill();
 
   if (phone.isKilled()) {
     // The first request fails as often as not, so that what the kill left half done meets the steps that follow.

@@ -197,3 +197,21 @@ it("ends the matter of a coordinator's decision that another one forestalled", a
 
   assert.deepEqual([error.code, end.outcome, end.decidedBy], ['review_closed', 'settled', race.elena.id]);
 });
+
+it("shows an unassigned coordinator's refused decision until sign-out, since nobody will review it", async () => {
+  await store(race.giulia, race.record('close', { locationMissing: true }));
+
+  const phone = await phoneOf(race.marco);
+
+  await store(race.elena, race.unassign(race.marco));
+  phone.workspace().submit('review', 'dismiss', decide('dismiss', phone.rows('review')[0]).payload);
+  await closeRecord(phone);
+  assert.equal(selectRefused(phone.state()).length, 2);
+
+  await phone.session.signOut();
+  await phone.signIn(race.marco, race.eventId);
+  assert.deepEqual(
+    selectRefused(phone.state()).map(({ item }) => item.entity),
+    ['intervention'],
+  );
+});
