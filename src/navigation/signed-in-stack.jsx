@@ -1,5 +1,6 @@
 import { useSelector, useStore } from 'react-redux';
 
+import { AccountLanguage } from '#src/screens/settings/account-language.js';
 import { selectUser } from '#src/store/account-slice.js';
 
 import { openingRoutes, SCREENS_BY_ROLE } from './areas.js';
@@ -19,7 +20,13 @@ export function SignedInStack() {
   const store = useStore();
   const role = useSelector((state) => selectUser(state).role);
 
+  // The first route is the key, so that a move between the field and the console starts from the new role's landing.
+  const routes = openingRoutes(store.getState());
+
   return (
-    <ScreenStack layout={layout} openingRoutes={openingRoutes(store.getState())} screens={SCREENS_BY_ROLE[role]} />
+    <>
+      <ScreenStack key={routes[0]} layout={layout} openingRoutes={routes} screens={SCREENS_BY_ROLE[role]} />
+      <AccountLanguage />
+    </>
   );
 }

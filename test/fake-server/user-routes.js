@@ -1,5 +1,5 @@
 import { decideAccountChange } from '@staffetta/domain/accounts/account-changes';
-import { reasonSchema, roleSchema } from '@staffetta/domain/accounts/account-schemas';
+import { profileSchema, reasonSchema, roleSchema } from '@staffetta/domain/accounts/account-schemas';
 import { ApiError } from '@staffetta/server/http/api-error';
 import { parse } from '@staffetta/server/http/parse';
 
@@ -11,6 +11,15 @@ export function userRoutes(app, { tables, sessions, logs }) {
   const withStatus = (status) => tables.all('account').filter((user) => !status || user.status === status);
 
   app.get('/users', onlyFor('admin'), ({ query }, response) => response.json({ users: withStatus(query.status) }));
+
+  app.get('/me', ({ user }, response) => response.json({ user: tables.get('account', user.id), erasureRequest: null }));
+
+  app.patch('/me', ({ user, body }, response) => {
+    const edited = { ...tables.get('account', user.id), ...parse(profileSchema, body) };
+
+    logs.audit({ actorId: user.id, action: 'user.editProfile', entityId: user.id });
+    response.json({ user: tables.put('account', edited) });
+  });
 
   for (const [change, schema] of Object.entries(CHANGES)) {
     app.post(`/users/:id/${change}`, onlyFor('admin'), ({ params, body, user: admin }, response) => {

@@ -17,9 +17,10 @@ const DISCS = {
 /** Whether the password was right, and it is the account that keeps its owner out. */
 export const isStanding = (failure) => Object.hasOwn(DISCS, failure?.code);
 
-export function AccountStanding({ busy, onCheck, onLeave, refusal: { code, reason } }) {
+export function AccountStanding({ busy, onCheck, onLeave, onReapply, refusal: { code, reason } }) {
   const { t } = useTranslation();
   const title = t(`auth.standing.${code}.title`);
+  const isRejected = code === 'account_rejected';
 
   useAnnouncement(title);
 
@@ -37,8 +38,17 @@ export function AccountStanding({ busy, onCheck, onLeave, refusal: { code, reaso
           <ValueRow stacked label={t('auth.reason')} value={reason} />
         </Card>
       ) : null}
-      <Button busy={busy} icon="refresh" title={t('auth.checkAgain')} onPress={onCheck} />
-      <Button title={t('auth.backToSignIn')} variant="outline" onPress={onLeave} />
+      <Column gap={2}>
+        {isRejected ? <Button title={t('auth.register.again')} onPress={onReapply} /> : null}
+        <Button
+          busy={busy}
+          icon="refresh"
+          title={t('auth.checkAgain')}
+          variant={isRejected ? 'outline' : 'primary'}
+          onPress={onCheck}
+        />
+        <Button title={t('auth.backToSignIn')} variant={isRejected ? 'text' : 'outline'} onPress={onLeave} />
+      </Column>
     </>
   );
 }

@@ -1,13 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
+import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { FailureNotice } from '#src/forms/server-submit.jsx';
+import { ROUTES } from '#src/navigation/routes.js';
 
-import { EndedNotice, FailureNotice } from './sign-in-notices.jsx';
+import { EmailField, leadingTo } from './account-fields.jsx';
+import { EndedNotice } from './ended-notice.jsx';
 
-export function SignInForm({ busy, failure, form: { control, setFocus }, onSubmit }) {
+export function SignInForm({ busy, failure, form, onSubmit }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  const open = (route) => navigation.navigate(route, { email: form.getValues('email') });
 
   return (
     <>
@@ -15,31 +23,23 @@ export function SignInForm({ busy, failure, form: { control, setFocus }, onSubmi
         {t('auth.signIn')}
       </Text>
       <EndedNotice />
-      <FormText
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        control={control}
-        enterKeyHint="next"
-        inputMode="email"
-        label={t('auth.email')}
-        messages={{ required: t('auth.emailMissing') }}
-        name="email"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
+      <EmailField control={form.control} {...leadingTo(form, 'password')} />
       <FormText
         password
         autoComplete="current-password"
-        control={control}
+        control={form.control}
         enterKeyHint="go"
         label={t('auth.password')}
         messages={{ required: t('auth.passwordMissing') }}
         name="password"
         onSubmitEditing={onSubmit}
       />
-      {failure ? <FailureNotice failure={failure} /> : null}
-      <Button busy={busy} title={t('auth.signIn')} onPress={onSubmit} />
+      {failure ? <FailureNotice failure={failure} needsSignal={t('auth.needsSignal')} /> : null}
+      <Column gap={2}>
+        <Button busy={busy} title={t('auth.signIn')} onPress={onSubmit} />
+        <Button title={t('auth.register.title')} variant="outline" onPress={() => open(ROUTES.register)} />
+        <Button size="compact" title={t('auth.reset.link')} variant="text" onPress={() => open(ROUTES.resetPassword)} />
+      </Column>
     </>
   );
 }

@@ -8,19 +8,22 @@ import { Screen } from '#src/components/screen.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { schemaResolver } from '#src/forms/schema-resolver.js';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
+import { ROUTES } from '#src/navigation/routes.js';
 import { useAppSession } from '#src/session/session-context.js';
 import { toast } from '#src/toast/toast.js';
 
 import { AccountStanding, isStanding } from './account-standing.jsx';
 import { LanguageSwitch } from './language-switch.jsx';
+import { PHONE_NAME } from './phone-name.js';
 import { SignInForm } from './sign-in-form.jsx';
 
-export function SignInScreen() {
+/** Registering and resetting a password both end here, with `{ credentials, refusal }` in the route's params. */
+export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { signIn } = useAppSession();
-  const [failure, setFailure] = useState(null);
+  const [failure, setFailure] = useState(route.params?.refusal);
   const form = useForm({
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: '', password: '', deviceName: PHONE_NAME, ...route.params?.credentials },
     resolver: schemaResolver(signInSchema),
   });
   const [submit, busy] = useSinglePress(form.handleSubmit((credentials) => signIn(credentials).catch(showFailure)));
@@ -33,14 +36,20 @@ export function SignInScreen() {
   }
 
   function leaveStanding() {
-    form.reset({ email: form.getValues('email'), password: '' });
+    form.reset({ ...form.getValues(), password: '' });
     setFailure(null);
+  }
+
+  function reapply() {
+    const { email, password } = form.getValues();
+
+    navigation.navigate(ROUTES.register, { email, password });
   }
 
   return (
     <Screen gap={4} hero={<BrandHero />}>
       {isStanding(failure) ? (
-        <AccountStanding busy={busy} refusal={failure} onCheck={submit} onLeave={leaveStanding} />
+        <AccountStanding busy={busy} refusal={failure} onCheck={submit} onLeave={leaveStanding} onReapply={reapply} />
       ) : (
         <SignInForm busy={busy} failure={failure} form={form} onSubmit={submit} />
       )}

@@ -1,21 +1,35 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
+import { Caption } from '#src/components/text.jsx';
+import { ROUTES } from '#src/navigation/routes.js';
+import { selectUser } from '#src/store/account-slice.js';
+import { useOwnAccountQuery } from '#src/store/api/account-api.js';
 
+import manifest from '../../../package.json';
 import { AccountCard } from './account-card.jsx';
+import { NameSheet } from './name-sheet.jsx';
+import { PasswordSheet } from './password-sheet.jsx';
 import { SignOutButton } from './sign-out-button.jsx';
 import { useLanguages } from './use-languages.js';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const languages = useLanguages();
+  const user = useSelector(selectUser);
+  const erasure = useOwnAccountQuery().data?.erasureRequest;
+  const [sheet, setSheet] = useState(null);
+
+  const closeSheet = () => setSheet(null);
 
   return (
-    <Screen footer={<SignOutButton />} gap={5} title={t('settings.title')}>
-      <AccountCard />
+    <Screen footer={<SignOutButton />} gap={4} title={t('settings.title')}>
+      <AccountCard user={user} />
       <Section title={t('settings.language')}>
         <ListGroup aria-label={t('settings.language')} role="radiogroup">
           {languages.map(({ choose, name, selected }) => (
@@ -23,6 +37,27 @@ export function SettingsScreen() {
           ))}
         </ListGroup>
       </Section>
+      <Section title={t('settings.accountAndPrivacy')}>
+        <ListGroup>
+          <ListRow icon="pencil-outline" title={t('settings.name.title')} onPress={() => setSheet('name')} />
+          <ListRow icon="key-outline" title={t('settings.password.title')} onPress={() => setSheet('password')} />
+          <ListRow
+            icon="shield-lock-outline"
+            title={t('privacy.title')}
+            onPress={() => navigation.navigate(ROUTES.privacy)}
+          />
+          <ListRow
+            icon="account-remove-outline"
+            subtitle={erasure ? t(`settings.erasure.state.${erasure.status}`) : null}
+            title={t('settings.erasure.title')}
+            tone={erasure ? 'warning' : 'primary'}
+            onPress={() => navigation.navigate(ROUTES.erasure)}
+          />
+        </ListGroup>
+      </Section>
+      <Caption align="center">{t('settings.version', { version: manifest.version })}</Caption>
+      {sheet === 'name' ? <NameSheet fullName={user.fullName} onClose={closeSheet} /> : null}
+      {sheet === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
     </Screen>
   );
 }

@@ -8,9 +8,11 @@ export const serverApi = createApi({
   reducerPath: 'server',
   async baseQuery(request, { extra, signal }) {
     try {
-      const { data } = await extra.http.request({ ...request, signal });
+      const { data, status } = await extra.http.request({ ...request, signal });
+      // A captive portal says 200 to anything, with a page of its own.
+      const isOurs = status === 204 || typeof data === 'object' || request.responseType;
 
-      return { data };
+      return isOurs ? { data } : { error: { code: 'unexpected_answer', status } };
     } catch (failure) {
       return { error: { ...failure } };
     }

@@ -9,6 +9,36 @@ export const auth = {
   retryIn_one: 'Try again in {{count}} minute.',
   retryIn_other: 'Try again in {{count}} minutes.',
 
+  fullName: 'Full name',
+  fullNameMissing: 'Enter your name and surname.',
+  newPassword: 'New password',
+  passwordRule: 'Use at least {{min}} characters.',
+
+  register: {
+    title: 'Request an account',
+    intro: 'For healthcare staff only. An administrator checks each request.',
+    profession: 'Profession',
+    professionMissing: 'Choose your profession.',
+    licenceHint: 'Add the board or province that holds it.',
+    licenceMissing: 'Doctors and nurses must give their licence number.',
+    send: 'Send the request',
+    again: 'Correct it and ask again',
+  },
+
+  reset: {
+    link: 'Forgotten your password?',
+    title: 'Reset your password',
+    ask: 'Ask an administrator for a code',
+    intro: 'It works once, within 24 hours. No e-mail is sent.',
+    code: 'Reset code',
+    codeHint: 'Eight letters and digits, like 7K2M-9QXD.',
+    codeMissing: 'Enter the code from your administrator.',
+    wrongCode: 'This code is wrong, used or expired. Check it and the e-mail, or ask for a new one.',
+    signsOut: 'You will be signed out of every phone. Whatever has not been sent stays where it is.',
+    send: 'Set the new password',
+    done: 'Password set. Sign in with the new one.',
+  },
+
   standing: {
     account_pending: {
       title: 'Awaiting approval',

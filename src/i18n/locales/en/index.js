@@ -10,3 +10,4 @@ export * from './editor.js';
 export * from './roster-search.js';
 export * from './trail.js';
 export * from './map.js';
+export * from './privacy.js';

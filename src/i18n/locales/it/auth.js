@@ -9,6 +9,36 @@ export const auth = {
   retryIn_one: 'Riprova tra {{count}} minuto.',
   retryIn_other: 'Riprova tra {{count}} minuti.',
 
+  fullName: 'Nome e cognome',
+  fullNameMissing: 'Inserisci nome e cognome.',
+  newPassword: 'Nuova password',
+  passwordRule: 'Usa almeno {{min}} caratteri.',
+
+  register: {
+    title: 'Richiedi un account',
+    intro: 'Riservato al personale sanitario. Un amministratore verifica ogni richiesta.',
+    profession: 'Professione',
+    professionMissing: 'Scegli la tua professione.',
+    licenceHint: 'Indica anche l’ordine o la provincia.',
+    licenceMissing: 'Medici e infermieri devono indicare il numero di iscrizione.',
+    send: 'Invia la richiesta',
+    again: 'Correggi e invia di nuovo',
+  },
+
+  reset: {
+    link: 'Password dimenticata?',
+    title: 'Reimposta la password',
+    ask: 'Chiedi un codice a un amministratore',
+    intro: 'Vale una sola volta, entro 24 ore. Non riceverai e-mail.',
+    code: 'Codice di recupero',
+    codeHint: 'Otto tra lettere e cifre, come 7K2M-9QXD.',
+    codeMissing: 'Inserisci il codice avuto dall’amministratore.',
+    wrongCode: 'Il codice è errato, già usato o scaduto. Controlla anche l’e-mail, o chiedine uno nuovo.',
+    signsOut: 'L’account verrà disconnesso da tutti i telefoni. Ciò che non è stato inviato resta dov’è.',
+    send: 'Imposta la nuova password',
+    done: 'Password impostata. Accedi con quella nuova.',
+  },
+
   standing: {
     account_pending: {
       title: 'In attesa di approvazione',

@@ -7,4 +7,40 @@ export const settings = {
   signOutClears: 'I dati delle gare vengono rimossi da questo telefono e scaricati di nuovo al prossimo accesso.',
   signOutOffline:
     'Il server non è raggiungibile: nessuno potrà accedere da questo telefono finché non torna il segnale.',
+  accountAndPrivacy: 'Account e privacy',
+  version: 'Staffetta, versione {{version}}',
+
+  name: {
+    title: 'Correggi il nome',
+    hint: 'Compare su tutte le tue schede, anche quelle passate. Professione e numero di iscrizione sono quelli approvati dall’amministratore e non si possono cambiare.',
+    done: 'Nome salvato',
+  },
+
+  password: {
+    title: 'Cambia password',
+    current: 'Password attuale',
+    wrong: 'Non è la tua password attuale.',
+    signsOut: 'Questo telefono resta connesso; gli altri vengono disconnessi.',
+    done: 'Password cambiata',
+  },
+
+  erasure: {
+    title: 'Cancellazione dati',
+    goesTitle: 'Cosa viene cancellato',
+    goes: 'Nome, e-mail, professione, numero di iscrizione, password, telefoni, ultima posizione e coordinate dei turni. Esci da ogni squadra e non puoi più accedere.',
+    staysTitle: 'Cosa resta per legge',
+    stays: 'Le schede che hai compilato e le voci dei registri. Non saranno più collegate al tuo account.',
+    sendFirst:
+      'Invia tutto prima di chiedere la cancellazione: dopo, da questo telefono non potrà partire più nulla a tuo nome.',
+    seeUnsent: 'Vedi cosa è in attesa',
+    request: 'Richiedi la cancellazione',
+    ask: {
+      question: 'Richiedere la cancellazione dei tuoi dati?',
+      message: 'Deciderà un amministratore. Una volta eseguita, la cancellazione è definitiva.',
+      confirm: 'Invia la richiesta',
+    },
+    state: { open: 'Richiesta inviata', refused: 'Richiesta rifiutata', done: 'Dati cancellati' },
+    meanwhile:
+      'Un amministratore deve ancora decidere. Fino ad allora puoi lavorare come sempre; a cancellazione eseguita la sessione si chiude.',
+  },
 };

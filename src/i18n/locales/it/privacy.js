@@ -1,0 +1,35 @@
+export const privacy = {
+  title: 'Informativa privacy',
+  read: 'Leggi l’informativa privacy',
+  summary:
+    'Staffetta conserva questi dati e registra le tue operazioni. Salva la tua posizione a inizio e fine turno, quando apri una scheda o invii un allarme, e la mostra alla squadra mentre sei in servizio o reperibile.',
+  intro:
+    'Titolare del trattamento è l’organizzazione che gestisce il tuo servizio Staffetta. Usa questi dati solo per prestare e documentare l’assistenza sanitaria.',
+
+  topics: {
+    account: {
+      title: 'Il tuo account',
+      text: 'Nome, e-mail, professione, numero di iscrizione all’albo, lingua e modello dei telefoni da cui accedi.\nGli amministratori vedono tutti questi dati. Coordinatori, squadra e revisori vedono il tuo nome e la tua qualifica.',
+    },
+    location: {
+      title: 'La tua posizione',
+      text: 'Viene salvata a ogni inizio e fine turno, con ogni scheda che apri e con ogni allarme che invii.\nMentre sei in servizio o reperibile la squadra la vede sulla mappa, anche con il telefono in tasca. Resta solo l’ultima posizione, mai il tuo tragitto.\nPuoi negare il permesso dalle impostazioni del telefono: le schede si salvano lo stesso, ma non potrai iniziare il turno.',
+    },
+    activity: {
+      title: 'Le tue operazioni',
+      text: 'Accessi, modifiche, esportazioni e aperture di schede o anamnesi finiscono in registri che nessuno può modificare. Li consultano amministratori e revisori.',
+    },
+    patients: {
+      title: 'I dati dei pazienti',
+      text: 'Le schede sono documenti medico-legali, visibili alla tua postazione e ai coordinatori della gara. L’anamnesi si apre solo con una motivazione clinica scritta.',
+    },
+    storage: {
+      title: 'Dove sono conservati',
+      text: 'Su questo telefono, cifrati, e sul server della tua organizzazione, nell’Unione europea. Non c’è pubblicità.\nLo sfondo della mappa arriva da Google Maps, che viene a conoscere la zona che guardi.',
+    },
+    rights: {
+      title: 'I tuoi diritti',
+      text: 'Dalle Impostazioni puoi vedere i tuoi dati, correggere il nome e chiedere la cancellazione. Schede e registri richiesti dalla legge restano, scollegati dal tuo nome.\nPer una copia dei dati o per altre richieste rivolgiti a un amministratore. Puoi anche presentare reclamo al Garante per la protezione dei dati personali.',
+    },
+  },
+};
