@@ -19,7 +19,10 @@ export function Banner({ icon, message, onPress, title, tone = 'warning', urgent
   const textProps = { maxFontSizeMultiplier: maxFontScale.compact, tone: ink };
 
   return (
-    <Surface style={[styles.banner, urgent && styles.urgent, { backgroundColor }]} {...surfaceProps}>
+    <Surface
+      style={[styles.banner, !!message && styles.tall, urgent && styles.urgent, { backgroundColor }]}
+      {...surfaceProps}
+    >
       {icon ? <Icon name={icon} size={urgent ? 30 : 22} tone={ink} /> : null}
       <Column grow>
         <Text {...textProps} variant={urgent ? 'title' : 'label'} weight={message || urgent ? 'bold' : 'semibold'}>
@@ -45,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space(4),
     paddingVertical: space(1),
   },
+  tall: { paddingVertical: space(2) },
   urgent: { paddingVertical: space(3) },
 });

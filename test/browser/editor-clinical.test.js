@@ -41,18 +41,17 @@ test('acceptance 5: ATC N02BE01 saves, and N02B is rejected with a message', asy
   await code.fill('N02BE01');
   await button(phone, 'common.add').click();
   await closeRecord(phone);
-  await expect
-    .poll(race.records)
-    .toMatchObject([
-      {
-        status: 'closed',
-        medications: [{ atcCode: 'N02BE01', drugName: 'Tachipirina', dose: 0.5, unit: 'g', route: 'oral' }],
-      },
-    ]);
+  await expect.poll(race.records).toMatchObject([
+    {
+      status: 'closed',
+      medications: [{ atcCode: 'N02BE01', drugName: 'Tachipirina', dose: 0.5, unit: 'g', route: 'oral' }],
+    },
+  ]);
 });
 
 test('acceptance 6: SpO2 120 is rejected', async ({ race, openPhone }) => {
-  const phone = await openPhone(race.giulia);
+  // About what the keypad leaves of the screen.
+  const phone = await openPhone(race.giulia, { viewport: { width: 390, height: 480 } });
   const spo2 = signField(phone, 'spo2');
 
   await startRecord(phone, race);
@@ -61,6 +60,7 @@ test('acceptance 6: SpO2 120 is rejected', async ({ race, openPhone }) => {
   await expect(phone.getByRole('alert')).toHaveCount(0);
   await spo2.press('0');
   await expect(phone.getByRole('alert')).toContainText('SpO2: enter a value from 50 to 100.');
+  await expect(phone.getByRole('alert')).toBeInViewport({ ratio: 1 });
   await expectAccessible(phone);
 
   for (const action of ['editor.vitals.add', 'editor.saveDraft', 'editor.close']) {

@@ -16,10 +16,13 @@ import { useServices } from '#src/services/services-context.js';
 import { describeSexAndAge } from './describe-participant.js';
 import { useRoster } from './use-roster.js';
 
-const SHOWN = 20;
+const SHOWN = 10;
 const BIB_LIKE = /^\S*\d\S*$/;
 
 const Separator = () => <Divider inset />;
+
+// Each letter changes most of the rows, and rewording one is far quicker than replacing it.
+const byPosition = (_participant, index) => String(index);
 
 function Nobody({ query, roster }) {
   const { t } = useTranslation();
@@ -55,6 +58,7 @@ const Results = memo(function Results({ onPick, onUnlisted, query }) {
       data={found.slice(0, SHOWN)}
       ItemSeparatorComponent={Separator}
       keyboardShouldPersistTaps="handled"
+      keyExtractor={byPosition}
       ListEmptyComponent={isUnlisted ? null : <Nobody query={query} roster={roster} />}
       ListFooterComponent={
         <>

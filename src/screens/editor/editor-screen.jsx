@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TapShield } from '#src/components/frame/tap-shield.jsx';
 import { useSharedState } from '#src/hooks/shared-state.js';
+import { dismissToast } from '#src/toast/toast.js';
 
 import { EditorContext } from './editor-context.js';
 import { EntryPage } from './entries/entry-page.jsx';
@@ -18,6 +19,9 @@ function Editor({ recordId }) {
   const endings = useEndings(editor, readingRef);
   const place = usePlace(editor.record);
   const entry = useSharedState(editor.openEntry);
+
+  // "Record closed", about the last patient, would lie over this one's outcome.
+  useEffect(() => dismissToast(), []);
 
   // An entry covers the record and does not replace it, so the record keeps its scroll and its half-typed reading.
   return (

@@ -1,3 +1,4 @@
+import { recordSchema } from '@staffetta/domain/records/record-schema';
 import { missingToClose } from '@staffetta/domain/records/tiers';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -35,6 +36,8 @@ export function useOpenEditor(recordId) {
   const [editor] = useState(() => createEditor(record, form));
 
   useEffect(() => editor.keepAsTyped(), [editor]);
+  // zod compiles a schema on its first use, which would otherwise fall on the bib's first digit.
+  useEffect(() => workspace.services.clock.after(0, () => recordSchema.safeParse(record.content)), [record, workspace]);
 
   return editor;
 }

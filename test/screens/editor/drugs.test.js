@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { choose, leaveBy, openNewRecord, press, type } from '../support/editor.js';
 
@@ -101,4 +101,17 @@ test('an untouched drug screen is left without a question', async () => {
   await press('Back');
 
   expect(screen.getByRole('button', { name: 'Close record' })).toBeOnTheScreen();
+});
+
+test('the system’s way back asks about a half-typed drug, and returns to the record', async () => {
+  await openDrugScreen();
+  await choose(/Ketorolac/);
+
+  // The covered record's arrow sends the navigator the same action as the back button and the swipe.
+  await fireEventAsync.press(screen.getAllByLabelText('Back', { includeHiddenElements: true }).at(-2));
+  await press('Discard');
+  await choose('Cramps');
+  await leaveBy('Save draft');
+
+  expect(screen.getByRole('button', { name: /Cramps/ })).toBeOnTheScreen();
 });

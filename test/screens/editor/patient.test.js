@@ -65,3 +65,18 @@ test('a death is recorded only once it is confirmed', async () => {
   await leaveBy('Save draft');
   expect(await phone.sent()).toMatchObject([{ outcome: 'deceased' }]);
 });
+
+test('a bib typed before its runner reached the phone is offered for linking', async () => {
+  const phone = await openNewRecord();
+
+  await type('Bib', '4040');
+
+  const { id } = await phone.race.setUp('participant', 'put', { bib: '4040', name: 'Late Entry' });
+
+  await phone.advance(30_000);
+  await press(/Tap to link/);
+  await press(/Late Entry/);
+  await leaveBy('Save draft');
+
+  expect(await phone.sent()).toMatchObject([{ bib: '4040', participantId: id }]);
+});

@@ -173,7 +173,7 @@ export const editor = {
     edit: 'Modifica farmaco',
     removed: 'Farmaco rimosso',
     allergiesUnknown: 'Allergie non registrate',
-    askAllergies: 'Chiedi al paziente e annota la risposta',
+    askAllergies: 'Chiedile al paziente e annotale',
     search: 'Principio attivo, marchio o ATC',
     choose: 'Scegli un farmaco dall’elenco o inseriscine un altro con il codice ATC di 7 caratteri.',
     notFound: 'Non è nel prontuario',

@@ -1,11 +1,13 @@
 import { formularyDrug } from '@staffetta/domain/clinical/formulary';
 import { QUICK_ROUTES } from '@staffetta/domain/clinical/quick-picks';
 import { ROUTES, UNITS } from '@staffetta/domain/clinical/vocabulary';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FieldError } from '#src/components/field.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { describeInvalid } from '#src/forms/describe-invalid.js';
 import { FormSelect, FormText } from '#src/forms/form-fields.jsx';
 
 import { optionsOf, QuickChoice } from '../quick-choice.jsx';
@@ -19,6 +21,12 @@ const DOSE_LENGTH = 10;
 
 function Administration({ drug, form }) {
   const { t } = useTranslation();
+  const { errors } = useFormState({ control: form.control });
+
+  const doseError = describeInvalid(t, errors.dose?.message, {
+    out_of_range: t('editor.medications.doseRange'),
+    required: t('editor.medications.doseMissing'),
+  });
 
   return (
     <>
@@ -27,10 +35,11 @@ function Administration({ drug, form }) {
           autoComplete="off"
           autoFocus={!!drug && !form.getValues('dose')}
           control={form.control}
+          error={null}
           inputMode="decimal"
+          invalid={!!doseError}
           label={t('record.entryField.dose')}
           maxLength={DOSE_LENGTH}
-          messages={{ out_of_range: t('editor.medications.doseRange'), required: t('editor.medications.doseMissing') }}
           name="dose"
           {...checkedOnLeaving(form, 'dose')}
         />
@@ -42,6 +51,7 @@ function Administration({ drug, form }) {
           options={optionsOf(t, 'unit', [...new Set([...(drug?.units ?? []), ...UNITS])])}
         />
       </Grid>
+      <FieldError message={doseError} />
       <QuickChoice
         all={ROUTES}
         chipVocabulary="routeShort"

@@ -43,14 +43,19 @@ function linesOf(
 /** One height in every state, so that nothing under it moves when the bib is taken. */
 export function PatientCard() {
   const { t } = useTranslation();
-  const { showSheet } = useEditor();
+  const { form, showSheet } = useEditor();
   const patient = usePatient();
   const roster = useRoster();
   const [tier, startedAt, schwellnus] = useFields('tier', 'startedAt', 'schwellnus');
 
-  // A bib typed before the roster arrived is never linked unseen.
-  const unlinkedBib = patient.participantId ? null : patient.bib;
-  const isNowListed = useMemo(() => unlinkedBib && findByBib(roster, unlinkedBib), [roster, unlinkedBib]);
+  // A bib typed before the roster arrived is never linked unseen. Typing does its own look-up, so only a roster asks.
+  const listedBib = useMemo(() => {
+    const bib = form.getValues('bib');
+
+    return bib && findByBib(roster, bib) && bib;
+  }, [form, roster]);
+
+  const isNowListed = Boolean(listedBib) && listedBib === patient.bib;
   const lines = linesOf(patient, { isNowListed, roster, startedAt, t });
   const [title, detail] = lines ?? [t('editor.patient.search'), t('editor.patient.searchHint')];
   // From Tier 2 the class's chips are far down the page.

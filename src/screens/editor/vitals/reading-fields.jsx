@@ -62,6 +62,8 @@ export function ReadingFields({ error, form }) {
 
     const label = t(`vocabulary.vitalShort.${sign}`);
     const mark = values.marks?.[sign] && t(`vocabulary.mark.${values.marks[sign]}`);
+    // On a narrow phone the unit would hide the last digit of a mistyped 1200.
+    const isLong = values[sign]?.length > (VITALS[sign].decimal ? 4 : 3);
 
     return mark ? (
       <Field key={sign} label={label} style={{ flexGrow: 1 }}>
@@ -84,7 +86,7 @@ export function ReadingFields({ error, form }) {
         label={label}
         maxLength={VALUE_LENGTH}
         name={sign}
-        unit={t(`vocabulary.vitalUnit.${sign}`)}
+        unit={isLong ? null : t(`vocabulary.vitalUnit.${sign}`)}
         onBlur={() => setKeystroke(null)}
         onChangeText={() => setKeystroke({ sign, submitCount })}
       />
