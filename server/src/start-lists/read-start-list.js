@@ -1,0 +1,62 @@
+import { LIMITS } from '@staffetta/domain/limits';
+import { HISTORY_FIELDS, IMPORT_FIELDS } from '@staffetta/domain/participants/start-list-columns';
+
+import { ApiError, invalidField } from '#server/http/api-error.js';
+
+import { columnsIfHeader, findHeader, likeliestOf, matchColumns, missingFrom } from './columns.js';
+import { kindOf } from './headings.js';
+import { readRows } from './read-rows.js';
+import { readSheets } from './sheets.js';
+
+/** As a name or a bib, a history would reach every phone without anyone breaking the glass. */
+function exposesHistory({ headings, columns }) {
+  const open = IMPORT_FIELDS.filter((field) => !HISTORY_FIELDS.includes(field)).flatMap((field) => columns[field]);
+
+  return open.some((at) => HISTORY_FIELDS.includes(kindOf(headings[at] ?? '')));
+}
+
+/** Splits the rows wherever the header comes again. */
+function groupsOf(rows, layout) {
+  const groups = [{ ...layout, rows: [] }];
+
+  for (const row of rows) {
+    const bib = row.cells[groups.at(-1).columns.bib[0]];
+    const columns = bib && !/\d/.test(bib) && columnsIfHeader(row.cells, layout);
+
+    if (columns) groups.push({ headings: row.cells, columns, rows: [] });
+    else groups.at(-1).rows.push(row);
+  }
+
+  return groups;
+}
+
+/** Gives the file's `layout` and its `rows`, as `readRows` does. `sheet` and `columns` overrule what would be found. */
+export async function readStartList({ bytes, eventYear, ...chosen }) {
+  const sheets = await readSheets(bytes);
+  const sheet = chosen.sheet ?? likeliestOf(sheets.map(({ rows }) => rows));
+
+  if (!sheets[sheet]) throw invalidField('sheet', 'out_of_range');
+
+  const { index, width } = findHeader(sheets[sheet].rows);
+  const headings = sheets[sheet].rows[index]?.cells ?? Array(width).fill('');
+  const body = sheets[sheet].rows.slice(index + 1);
+  const columns = { ...matchColumns(headings), ...chosen.columns };
+  const layout = {
+    sheets: sheets.map(({ name }) => name),
+    sheet,
+    headings: Array.from({ length: width }, (_, at) => (headings[at] ?? '').replace(/\s+/g, ' ').slice(0, 80)),
+    columns,
+  };
+
+  if (width < 2 && sheets.length === 1) throw new ApiError(422, 'not_a_start_list');
+  if (body.length > LIMITS.fileRows) throw new ApiError(413, 'too_many_rows');
+  if (missingFrom(columns).length > 0)
+    throw new ApiError(422, 'columns_missing', { missing: missingFrom(columns), layout });
+  if (exposesHistory({ headings, columns })) throw new ApiError(422, 'history_column', { layout });
+
+  const rows = groupsOf(body, { headings, columns }).flatMap((group) => readRows(group, eventYear));
+
+  if (rows.length === 0) throw new ApiError(422, 'no_participants', { layout });
+
+  return { layout, rows };
+}
