@@ -5,8 +5,10 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { createDatabaseIfMissing, databaseUrl } from './database.js';
+import { moveTeams } from './demo/moving-teams.js';
 import { PASSWORD, PEOPLE } from './demo/people.js';
 import { seedOnce } from './demo/seed-once.js';
+import { createFakePushGateway } from './fake-push-gateway.js';
 import { buildPreview, serveBuild, serveSources } from './preview-server.js';
 import { createRaceClient } from './race-client.js';
 import { stop } from './stop.js';
@@ -23,6 +25,8 @@ const { values: flags } = parseArgs({
   options: { port: { type: 'string', default: '5173' }, frozen: { type: 'boolean' } },
 });
 
+const pushGateway = createFakePushGateway();
+
 async function listenFrom(server, port) {
   try {
     await once(server.listen(port, HOST), 'listening');
@@ -34,7 +38,7 @@ async function listenFrom(server, port) {
 }
 
 async function servePreview(database, serverUrl) {
-  const address = { port: Number(flags.port), serverUrl };
+  const address = { port: Number(flags.port), serverUrl, pushGateway };
   // A folder for each database, so that runs side by side leave each other's files alone.
   const folder = join(import.meta.dirname, '../node_modules/.vite', encodeURIComponent(database));
   const outDir = join(folder, 'frozen');
@@ -47,11 +51,13 @@ async function servePreview(database, serverUrl) {
 
 const database = await createDatabaseIfMissing();
 const services = await openServices({ ...DEMO_KEYS, DATABASE_URL: databaseUrl });
-const serverUrl = await listenFrom(createServer(services), services.settings.port);
+const serverUrl = await listenFrom(createServer({ ...services, pushGateway }), services.settings.port);
 
 if (!(await seedOnce(services, createRaceClient({ baseURL: serverUrl })))) {
   stop(`The database "${database}" has accounts of its own: set DATABASE_URL to another name for the demo race.`);
 }
+
+moveTeams(serverUrl);
 
 const preview = await servePreview(database, serverUrl);
 

@@ -1,9 +1,13 @@
-import { FIELD_ROLES } from '@staffetta/domain/accounts/roles';
+import { CONSOLE_ROLES } from '@staffetta/domain/accounts/roles';
 
+import { adminScreens, consoleScreens } from '#src/screens/admin/screens.js';
 import { authScreens } from '#src/screens/auth/screens.js';
 import { editorScreens } from '#src/screens/editor/screens.js';
 import { eventScreens } from '#src/screens/events/screens.js';
+import { fileScreens } from '#src/screens/files/screens.js';
 import { interventionScreens } from '#src/screens/interventions/screens.js';
+import { logScreens } from '#src/screens/logs/screens.js';
+import { mapScreens } from '#src/screens/map/screens.js';
 import { reviewScreens } from '#src/screens/review/screens.js';
 import { settingsScreens } from '#src/screens/settings/screens.js';
 import { syncScreens } from '#src/screens/sync/screens.js';
@@ -14,15 +18,17 @@ import { ROUTES } from './routes.js';
 
 export const SIGNED_OUT_SCREENS = { ...authScreens };
 
-const everyone = { ...eventScreens, ...settingsScreens, ...syncScreens };
-const operator = { ...everyone, ...editorScreens, ...interventionScreens };
-const coordinator = { ...operator, ...reviewScreens };
+const everyone = { ...settingsScreens, ...syncScreens };
+const operator = { ...everyone, ...eventScreens, ...editorScreens, ...interventionScreens, ...mapScreens };
+const coordinator = { ...operator, ...reviewScreens, ...fileScreens };
+const auditor = { ...everyone, ...consoleScreens, ...logScreens };
+const admin = { ...auditor, ...adminScreens };
 
-export const SCREENS_BY_ROLE = { operator, coordinator, admin: everyone, auditor: everyone };
+export const SCREENS_BY_ROLE = { operator, coordinator, admin, auditor };
 
 /** The last event's home, with the picker beneath it, so that a relaunch on the mountain needs no tap and no signal. */
 export function openingRoutes(state) {
-  const hasEvent = FIELD_ROLES.includes(selectUser(state).role) && selectEvent(state);
+  if (CONSOLE_ROLES.includes(selectUser(state).role)) return [ROUTES.console];
 
-  return hasEvent ? [ROUTES.events, ROUTES.home] : [ROUTES.events];
+  return selectEvent(state) ? [ROUTES.events, ROUTES.home] : [ROUTES.events];
 }

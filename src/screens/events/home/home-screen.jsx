@@ -6,6 +6,7 @@ import { Screen } from '#src/components/screen.jsx';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
+import { MapTile } from '#src/screens/map/map-tile.jsx';
 import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
 import { SyncTile } from '#src/screens/sync/sync-tile.jsx';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
@@ -55,6 +56,7 @@ export function HomeScreen({ navigation }) {
       <ClockNotice />
       <TileGrid>
         <RecordsTile now={now} />
+        <MapTile />
         <SyncTile />
         {isCoordinator ? <ReviewsTile /> : null}
       </TileGrid>

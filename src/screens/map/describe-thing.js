@@ -1,0 +1,78 @@
+import { isLocated } from '@staffetta/domain/geo';
+import { describePatient, dotted } from '@staffetta/domain/records/describe';
+import { isStale } from '@staffetta/domain/whereabouts';
+
+import { PROFESSION_ICONS, STATION_ICONS, VEHICLE_ICON } from '#src/components/map/map-icons.js';
+
+const initialled = (name) => name.replace(/^(\S)\S*\s+/u, '$1. ');
+
+function moving(thing, { icon, short, what }, { format, now, t }) {
+  const ago = thing.at && format.ago(thing.at, now);
+  const isLive = Boolean(ago) && !isStale(thing, now);
+  const lastSeen = ago ? t('map.lastSeen', { ago }) : t('map.noPosition');
+
+  return {
+    icon,
+    title: thing.isSelf ? t('map.self', { name: thing.name }) : thing.name,
+    subtitle: dotted([what, isLive ? ago : lastSeen]),
+    label: dotted([short, !isLive && ago]),
+    tone: isLive ? 'team' : 'stale',
+  };
+}
+
+const DESCRIBE = {
+  alert({ row, sender }, { format, now, t }) {
+    const title = dotted([t(row.endedAt ? 'map.alertEnded' : 'map.alert'), format.when(row.at, now)]);
+
+    return {
+      icon: 'alarm-light',
+      title,
+      subtitle: dotted([row.senderName, sender?.station?.name, row.delivery !== 'delivered' && t('map.undelivered')]),
+      label: title,
+      tone: row.endedAt ? 'stale' : 'alert',
+    };
+  },
+
+  station: ({ name, row }, { t }) => ({
+    icon: STATION_ICONS[row.type],
+    title: name,
+    subtitle: t(`vocabulary.stationType.${row.type}`),
+    label: name,
+    tone: 'post',
+  }),
+
+  vehicle: (thing, words) => moving(thing, { icon: VEHICLE_ICON, short: thing.name, what: thing.row.type }, words),
+
+  person(thing, words) {
+    const { profession } = thing.row;
+    const short = thing.isSelf ? words.t('map.you') : initialled(thing.name);
+    const what = words.t(`vocabulary.profession.${profession}`);
+
+    return moving(thing, { icon: PROFESSION_ICONS[profession], short, what }, words);
+  },
+
+  record: ({ row }, { format, now, participantOf, t }) => ({
+    // A draft may have no class yet.
+    icon: row.schwellnus ? undefined : 'clipboard-text-outline',
+    title: describePatient(row, participantOf(row.participantId), { t }),
+    subtitle: dotted([
+      row.schwellnus ? t(`vocabulary.severity.${row.schwellnus}`) : t('common.severityUnset'),
+      row.complaint && t(`vocabulary.complaintShort.${row.complaint}`),
+      format.when(row.startedAt, now),
+    ]),
+    tone: 'stale',
+  }),
+};
+
+/** `{ icon, tone, title, subtitle, label }`, the last for its marker. `words` also carries `now` and `participantOf`. */
+export const describeThing = (thing, words) => DESCRIBE[thing.kind](thing, words);
+
+/** Why an alert may not be where its marker is, or null when its fix was fresh. */
+export function describeDoubt(alert, { format, now, t }) {
+  const { fixAt, isBorrowed, row } = alert;
+
+  if (!isLocated(alert)) return t('map.doubt.unlocated');
+  if (isBorrowed) return t('map.doubt.borrowed', { ago: format.ago(fixAt, now) });
+
+  return isStale({ at: fixAt }, Date.parse(row.at)) ? t('map.doubt.old', { ago: format.ago(fixAt, now) }) : null;
+}

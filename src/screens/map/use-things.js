@@ -1,0 +1,52 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { takeFix } from '#src/location/take-fix.js';
+import { useWatchPositions } from '#src/realtime/use-watch-positions.js';
+import { useServices } from '#src/services/services-context.js';
+import { selectUser } from '#src/store/account-slice.js';
+import { selectAlerts } from '#src/store/alert-selectors.js';
+import { selectLink } from '#src/store/link-slice.js';
+import { toast } from '#src/toast/toast.js';
+
+import { placeAlerts, placeTeams, selectRecords, selectStaff, selectStations, selectVehicles } from './things.js';
+
+/** The event's things by layer, and `locate()`, which puts the user among them without telling anyone else. */
+export function useThings(alertId) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const positions = useWatchPositions();
+  const userId = useSelector((state) => selectUser(state)?.id);
+  const alerts = useSelector(selectAlerts);
+  const clockSkewMs = useSelector((state) => selectLink(state).clockSkewMs);
+  const stations = useSelector(selectStations);
+  const vehicles = useSelector(selectVehicles);
+  const staff = useSelector(selectStaff);
+  const records = useSelector(selectRecords);
+  const [ownFix, setOwnFix] = useState(null);
+
+  const things = useMemo(() => {
+    const teams = placeTeams(vehicles, staff, ownFix ? [...positions, ownFix] : positions);
+
+    return { alerts: placeAlerts(alerts, teams, alertId), stations, teams, records };
+  }, [alertId, alerts, ownFix, positions, records, staff, stations, vehicles]);
+
+  async function locate() {
+    const { fix, missing } = await takeFix(services);
+
+    if (fix) {
+      setOwnFix({ ...fix, userId, at: new Date(services.clock.now() - clockSkewMs).toISOString() });
+    } else if (missing === 'denied' || missing === 'disabled') {
+      const action = { onPress: () => services.location.openSettings(), title: t('map.settings') };
+
+      toast(t('map.locationOff'), { action, tone: 'warning' });
+    } else {
+      toast(t('map.noFix'), { tone: 'warning' });
+    }
+
+    return fix;
+  }
+
+  return { things, locate };
+}
