@@ -5,6 +5,7 @@ import Config from 'react-native-config';
 import { createApp } from '#src/app.jsx';
 import { DateTimeDialog } from '#src/device/date-time-dialog.js';
 import { DateTimeSheet } from '#src/device/date-time-sheet.jsx';
+import { documentPicker } from '#src/device/document-picker.js';
 import { encryptedStorage } from '#src/device/encrypted-storage.js';
 import { GoogleMap } from '#src/device/google-map.jsx';
 import { keychainSecrets } from '#src/device/keychain-secrets.js';
@@ -23,6 +24,7 @@ import app from './app.json';
 const App = createApp({
   serverUrl: parseServerUrl(Config.SERVER_URL, { allowHttp: __DEV__ }),
   transport: axios.getAdapter('xhr'),
+  openSocket: (url) => new WebSocket(url),
   clock: systemClock,
   randomBytes: secureRandomBytes,
   secrets: keychainSecrets,
@@ -33,6 +35,7 @@ const App = createApp({
   location: phoneLocation,
   nfc: phoneNfc,
   MapView: GoogleMap,
+  files: documentPicker,
   DateTimePicker: Platform.select({ android: DateTimeDialog, ios: DateTimeSheet }),
 });
 

@@ -14,6 +14,8 @@ export const ROUTES = {
   reviews: 'Reviews',
   /** `{ reviewId }` */
   review: 'Review',
+  importParticipants: 'ImportParticipants',
+  course: 'Course',
   /** `{ email, password }`, as far as they are known. */
   register: 'Register',
   /** `{ email }` */

@@ -11,3 +11,6 @@ export * from './roster-search.js';
 export * from './trail.js';
 export * from './map.js';
 export * from './privacy.js';
+export * from './admin.js';
+export * from './logs.js';
+export * from './files.js';
