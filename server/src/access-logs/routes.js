@@ -17,11 +17,13 @@ import { loadRows } from '#server/sync/row-queries.js';
 
 const searchSchema = pageSchema.extend({ userId: uuid.optional(), participantId: uuid.optional() });
 
-/** Null when it was never collected, which is not the same as three empty lists. */
+/** Never collected is not the same as empty: `history` is then null, or `notCollected` names the lists that were not. */
 async function loadHistory(store, participantId) {
-  const [{ allergies, pathologies, medications } = {}] = await loadRows(store, 'history', [participantId]);
+  const [{ allergies, pathologies, medications, notCollected } = {}] = await loadRows(store, 'history', [
+    participantId,
+  ]);
 
-  return allergies ? { allergies, pathologies, medications } : null;
+  return { history: allergies ? { allergies, pathologies, medications } : null, notCollected };
 }
 
 export function accessLogRoutes(context) {
@@ -41,7 +43,7 @@ export function accessLogRoutes(context) {
 
     if (event.status === 'closed') throw new ApiError(403, 'event_closed');
 
-    const history = await loadHistory(store, participant.id);
+    const { history, notCollected } = await loadHistory(store, participant.id);
     const now = clock.now();
     const [at, expiresAt] = [now, now + HISTORY_ACCESS_MS].map((time) => new Date(time).toISOString());
     const entry = { id: randomUUID(), userId: user.id, ...access, at, expiresAt };
@@ -55,7 +57,7 @@ export function accessLogRoutes(context) {
       return linked;
     });
 
-    response.status(201).json({ accessLog, history });
+    response.status(201).json({ accessLog, history, notCollected });
   });
 
   router.get('/access-logs', requireRole(...CONSOLE_ROLES), async ({ query, user }, response) => {
