@@ -10,11 +10,25 @@ const listening = ({ port, serverUrl }) => ({
   proxy: { '/api/': { target: serverUrl, ws: true, rewrite: (path) => path.slice('/api'.length) } },
 });
 
+/** Lets the panel read what the fake push gateway was given. */
+function pushMessages({ pushGateway }) {
+  function serve({ middlewares }) {
+    middlewares.use('/push-messages', (_request, response) => response.end(JSON.stringify(pushGateway.messages)));
+  }
+
+  return { name: 'push-messages', configureServer: serve, configurePreviewServer: serve };
+}
+
 const running = (vite) => ({ url: vite.resolvedUrls.local[0], stop: () => vite.close() });
 
 /** Serves the sources, and reloads the page as they change. */
 export async function serveSources({ cacheDir, ...address }) {
-  const vite = await createServer({ ...shared, cacheDir, server: listening(address) });
+  const vite = await createServer({
+    ...shared,
+    cacheDir,
+    plugins: [pushMessages(address)],
+    server: listening(address),
+  });
 
   return running(await vite.listen());
 }
@@ -26,5 +40,7 @@ export async function buildPreview(outDir) {
 }
 
 export async function serveBuild({ outDir, ...address }) {
-  return running(await preview({ ...shared, build: { outDir }, preview: listening(address) }));
+  return running(
+    await preview({ ...shared, plugins: [pushMessages(address)], build: { outDir }, preview: listening(address) }),
+  );
 }

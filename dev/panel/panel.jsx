@@ -6,6 +6,7 @@ import { MapSection } from './map-section.jsx';
 import { NetworkSection } from './network-section.jsx';
 import { NfcSection } from './nfc-section.jsx';
 import { PanelIcon } from './panel-icon.jsx';
+import { PushSection } from './push-section.jsx';
 import { SignInSection } from './sign-in-section.jsx';
 import './panel.css';
 
@@ -36,6 +37,7 @@ export function Panel() {
         <GpsSection />
         <NfcSection />
         <MapSection />
+        <PushSection />
       </aside>
     </>
   );

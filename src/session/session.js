@@ -43,6 +43,7 @@ export function createSession(services) {
   function enter(workspace) {
     publish({ status: 'signedIn', workspace });
     workspace.sync.start();
+    workspace.realtime.start();
   }
 
   async function forgetToken(userId) {

@@ -1,5 +1,6 @@
 import { v4 } from 'react-native-uuid/dist/v4.js';
 
+import { createRealtime } from '#src/realtime/realtime.js';
 import { accountCleared, eventOpened, userKnown } from '#src/store/account-slice.js';
 import { serverApi } from '#src/store/api/server-api.js';
 import { cursorsCleared } from '#src/store/cursors-slice.js';
@@ -28,9 +29,13 @@ function clearDelivered({ store, commit }) {
   commit(accountCleared());
 }
 
-/** Everything that belongs to one signed-in user: their store, their requests and their sync runner. */
+/** Everything that belongs to one signed-in user: their store, their requests, their sync runner and their socket. */
 export async function openWorkspace(services, { userId, accessToken, onRevoked }) {
-  const onRefreshed = async ({ user }) => workspace.commit(userKnown(user));
+  async function onRefreshed({ user }) {
+    workspace.realtime.renewToken();
+    workspace.commit(userKnown(user));
+  }
+
   const tokens = createTokens(services, { userId, accessToken, onRefreshed, onRevoked });
   const http = createHttp(services, tokens);
   const { store, commit } = await openStore(await openDisk(services, `user-${userId}`), http);
@@ -70,6 +75,7 @@ export async function openWorkspace(services, { userId, accessToken, onRevoked }
     close() {
       closed = true;
       workspace.sync.stop();
+      workspace.realtime.stop();
       tokens.close();
       store.dispatch(serverApi.util.resetApiState());
     },
@@ -78,6 +84,7 @@ export async function openWorkspace(services, { userId, accessToken, onRevoked }
   };
 
   workspace.sync = createSyncRunner(workspace);
+  workspace.realtime = createRealtime(workspace);
 
   return workspace;
 }

@@ -5,6 +5,7 @@ import { accountSlice } from './account-slice.js';
 import { serverApi } from './api/server-api.js';
 import { cursorsSlice } from './cursors-slice.js';
 import { linkSlice } from './link-slice.js';
+import { liveSlice } from './live-slice.js';
 import { outboxSlice } from './outbox-slice.js';
 import { rowsReducer } from './rows-slice.js';
 import { openSliceStorage, StorageFailure } from './slice-storage.js';
@@ -18,7 +19,7 @@ const PERSISTED = {
   rows: rowsReducer,
 };
 
-const IN_MEMORY = { link: linkSlice.reducer, [serverApi.reducerPath]: serverApi.reducer };
+const IN_MEMORY = { link: linkSlice.reducer, live: liveSlice.reducer, [serverApi.reducerPath]: serverApi.reducer };
 
 const rolledBack = createAction('store/rolledBack');
 

@@ -1,4 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { isNews } from '@staffetta/domain/alerts/news';
 import { operationOf } from '@staffetta/domain/operations/index';
 import { createLedger } from '@staffetta/domain/sync/ledger';
 import { eventIdOf } from '@staffetta/domain/sync/read-item';
@@ -7,10 +8,13 @@ import { isConflict } from '@staffetta/domain/sync/verdicts';
 import { heldEventIds } from './rows-slice.js';
 import { confirmedTable, overlaidTable } from './tables.js';
 
-// What screens read: the confirmed rows, with the outbox laid over them by the domain's own rules.
+// What screens read: the confirmed rows, then what frames have added, then the outbox by the domain's own rules.
 
 /** A refused record stays on its author's phone as they wrote it, until it is decided or the record moves on. */
 function stillStands({ item, error }, ledger) {
+  // So does a refused alert, since its sender must see that nobody has heard it.
+  if (item.entity === 'alert')
+    return !ledger.get('receipt', item.id) && !ledger.get('alert', item.payload.id)?.receivedAt;
   if (item.entity !== 'intervention' || isConflict({ error }) || ledger.get('receipt', item.id)) return false;
 
   const current = ledger.get('intervention', item.payload.id);
@@ -32,8 +36,7 @@ function previewAll(source, actor, entries) {
   return ledger;
 }
 
-// Records are a layer of their own, so that typing in one leaves every other table, and what is derived from it, alone.
-const lowerLayer = weakMapMemoize((rows, actor, eventId, ...entries) => {
+const heardLayer = weakMapMemoize((rows, heard, eventId) => {
   const table = (entity) => confirmedTable(rows, eventId, entity);
   const confirmed = {
     get: (entity, id) => table(entity).get(id),
@@ -42,19 +45,28 @@ const lowerLayer = weakMapMemoize((rows, actor, eventId, ...entries) => {
         .list()
         .filter((row) => row[field] === value),
   };
+  const ledger = createLedger(confirmed);
 
-  return previewAll(confirmed, actor, entries);
+  for (const { entity, row } of heard.filter((entry) => entry.eventId === eventId)) {
+    if (isNews(entity, row, ledger.get(entity, row.id))) ledger.put(entity, row);
+  }
+
+  return ledger;
 });
 
-const layersOf = weakMapMemoize((rows, entries, actor, eventId) => {
+// Records are a layer of their own, so that typing in one leaves every other table, and what is derived from it, alone.
+const lowerLayer = weakMapMemoize((known, actor, ...entries) => previewAll(known, actor, entries));
+
+const layersOf = weakMapMemoize((known, entries, actor, eventId) => {
   const own = actor ? entries.filter(({ item }) => eventIdOf(item) === eventId) : [];
   const isRecord = ({ item }) => item.entity === 'intervention';
-  const lower = lowerLayer(rows, actor, eventId, ...own.filter((entry) => !isRecord(entry)));
+  const lower = lowerLayer(known, actor, ...own.filter((entry) => !isRecord(entry)));
 
-  return [lower, previewAll(lower, actor, own.filter(isRecord))];
+  return [known, lower, previewAll(lower, actor, own.filter(isRecord))];
 });
 
-const selectLayers = (state, eventId) => layersOf(state.rows, state.outbox.entries, state.account.user, eventId);
+const selectLayers = (state, eventId) =>
+  layersOf(heardLayer(state.rows, state.live.heard, eventId), state.outbox.entries, state.account.user, eventId);
 
 /** A ledger over all that the phone knows of an event, for checking an item before it is queued. */
 export const selectLedger = (state, eventId) => selectLayers(state, eventId).at(-1);
@@ -77,8 +89,9 @@ export const selectOwnAssignment = (state, eventId) =>
 /** Every event on this phone, latest first. A new array each time: select it with `shallowEqual`. */
 export function selectEvents(state) {
   const made = state.outbox.entries.filter(({ item }) => item.entity === 'event').map(({ item }) => item.payload.id);
+  const heardOf = state.live.heard.map(({ eventId }) => eventId);
 
-  return [...new Set([...heldEventIds(state.rows), ...made])]
+  return [...new Set([...heldEventIds(state.rows), ...made, ...heardOf])]
     .flatMap((id) => selectRow(state, 'event', id, id) ?? [])
     .sort((a, b) => b.startAt.localeCompare(a.startAt));
 }

@@ -18,12 +18,15 @@ function leadingItems(items, maxLength) {
   return texts;
 }
 
-/** The gzipped body for as many leading `items` as fit `maxBytes`, and always at least one. Gives `{ body, items }`. */
-export function packBatch(items, pull, maxBytes) {
+/**
+ * The gzipped body for as many leading `items` as fit `maxBytes`, and always at least one. `fields` are the request's
+ * others. Gives `{ body, items }`.
+ */
+export function packBatch(items, fields, maxBytes) {
   let texts = leadingItems(items, maxBytes * BEST_GZIP_RATIO);
 
   for (;;) {
-    const body = gzipSync(strToU8(`{"items":[${texts}],"pull":${JSON.stringify(pull)}}`), { mtime: 0 });
+    const body = gzipSync(strToU8(`{"items":[${texts}],${JSON.stringify(fields).slice(1)}`), { mtime: 0 });
 
     if (body.length <= maxBytes || texts.length <= 1) return { body, items: items.slice(0, texts.length) };
 

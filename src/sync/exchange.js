@@ -1,6 +1,7 @@
 import { FULL_LOAD_BYTES, LEAST_LOAD_BYTES } from '@staffetta/domain/sync/request';
 
 import { linkChanged } from '#src/store/link-slice.js';
+import { heardConfirmed, selectHeard } from '#src/store/live-slice.js';
 
 import { packBatch } from './batch.js';
 import { postBatch } from './post-batch.js';
@@ -22,7 +23,8 @@ export function createExchange(workspace) {
   return async function exchange(eventId, items) {
     const state = store.getState();
     const cursor = state.cursors[eventId]?.cursor ?? null;
-    const batch = packBatch(items, { eventId, cursor, maxBytes: Math.max(LEAST_LOAD_BYTES, loadBytes) }, loadBytes);
+    const pull = { eventId, cursor, maxBytes: Math.max(LEAST_LOAD_BYTES, loadBytes) };
+    const batch = packBatch(items, { pull }, loadBytes);
     const startedAt = services.clock.now();
     let answer;
 
@@ -43,6 +45,7 @@ export function createExchange(workspace) {
 
     if (endedAt - startedAt < QUICK_MS) loadBytes = Math.min(FULL_LOAD_BYTES, loadBytes * 2);
     storeAnswer(workspace, { eventId, items: batch.items, acceptedBefore: acceptedItems(state, eventId) }, answer);
+    if (!answer.more) store.dispatch(heardConfirmed(selectHeard(state, eventId)));
     store.dispatch(linkChanged({ clockSkewMs: clockSkew(startedAt, endedAt, Date.parse(answer.serverTime)) }));
 
     return answer.more;

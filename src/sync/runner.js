@@ -1,18 +1,27 @@
+import { isAlertEntity } from '@staffetta/domain/alerts/news';
 import { eventIdOf } from '@staffetta/domain/sync/read-item';
 
 import { linkChanged } from '#src/store/link-slice.js';
+import { selectIsLive } from '#src/store/live-slice.js';
 import { awaitsDecision, selectRefused } from '#src/store/outbox-selectors.js';
 
+import { createAlertLane } from './alert-lane.js';
 import { backOffMs } from './back-off.js';
 import { createExchange } from './exchange.js';
 import { listEvents } from './list-events.js';
 
 const POLL_MS = 30_000;
+// The socket says when to pull, so this one is only a safety net.
+const LIVE_POLL_MS = 3 * 60_000;
 
-/** Drains the outbox and pulls, one request at a time. Its promises never reject: the `link` slice tells the outcome. */
+/**
+ * Drains the outbox and pulls, one request at a time but for alerts, which have a lane of their own. Its promises never
+ * reject: the `link` slice tells the outcome.
+ */
 export function createSyncRunner(workspace) {
   const { store, services } = workspace;
   const exchange = createExchange(workspace);
+  const alerts = createAlertLane(workspace);
   const report = (change) => store.dispatch(linkChanged(change));
 
   const holds = new Set();
@@ -32,7 +41,8 @@ export function createSyncRunner(workspace) {
       .outbox.entries.filter(
         ({ state, item }) => state === 'sent' || (state === 'waiting' && !held.has(item.payload.id)),
       )
-      .map(({ item }) => item);
+      .map(({ item }) => item)
+      .filter(({ entity }) => !isAlertEntity(entity));
   }
 
   async function syncEvent(eventId, ready) {
@@ -49,8 +59,11 @@ export function createSyncRunner(workspace) {
   }
 
   async function syncEventList() {
-    await listEvents(workspace);
     wantsEventList = false;
+    await listEvents(workspace).catch((failure) => {
+      wantsEventList = true;
+      throw failure;
+    });
 
     // An author hears what became of their items even in an event that is no longer theirs.
     const state = store.getState();
@@ -73,7 +86,7 @@ export function createSyncRunner(workspace) {
   }
 
   async function drain() {
-    let delay = POLL_MS;
+    let delay = null;
 
     // Packing a backlog takes a while, and the press that queued its last item should not wait for that.
     await new Promise((resume) => setTimeout(resume));
@@ -81,6 +94,8 @@ export function createSyncRunner(workspace) {
     try {
       for (let request = nextRequest(); request; request = nextRequest()) {
         await request();
+        // An alert may have been waiting for the event that this request founded.
+        alerts.wake();
         failures = 0;
         report({ failure: null });
       }
@@ -90,12 +105,15 @@ export function createSyncRunner(workspace) {
       report({ failure: failure.code ?? 'unexpected_answer', nextTryAt: services.clock.now() + delay });
     }
 
+    delay ??= selectIsLive(store.getState()) ? LIVE_POLL_MS : POLL_MS;
     running = null;
     report({ busy: false });
     if (active) cancelTimer = services.clock.after(delay, pull);
   }
 
   function wake() {
+    alerts.wake();
+
     if (!running && nextRequest()) {
       cancelTimer();
       running = drain();
@@ -123,6 +141,7 @@ export function createSyncRunner(workspace) {
   // A request made on the old network may still be hanging, and its failure must not bring the long wait back.
   function reconnect() {
     failures = 0;
+    alerts.resend();
     pull();
   }
 
@@ -133,6 +152,13 @@ export function createSyncRunner(workspace) {
     pull,
     /** The same, and lists the user's events again. */
     refresh,
+
+    /** Pulls an event, open or not. */
+    pullEvent(eventId) {
+      eventsToPull.add(eventId);
+
+      return wake();
+    },
 
     /** Keeps the waiting items about one thing on the phone until the returned function is called, or the app ends. */
     hold(id) {
@@ -157,6 +183,7 @@ export function createSyncRunner(workspace) {
 
     stop() {
       active = false;
+      alerts.stop();
       cancelTimer();
       for (const unsubscribe of subscriptions) unsubscribe();
     },

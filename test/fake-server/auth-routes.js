@@ -47,7 +47,10 @@ export function authRoutes(app, context) {
   });
 
   app.use((request) => {
-    request.user = sessions.userOf(request.get('Authorization')?.replace('Bearer ', ''));
+    const token = request.get('Authorization')?.replace('Bearer ', '');
+
+    request.user = sessions.userOf(token);
+    request.sessionId = sessions.readToken(token)?.sessionId;
     if (!request.user) throw new ApiError(401, 'unauthenticated');
   });
 }

@@ -10,6 +10,7 @@ import { createLogs } from './logs.js';
 import { participantRoutes } from './participant-routes.js';
 import { createRouter } from './router.js';
 import { createSessions } from './sessions.js';
+import { createSockets } from './sockets.js';
 import { syncRoutes } from './sync-routes.js';
 import { createTables } from './tables.js';
 import { userRoutes } from './user-routes.js';
@@ -17,8 +18,8 @@ import { userRoutes } from './user-routes.js';
 const ROUTES = [authRoutes, userRoutes, syncRoutes, participantRoutes, logRoutes];
 
 /**
- * The server in memory, reached through `adapter`. It decides by the domain's own rules, and test/contract holds it to
- * the real server's answers. `requests` lists what it was asked.
+ * The server in memory, reached through `adapter` and `openSocket`. It decides by the domain's own rules, and
+ * test/contract holds it to the real server's answers. `requests` lists what it was asked.
  */
 export function createFakeServer({ clock = Date } = {}) {
   const tables = createTables();
@@ -27,8 +28,11 @@ export function createFakeServer({ clock = Date } = {}) {
   const context = { ...base, feed: createFeed(tables), logs: createLogs(base), sessions: createSessions(base) };
   const app = createRouter();
   const requests = [];
+  const sockets = createSockets(context);
+  const answer = adapterFor(app, requests);
+  const adapter = (config) => answer(config).finally(sockets.announceAccess);
 
-  for (const routes of ROUTES) routes(app, context);
+  for (const routes of ROUTES) routes(app, { ...context, sockets });
 
   function signedIn(role, details) {
     const login = {
@@ -42,5 +46,5 @@ export function createFakeServer({ clock = Date } = {}) {
     return { ...user, ...tokens, password: login.password };
   }
 
-  return { url: 'https://staffetta.test', adapter: adapterFor(app, requests), clock, tables, requests, signedIn };
+  return { url: 'https://staffetta.test', adapter, openSocket: sockets.open, clock, tables, requests, signedIn };
 }

@@ -34,6 +34,12 @@ export function createSessions({ tables, clock }) {
       return issue(session, generation + 1);
     },
 
+    readToken(accessToken) {
+      const { session, exp } = accessGrants.get(accessToken) ?? {};
+
+      return clock.now() < exp * 1000 ? { userId: session.userId, sessionId: session.id, expiresAt: exp * 1000 } : null;
+    },
+
     userOf(accessToken) {
       const { session, exp } = accessGrants.get(accessToken) ?? {};
 

@@ -59,6 +59,8 @@ export function createMemoryDevice(overrides) {
     keychain,
     clock,
     transport: 'http',
+    // Never opens, so that a phone learns of a change only when its test lets it pull.
+    openSocket: () => ({ close() {} }),
     randomBytes: (count) => new Uint8Array(randomBytes(count)),
     languages: () => ['en-GB'],
     network: createSignal(),

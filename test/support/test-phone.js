@@ -1,9 +1,11 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
+import { WebSocket } from 'ws';
 
 import { createSession } from '#src/session/session.js';
 import { selectPendingCount } from '#src/store/outbox-selectors.js';
 import { selectRows } from '#src/store/view.js';
 
+import { withCutSocket } from '../../dev/stand-ins/cut-socket.js';
 import { createFaultyLink } from './faulty-link.js';
 import { createMemoryDevice } from './memory-device.js';
 
@@ -25,8 +27,15 @@ function servicesOf(phone, launch) {
       return whileAlive(write)(name, value);
     });
 
+  function openSocket(url) {
+    phone.sockets.push(new WebSocket(url));
+
+    return phone.sockets.at(-1);
+  }
+
   return {
     ...device,
+    openSocket: phone.isLive ? withCutSocket(openSocket, () => link.offline || launch.killed) : device.openSocket,
     transport: async (config) => whileAlive(link.transport)(config),
     secrets: {
       read: (name) => device.secrets.read(name),
@@ -44,14 +53,20 @@ function servicesOf(phone, launch) {
   };
 }
 
-/** The app's real session, store and sync, with no screens, on a memory device whose link and disk can fail. */
-export function createTestPhone(urlOf, overrides) {
+/**
+ * The app's real session, store and sync, with no screens, on a memory device whose link and disk can fail. Only a
+ * `live` one has a socket.
+ */
+export function createTestPhone(urlOf, { live = false, ...overrides } = {}) {
   const link = createFaultyLink(urlOf);
   let launch = { killed: true };
 
   const phone = {
     link,
-    device: createMemoryDevice(overrides),
+    device: createMemoryDevice({ serverUrl: live ? urlOf() : '', ...overrides }),
+    isLive: live,
+    /** Every socket that it has opened. */
+    sockets: [],
     session: null,
     /** Runs before each write to the disk or the keychain. It may throw, or call `kill()`. */
     beforeWrite() {},

@@ -8,6 +8,7 @@ import { readSettings } from '@staffetta/server/settings';
 import { insertUser } from '@staffetta/server/users/queries';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { WebSocket } from 'ws';
 
 import { createApiClient } from './api-client.js';
 import { createScratchDatabase } from './scratch-database.js';
@@ -91,6 +92,7 @@ export async function startTestServer({ env: overrides, log = failuresOnly, ...s
     url,
     env,
     signedIn,
+    openSocket: (address) => new WebSocket(address),
     withToken: (accessToken) => createApiClient(url, () => accessToken),
     stop,
   };

@@ -2,7 +2,7 @@ import { OPERATIONS } from '../operations/index.js';
 
 const OUTSIDE_THE_OUTBOX = {
   user: [
-    ...['register', 'createAdmin', 'signIn', 'signInRefused', 'signOut', 'editProfile'],
+    ...['register', 'createAdmin', 'signIn', 'signInRefused', 'signOut', 'editProfile', 'registerDevice'],
     ...['changePassword', 'issueResetCode', 'resetPassword', 'passwordRefused'],
     ...['approve', 'reject', 'suspend', 'restore', 'changeRole', 'signOutPhone', 'erase'],
   ],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { keepingSuspension } from '../alerts/suspension.js';
 import { instant, requiredText, text } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { clash, invalid } from '../sync/verdicts.js';
@@ -21,7 +22,8 @@ export const event = setupEntity('event', {
     startAt: instant,
     endAt: instant,
     timeZone: requiredText(LIMITS.name).refine(isTimeZone, 'malformed'),
-    status: z.enum(EVENT_PHASES),
+    // A form may send back the 'suspended' that it was shown, which changes nothing.
+    status: z.enum([...EVENT_PHASES, 'suspended']),
   },
   optional: { emergencyPhone: text(30).regex(/^\+?[\d\s()./-]{3,}$/) },
 
@@ -38,7 +40,7 @@ export const event = setupEntity('event', {
         ledger.put('assignment', { id: row.id, eventId: row.id, userId: actor.id, ...unposted });
       }
 
-      ledger.put('event', row);
+      ledger.put('event', keepingSuspension(row, ledger.get('event', row.id)));
     },
   },
 

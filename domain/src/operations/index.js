@@ -1,3 +1,5 @@
+import { alertAnswer } from './alert-answer.js';
+import { alert } from './alert.js';
 import { assignment } from './assignment.js';
 import { event } from './event.js';
 import { intervention } from './intervention.js';
@@ -19,6 +21,8 @@ import { vehicle } from './vehicle.js';
  * loading what they asked for.
  */
 export const OPERATIONS = {
+  alert,
+  alertAnswer,
   assignment,
   event,
   intervention,

@@ -11,6 +11,8 @@ const READERS = {
   assignment: staff,
   person: staff,
   participant: staff,
+  alert: staff,
+  alertAnswer: staff,
   intervention: ({ authorId, stationId }) => [
     'coordinators',
     `member:${authorId}`,

@@ -52,7 +52,7 @@ function judge(submission, context, trail) {
 
 /**
  * Decides a batch in order, writing to `context.ledger`. Gives each item's result, and the entries for the audit trail.
- * The context is `{ ledger, actor, receivedAt, newId(), digests: { digest(raw), matches(digest, raw) } }`.
+ * The context is `{ ledger, actor, receivedAt, sentAt?, newId(), digests: { digest(raw), matches(digest, raw) } }`.
  */
 export function judgeBatch(submissions, context) {
   const trail = [];

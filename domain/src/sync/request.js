@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { uuid } from '../fields.js';
+import { instant, uuid } from '../fields.js';
 import { LIMITS } from '../limits.js';
 
 /** Compressed bytes in a batch or a page: about five seconds of a 100 kbit/s link, a third of the timeout. */
@@ -15,6 +15,7 @@ const NO_EVENT = '00000000-0000-0000-0000-000000000000';
 // A pull never fails its request: a malformed one reads as a pull of nothing, from a cursor nobody gave.
 export const syncRequestSchema = z.object({
   items: z.array(z.unknown()).max(LIMITS.requestItems).default([]),
+  sentAt: instant.nullish().catch(null),
   pull: z
     .object({
       eventId: uuid.catch(NO_EVENT),

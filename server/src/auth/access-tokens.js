@@ -10,6 +10,20 @@ export function createAccessTokens({ settings, clock }) {
     'verify',
   ]);
 
+  /** Null unless the token is ours and still good. */
+  async function read(token) {
+    try {
+      const options = { algorithms: ['HS256'], currentDate: new Date(clock.now()), requiredClaims: ['exp', 'sid'] };
+      const { payload } = await jwtVerify(token, await key, options);
+
+      return { userId: payload.sub, sessionId: payload.sid, expiresAt: payload.exp * 1000 };
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return null;
+
+      throw error;
+    }
+  }
+
   return {
     async issue({ userId, sessionId }) {
       const issuedAt = Math.floor(clock.now() / 1000);
@@ -22,18 +36,7 @@ export function createAccessTokens({ settings, clock }) {
         .sign(await key);
     },
 
-    /** Null unless the token is ours and still good. */
-    async sessionIdOf(token) {
-      try {
-        const options = { algorithms: ['HS256'], currentDate: new Date(clock.now()), requiredClaims: ['exp', 'sid'] };
-        const { payload } = await jwtVerify(token, await key, options);
-
-        return payload.sid;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-
-        throw error;
-      }
-    },
+    read,
+    sessionIdOf: async (token) => (await read(token))?.sessionId ?? null,
   };
 }

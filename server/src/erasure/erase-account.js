@@ -7,7 +7,9 @@ const ERASURES = [
    SET status = 'erased', email = NULL, password_hash = NULL, full_name = NULL, profession = NULL, licence_no = NULL,
        role = NULL, reject_reason = NULL
    WHERE id = $1`,
+  // Push tokens go with their sessions.
   'DELETE FROM sessions WHERE user_id = $1',
+  'DELETE FROM positions WHERE user_id = $1',
   'DELETE FROM reset_codes WHERE user_id = $1',
 ];
 

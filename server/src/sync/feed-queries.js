@@ -1,8 +1,13 @@
 import { PAGE_ROWS } from '@staffetta/domain/sync/request';
 import { randomBytes } from 'node:crypto';
 
+import { changeNotices } from '#server/realtime/notices.js';
+import { announce } from '#server/realtime/queries.js';
+
 /** Adds the domain's `changeOf` entries to their feeds. Locks them until commit: only the audit entry comes later. */
-export async function publishChanges(db, changes) {
+export async function publishChanges(db, changes, puller) {
+  await announce(db, changeNotices(changes, puller));
+
   for (const eventId of [...new Set(changes.map((change) => change.eventId))].sort()) {
     const rows = changes
       .filter((change) => change.eventId === eventId)

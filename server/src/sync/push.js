@@ -1,3 +1,4 @@
+import { newsOf } from '@staffetta/domain/alerts/news';
 import { operationOf } from '@staffetta/domain/operations/index';
 import { changesOf } from '@staffetta/domain/sync/feed';
 import { judgeBatch } from '@staffetta/domain/sync/judge';
@@ -6,6 +7,8 @@ import { randomUUID } from 'node:crypto';
 
 import { appendAudit } from '#server/audit/trail.js';
 import { inTransaction } from '#server/database/transaction.js';
+import { newsNotices } from '#server/realtime/notices.js';
+import { announce } from '#server/realtime/queries.js';
 
 import { createBatchSource } from './batch-source.js';
 import { publishChanges } from './feed-queries.js';
@@ -35,12 +38,12 @@ function foresee(source, { id, item, eventId }, actor) {
 }
 
 /** Decides and stores a batch in one transaction. Gives each item's result, and the rows written, by entity and id. */
-export async function pushBatch({ pool, keyring }, { submissions, actor, receivedAt }) {
+export async function pushBatch({ pool, keyring }, { submissions, actor, receivedAt, sentAt, pull }) {
   const known = submissions.filter(({ id }) => id);
 
   function judgeWith(source) {
     const ledger = createLedger(source);
-    const context = { ledger, actor, receivedAt, newId: randomUUID, digests: keyring };
+    const context = { ledger, actor, receivedAt, sentAt, newId: randomUUID, digests: keyring };
 
     return { ...judgeBatch(submissions, context), writes: ledger.writes };
   }
@@ -59,7 +62,8 @@ export async function pushBatch({ pool, keyring }, { submissions, actor, receive
       await saveRows({ db, keyring }, entity, [...outcome.writes.get(entity).values()]);
     }
 
-    await publishChanges(db, changesOf(outcome.writes));
+    await announce(db, newsNotices(newsOf(outcome.writes)));
+    await publishChanges(db, changesOf(outcome.writes), { sessionId: actor.sessionId, eventId: pull?.eventId });
     if (outcome.trail.length > 0) await appendAudit(db, outcome.trail);
 
     return outcome;

@@ -1,3 +1,4 @@
+import { raisedAlerts } from '@staffetta/domain/alerts/news';
 import { LIMITS } from '@staffetta/domain/limits';
 import { answerPull, rebuildableRecords, syncAnswer } from '@staffetta/domain/sync/pull';
 import { readItem } from '@staffetta/domain/sync/read-item';
@@ -6,6 +7,7 @@ import { json, Router } from 'express';
 
 import { parse } from '#server/http/parse.js';
 import { findCurrentRevisions } from '#server/interventions/queries.js';
+import { pushAlert } from '#server/push/gateway.js';
 
 import { countUnread, findReader, readFeed } from './feed-queries.js';
 import { pushBatch } from './push.js';
@@ -22,11 +24,14 @@ export function syncRoutes(context) {
   };
 
   return Router().post('/sync', json({ limit: LIMITS.requestBytes }), async ({ body, user }, response) => {
-    const { items, pull } = parse(syncRequestSchema, body);
+    const { items, pull, sentAt } = parse(syncRequestSchema, body);
     const submissions = items.map(readItem);
     const receivedAt = new Date(clock.now()).toISOString();
 
-    const { results, writes } = await pushBatch(context, { submissions, actor: user, receivedAt });
+    const { results, writes } = await pushBatch(context, { submissions, actor: user, receivedAt, sentAt, pull });
+
+    for (const alert of raisedAlerts(writes)) pushAlert(context, alert);
+
     const rebuildable = rebuildableRecords(submissions, writes);
     const pulled = pull ? await answerPull(pull, { user, rebuildable, feed }) : undefined;
 

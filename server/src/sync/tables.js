@@ -33,7 +33,11 @@ function table(name, columns, { sealRest = false, appendOnly = false } = {}) {
 export const TABLES = {
   account: table('users', 'role status'),
   person: table('users', 'fullName profession'),
-  event: table('events', 'name startAt endAt timeZone status emergencyPhone deleted'),
+  event: table(
+    'events',
+    'name startAt endAt timeZone status emergencyPhone deleted suspensionId suspendedAt statusOnResume suspensionSeq',
+    { sealRest: true },
+  ),
   course: table('courses', 'eventId geoJson lengthKm waypoints'),
   station: table('stations', 'eventId name type lat lon radiusM active deleted'),
   vehicle: table('vehicles', 'eventId callSign type deleted'),
@@ -49,6 +53,10 @@ export const TABLES = {
     sealRest: true,
     appendOnly: true,
   }),
+  alert: table('alerts', 'eventId senderId type at phoneAt receivedAt suspensionId seq endedAt endedBy', {
+    sealRest: true,
+  }),
+  alertAnswer: table('alert_answers', 'eventId alertId userId answer at receivedAt seq'),
   receipt: table('receipts', 'eventId authorId entity entityId op baseRevision digest status outcome', {
     sealRest: true,
   }),

@@ -1,3 +1,4 @@
+import { PATIENT_KINDS } from '@staffetta/domain/clinical/vocabulary';
 import { operationOf } from '@staffetta/domain/operations/index';
 import { describePatient, dotted } from '@staffetta/domain/records/describe';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -17,6 +18,11 @@ const ENTITIES = {
   vehicle: { icon: 'ambulance', name: ({ callSign }) => callSign },
   participant: { icon: 'run', name: ({ bib, name }) => dotted([bib, name]) },
   assignment: { icon: 'account-group-outline', name: ({ userId }, rowOf) => rowOf('person', userId)?.fullName },
+  alert: { icon: 'alarm-light-outline', name: ({ message }) => message },
+  alertAnswer: {
+    icon: 'reply-outline',
+    name: ({ alertId }, rowOf) => rowOf('person', rowOf('alert', alertId)?.senderId)?.fullName,
+  },
   review: {
     icon: 'clipboard-check-outline',
     name({ entityId }, rowOf, words) {
@@ -28,8 +34,9 @@ const ENTITIES = {
 };
 
 // An item held for review was refused, so its payload can be anything.
-const textFields = (payload) =>
-  Object.fromEntries(Object.entries(payload ?? {}).filter(([, value]) => typeof value === 'string'));
+const isReadable = ([field, value]) =>
+  field === 'patientKind' ? PATIENT_KINDS.includes(value) : typeof value === 'string';
+const textFields = (payload) => Object.fromEntries(Object.entries(payload ?? {}).filter(isReadable));
 
 /** An item as `{ icon, action, subject }`: "Closed record", "58 · Sara D'Amico". The subject is null when unknown. */
 export function describeItem(item, rowOf, words) {

@@ -1,6 +1,7 @@
 const EXPECTED = [
   // Chromium's own note on a refusal or a dropped request, both of which the app must handle.
   /^Failed to load resource: (net::|the server responded with a status of (?!500)).* \S+\/api\//,
+  /^WebSocket connection to '\S+\/api\/realtime' failed/,
 ];
 
 /** Adds the page's errors, warnings and uncaught exceptions to `complaints`. */

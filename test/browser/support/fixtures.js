@@ -4,6 +4,7 @@ import { pickLocale } from '@staffetta/domain/words/locales';
 import { createI18n } from '#src/i18n/create-i18n.js';
 
 import { STATIONS } from '../../../dev/demo/places.js';
+import { createFakePushGateway } from '../../../dev/fake-push-gateway.js';
 import { serveBuild } from '../../../dev/preview-server.js';
 import { stageSmallRace } from '../../support/small-race.js';
 import { startTestServer } from '../../support/test-server.js';
@@ -37,8 +38,9 @@ export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
-      const server = await startTestServer();
-      const preview = await serveBuild({ outDir: buildFolder, port: 0, serverUrl: server.url });
+      const pushGateway = createFakePushGateway();
+      const server = await startTestServer({ pushGateway });
+      const preview = await serveBuild({ outDir: buildFolder, port: 0, serverUrl: server.url, pushGateway });
 
       await use({ ...server, previewUrl: preview.url });
       await preview.stop();

@@ -1,3 +1,5 @@
+import { withCutSocket } from '../../../dev/stand-ins/cut-socket.js';
+
 const forever = () => new Promise(() => {});
 
 /**
@@ -27,6 +29,7 @@ export function startAppProcess(services) {
       clock: { ...clock, after: (ms, task) => clock.after(ms, whileAlive(task)) },
       storage: { ...storage, open },
       transport: whileAlive(transport, forever),
+      openSocket: withCutSocket(services.openSocket, () => !alive),
       network: signal(network),
       lifecycle: signal(lifecycle),
     },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { STATIONS } from '../../../dev/demo/places.js';
 import { withAirplaneMode } from '../../../dev/stand-ins/airplane-mode.js';
+import { withCutSocket } from '../../../dev/stand-ins/cut-socket.js';
 import { createPretendReader } from '../../../dev/stand-ins/pretend-reader.js';
 import { createMemoryDevice } from '../../support/memory-device.js';
 import { PlainMap } from './plain-map.jsx';
@@ -10,7 +11,7 @@ import { PlainMap } from './plain-map.jsx';
 const DateTimePicker = (props) => <View testID="date-time-picker" {...props} />;
 
 /** A phone's `services`, wired to the fake server and its clock, with the controls that a test needs. */
-export function createTestPhone(server, { locale, gps = 'fix', services: overrides }) {
+export function createTestPhone(server, { locale, gps = 'fix', live = false, services: overrides }) {
   const { clock } = server;
   const { lat, lon } = STATIONS.rifugio;
   const conditions = { airplane: false, gps, nfc: 'ready', scanning: false };
@@ -29,6 +30,7 @@ export function createTestPhone(server, { locale, gps = 'fix', services: overrid
   const services = createMemoryDevice({
     serverUrl: server.url,
     transport: withAirplaneMode(server.adapter, () => conditions.airplane),
+    ...(live && { openSocket: withCutSocket(server.openSocket, () => conditions.airplane) }),
     clock,
     languages: () => [locale],
     location: { getFix, openSettings: jest.fn() },

@@ -49,6 +49,8 @@ export const errors = {
   last_coordinator: 'An event must keep at least one coordinator.',
   review_closed: 'A coordinator has already dealt with this.',
   not_acceptable: 'This cannot be accepted as it is. It can only be dismissed with a note.',
+  not_sender: 'Only its sender or a coordinator can end an alert.',
+  must_be_resumed: 'The team has already been told of this suspension. Resume the event to lift it.',
   must_be_settled: 'Conflicting versions must be compared and settled.',
   invalid: 'Some of the data is not valid.',
 

@@ -58,6 +58,8 @@ export const sync = {
     vehicle: { put: 'Vehicle', delete: 'Vehicle deleted' },
     participant: { put: 'Participant', delete: 'Participant deleted' },
     assignment: { put: 'Staff assignment', delete: 'Assignment removed' },
+    alert: { create: 'Alert to the team', end: 'Alert ended' },
+    alertAnswer: { create: 'Answer to an alert' },
     review: { accept: 'Review accepted', dismiss: 'Review dismissed' },
   },
 };

@@ -48,6 +48,8 @@ export const errors = {
   last_coordinator: 'Alla gara deve restare almeno un coordinatore.',
   review_closed: 'Se ne è già occupato un coordinatore.',
   not_acceptable: 'Così com’è non si può accettare: si può solo archiviare con una nota.',
+  not_sender: 'Solo chi ha lanciato l’allarme o un coordinatore può terminarlo.',
+  must_be_resumed: 'La squadra è già stata avvisata della sospensione. Per revocarla va ripresa la gara.',
   must_be_settled: 'Le versioni in conflitto vanno confrontate e risolte.',
   invalid: 'Alcuni dati non sono validi.',
 

@@ -59,6 +59,8 @@ export const sync = {
     vehicle: { put: 'Mezzo', delete: 'Mezzo eliminato' },
     participant: { put: 'Partecipante', delete: 'Partecipante eliminato' },
     assignment: { put: 'Assegnazione', delete: 'Assegnazione rimossa' },
+    alert: { create: 'Allarme alla squadra', end: 'Allarme terminato' },
+    alertAnswer: { create: 'Risposta a un allarme' },
     review: { accept: 'Verifica: invio accettato', dismiss: 'Verifica archiviata' },
   },
 };

@@ -1,0 +1,55 @@
+/** The triggers that announce a change of access name it too. */
+export const CHANNEL = 'realtime';
+
+/** Tells every server process. In a transaction, that happens when it commits. */
+export async function announce(db, notices) {
+  if (notices.length === 0) return;
+
+  await db.query('SELECT pg_notify($1, notice) FROM unnest($2::text[]) notice', [
+    CHANNEL,
+    notices.map((notice) => JSON.stringify(notice)),
+  ]);
+}
+
+/** Those of the sessions that are still signed in, each with its user's role and posts. */
+export async function findListeners(db, sessionIds) {
+  const { rows } = await db.query(
+    `SELECT sessions.id AS "sessionId", role,
+            (SELECT coalesce(json_agg(json_build_object('eventId', event_id, 'stationId', station_id)), '[]')
+             FROM assignments JOIN events ON events.id = event_id
+             WHERE assignments.user_id = users.id AND live AND NOT events.deleted) AS assignments
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE sessions.id = ANY($1) AND status = 'approved' AND NOT is_suspended`,
+    [sessionIds],
+  );
+
+  return rows;
+}
+
+/** Gives those that were newer than the stored ones. The lock keeps a position from slipping in behind an erasure. */
+export async function savePositions(db, positions) {
+  const { rows } = await db.query(
+    `INSERT INTO positions (event_id, user_id, lat, lon, at)
+     SELECT event_id, user_id, lat, lon, at
+     FROM json_to_recordset($1) AS given ("eventId" uuid, "userId" uuid, lat float8, lon float8, at timestamptz)
+     JOIN assignments ON event_id = "eventId" AND user_id = "userId" AND live
+     ORDER BY event_id, user_id
+     FOR SHARE OF assignments SKIP LOCKED
+     ON CONFLICT (event_id, user_id) DO UPDATE SET lat = excluded.lat, lon = excluded.lon, at = excluded.at
+     WHERE excluded.at >= positions.at
+     RETURNING event_id AS "eventId", user_id AS "userId", lat, lon, at`,
+    [JSON.stringify(positions)],
+  );
+
+  return rows;
+}
+
+export async function findPositions(db, eventId) {
+  const { rows } = await db.query(
+    `SELECT user_id AS "userId", lat, lon, at FROM positions JOIN assignments USING (event_id, user_id)
+     WHERE event_id = $1 AND live`,
+    [eventId],
+  );
+
+  return rows;
+}

@@ -1,0 +1,94 @@
+import { NEWS_FIELDS } from '@staffetta/domain/alerts/news';
+
+import { liveChanged, positionsHeard, rowsHeard } from '#src/store/live-slice.js';
+import { selectEvents } from '#src/store/view.js';
+
+import { createConnection } from './connection.js';
+
+const UNDER_WAY = ['active', 'suspended'];
+
+/** What the phone does with its socket. A frame is only a fast path: whatever one says, a pull says too. */
+export function createRealtime(workspace) {
+  const { store, sync } = workspace;
+  const watches = new Set();
+
+  const sendWatch = () => connection.send({ type: 'watch', eventId: [...watches].at(-1)?.eventId ?? null });
+
+  /** An alert may have been missed in any event under way, and not only in the open one. */
+  async function catchUp() {
+    await sync.refresh();
+
+    const state = store.getState();
+    const others = selectEvents(state).filter(({ id }) => id !== state.account.eventId);
+
+    for (const { id, status } of others) if (UNDER_WAY.includes(status)) sync.pullEvent(id);
+  }
+
+  function show(frame) {
+    const entries = Object.entries(NEWS_FIELDS)
+      .filter(([, field]) => frame[field])
+      .map(([entity, field]) => ({ eventId: frame.eventId, entity, row: frame[field] }));
+
+    store.dispatch(rowsHeard(entries));
+  }
+
+  function showAndKeep(frame) {
+    show(frame);
+    sync.pullEvent(frame.eventId);
+  }
+
+  const onFrame = {
+    alert: showAndKeep,
+    suspend: showAndKeep,
+    resume: showAndKeep,
+    ended: showAndKeep,
+    // A whole team answers within seconds, and must not pull once for each answer.
+    answer: show,
+    position: (frame) => store.dispatch(positionsHeard(frame)),
+    changed(frame) {
+      if (frame.catchUp) catchUp();
+      else if (frame.eventId === store.getState().account.eventId) sync.pull();
+    },
+  };
+
+  const connection = createConnection(workspace, {
+    onFrame: (frame) => onFrame[frame.type]?.(frame),
+
+    onReady() {
+      store.dispatch(liveChanged({ connected: true }));
+      if (watches.size > 0) sendWatch();
+      catchUp();
+    },
+
+    // The pull brings the quicker poll back, and finds out whether there is any signal left.
+    onLost() {
+      store.dispatch(liveChanged({ connected: false }));
+      sync.pull();
+    },
+  });
+
+  return {
+    start: connection.start,
+    stop: connection.stop,
+    renewToken: connection.renewToken,
+
+    /** Shares a fix from the location service, and gives whether it left. An old position is never sent later. */
+    sendPosition({ lat, lon, at }, eventId = store.getState().account.eventId) {
+      const byServerClock = new Date(new Date(at) - store.getState().link.clockSkewMs);
+
+      return connection.send({ type: 'position', eventId, lat, lon, at: byServerClock.toISOString() });
+    },
+
+    /** Asks for an event's positions until the returned function is called. */
+    watch(eventId) {
+      const watch = { eventId };
+
+      watches.add(watch);
+      sendWatch();
+
+      return () => {
+        if (watches.delete(watch)) sendWatch();
+      };
+    },
+  };
+}
