@@ -54,6 +54,12 @@ export function prepareRoster(roster, count) {
   return rows.length < roster.length;
 }
 
+function holdsAll(row, texts) {
+  for (let index = 0; index < texts.length; index += 1) if (!row.includes(texts[index])) return false;
+
+  return true;
+}
+
 /**
  * Up to `limit` participants with a bib or a name that starts with each word of `query`, in any order. The bib itself
  * comes first, then whole words, then beginnings.
@@ -72,9 +78,8 @@ export function searchRoster(roster, query, limit) {
 
   for (let index = 0; index < roster.length && best.length < limit; index += 1) {
     const row = (rows[index] ??= foldRow(roster[index]));
-    const holds = (text) => row.includes(text);
 
-    if (starts.every(holds)) (wholes.every(holds) ? best : rest).push(roster[index]);
+    if (holdsAll(row, starts)) (holdsAll(row, wholes) ? best : rest).push(roster[index]);
   }
 
   return [...new Set([...bibMatches(roster, query), ...best, ...rest.slice(0, limit)])].slice(0, limit);
