@@ -26,14 +26,14 @@ function withoutRoutes(features) {
 function kmlInside(bytes) {
   const [inside] = Object.values(unzip(bytes, (name) => /\.kml$/i.test(name)));
 
-  if (!inside) throw new ApiError(422, 'not_a_course');
+  if (!inside?.length) throw new ApiError(422, 'not_a_course');
 
   return inside;
 }
 
 /** The GeoJSON features of a GPX, KML, KMZ or GeoJSON file. Its content says which it is, whatever its name. */
 export function readFeatures(bytes) {
-  const text = textOf(isZip(bytes) ? kmlInside(bytes) : bytes).trim();
+  const text = textOf(isZip(bytes) ? kmlInside(bytes) : bytes)?.trim() ?? '';
   const root = text.startsWith('<') && /<(gpx|kml)[\s>]/.exec(text)?.[1];
 
   if (root === 'gpx') return parsed(() => withoutRoutes(gpx(documentOf(text)).features));

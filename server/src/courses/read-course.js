@@ -19,7 +19,9 @@ function listOf(value) {
 }
 
 function placeAt(position) {
-  const [lon, lat] = listOf(position);
+  const [lon, lat] = listOf(position).map((value) =>
+    typeof value === 'string' && value.trim() ? Number(value) : value,
+  );
 
   if (!latitude.safeParse(lat).success || !longitude.safeParse(lon).success) throw new ApiError(422, 'not_in_degrees');
 

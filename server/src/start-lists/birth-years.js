@@ -1,3 +1,5 @@
+import { plainNumber } from './numbers.js';
+
 const OLDEST = 110;
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -6,12 +8,7 @@ const YEAR = /(?<!\d)(?:19|20)\d\d(?!\d)/;
 const YEAR_MONTH_DAY = /^(?:19|20)\d\d(?:0[1-9]|1[0-2])[0-3]\d$/;
 const AGE = /^(\d{1,3})(?:[.,]\d{1,2})?\s*(?:anni|ans|años|jahre|years?|yrs?|[ayj])?\.?$/i;
 
-/** Without a time of day, and without what a spreadsheet does to a number: `1984.0`, `1.984`. */
-const bare = (cell) =>
-  cell
-    .replace(/(?:T|\s)\d{1,2}:\d\d.*$/i, '')
-    .replace(/^(\d{4,5})[.,]\d+$/, '$1')
-    .replace(/^([12])[.,'’\s](\d{3})(?:[.,]0+)?$/, '$1$2');
+const withoutTime = (text) => text.replace(/[T\s]\d{1,2}:\d\d.*$/, '').replace(/^(\d{5})[.,]\d+$/, '$1');
 
 const numbersIn = (text) => text.match(/\d+/g) ?? [];
 
@@ -37,7 +34,7 @@ export function birthYearReader({ kind, cells, eventYear }) {
   }
 
   return (cell) => {
-    const year = yearIn(bare(cell));
+    const year = yearIn(withoutTime(plainNumber(cell)));
 
     // Exports write an unknown birth as an age of 0, or as the year 1900.
     return year < eventYear && year >= Math.max(1901, eventYear - OLDEST) ? year : undefined;

@@ -15,7 +15,8 @@ const BOTH_NAMES = [
   ['nome', 'cognome'],
   ['prenom', 'nom'],
   ['vorname', '(?:nach)?name'],
-  ['(?:first|firstname|name)', '(?:last|lastname|surname)'],
+  ['first(?:name)?', '(?:last|lastname|surname)'],
+  ['name', 'surname'],
   ['nombres?', 'apellidos?'],
 ].map(([given, family]) => `${given}${AND}${family}|${family}${AND}${given}`);
 

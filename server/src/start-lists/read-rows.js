@@ -5,21 +5,22 @@ import { tagUid } from '@staffetta/domain/participants/tag-uid';
 
 import { birthYearReader } from './birth-years.js';
 import { kindOf } from './headings.js';
+import { plainNumber } from './numbers.js';
 import { sexReader } from './sexes.js';
 
 const NO_VALUE = /^(?:[-–—?/.]+|#?n\/[ad]|n\.[ad]\.?|null|tb[ad])$/i;
+const TOTAL = /^(?:total[ei]?|totaux|summe|gesamt)\b/i;
 
 /** A cell without the marks that keep a spreadsheet from eating its zeros: `="007"`, `'007`. */
 const valueAt = (cells, at) => (NO_VALUE.test(cells[at] ?? '-') ? '' : cells[at].replace(/^="(.*)"$|^'(?=\d)/, '$1'));
 
-const bibOf = (cell) => cell.replace(/^(\d+)[.,]00?$/, '$1').replace(/^([1-9]\d{0,2})[.,'’\s](\d{3})$/, '$1$2');
-
 const entriesOf = (cell) => cell.split(/[;|\r\n]/).map((entry) => entry.trim());
 
-/** A line with one cell names a group or sums the list up, unless that cell is somebody's bib or name. */
+/** A line of totals, or one with a single cell, which names a group unless that cell is somebody's bib or name. */
 function isTitle(cells, columns) {
   const at = cells.findIndex(Boolean);
 
+  if (TOTAL.test(cells[at]) && columns.name.every((other) => other === at || !cells[other])) return true;
   if (at !== cells.findLastIndex(Boolean)) return false;
 
   return columns.bib.includes(at) ? !/^[a-z]{0,2}-?\d+$/i.test(cells[at]) : !columns.name.includes(at);
@@ -62,7 +63,7 @@ export function readRows(group, eventYear) {
     const listOf = (field) => [field, [...new Set(valuesOf(field).flatMap(entriesOf))].filter(Boolean)];
     const read = {
       row,
-      bib: bibOf(valuesOf('bib').join('')),
+      bib: plainNumber(valuesOf('bib').join('')),
       name: valuesOf('name').join(' ').replace(/\s+/g, ' ').trim().normalize(),
     };
 

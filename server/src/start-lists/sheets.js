@@ -13,10 +13,15 @@ import { HEADER_WITHIN_ROWS, likeliestOf } from './columns.js';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const OLD_OFFICE = Buffer.from('d0cf11e0', 'hex');
-// eslint-disable-next-line no-control-regex
-const NOT_A_TABLE = /^\s*(?:%PDF|<[?!a-z]|\{|\[\s*\{)|[\x00-\x08]/i;
+const NOT_A_TABLE = /^\s*(?:%PDF|<[?!a-z]|\{|\[\s*\{)/i;
+const INVISIBLE = /(?![\t\r\n])[\p{Cc}\p{Cs}\u00ad\u200b\u200e\u200f\ufeff]/gu;
 
-const cellText = (value) => (value instanceof Date ? (value.toJSON()?.slice(0, 10) ?? '') : String(value ?? '').trim());
+const cellText = (value) =>
+  value instanceof Date
+    ? (value.toJSON()?.slice(0, 10) ?? '')
+    : String(value ?? '')
+        .replace(INVISIBLE, '')
+        .trim();
 
 function addRow(rows, row, values) {
   const cells = values.slice(0, MOST_COLUMNS).map(cellText);
@@ -42,9 +47,9 @@ function isCutOff(text, rows) {
 }
 
 function readText(bytes) {
-  const text = textOf(bytes).replace(/\r+\n|\r/g, '\n');
+  const text = textOf(bytes)?.replace(/\r\n?/g, '\n');
 
-  if (NOT_A_TABLE.test(text)) throw new ApiError(422, 'not_a_start_list');
+  if (!text || NOT_A_TABLE.test(text)) throw new ApiError(422, 'not_a_start_list');
 
   // Title rows mislead a count of separators. The right one is that which makes a header appear.
   const top = text.slice(0, 64 * 1024);

@@ -1,12 +1,17 @@
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 
 import { ApiError } from '#server/http/api-error.js';
 
-export function textOf(bytes) {
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+// Names are no language, so among all encodings a list in capitals can pass for Hebrew.
+const includeEncodings = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
-  if (!text.trim()) throw new ApiError(422, 'file_empty');
+/** Null for a file that is not text. */
+export function textOf(bytes) {
+  const { encoding } = chardet.detect(bytes, { includeEncodings, maxBytes: bytes.length });
+  const text = encoding && iconv.decode(bytes, encoding);
+
+  if (text?.trim() === '') throw new ApiError(422, 'file_empty');
 
   return text;
 }
