@@ -16,15 +16,17 @@ export function DateTimePicker({ mode, value, title, onPick, onCancel }) {
 
   const shown = { date: moment(value).format(FORMATS.date), time: moment(value).format(FORMATS.time) };
 
-  function pick(form) {
-    const { date, time } = { ...shown, [mode]: form.get(mode) };
+  // Not a form action: that runs as a transition, and would leave the page inert for a moment after OK.
+  function pick(event) {
+    const { date, time } = { ...shown, [mode]: event.target.elements[mode].value };
 
+    event.preventDefault();
     onPick(new Date(`${date}T${time}`));
   }
 
   return (
     <dialog ref={dialog} aria-label={title} className="picker" onClose={() => onCancel()}>
-      <form action={pick}>
+      <form onSubmit={pick}>
         <label htmlFor={fieldId}>{title}</label>
         <input required defaultValue={shown[mode]} id={fieldId} max="9999-12-31" name={mode} type={mode} />
         <button type="button" onClick={() => dialog.current.close()}>
