@@ -20,7 +20,8 @@ export function FormText({ control, messages, name, onChangeText, ...props }) {
   return <TextField ref={ref} error={error} value={value} onBlur={onBlur} onChangeText={onChange} {...props} />;
 }
 
-function Picked({ as: Control, control, messages, name, onChange, ...props }) {
+/** Binds a control that takes `value`, `onChange`, `error` and a `ref` to its view. */
+export function Picked({ as: Control, control, messages, name, onChange, ...props }) {
   const { t } = useTranslation();
   const scroll = use(ScrollContext);
   const viewRef = useRef(null);

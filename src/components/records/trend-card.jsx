@@ -59,7 +59,7 @@ function SignChoice({ signs, ...choice }) {
 
   if (signs.length <= MOST_IN_A_ROW) return <Segmented label={label} options={options} {...choice} />;
 
-  return <ChoiceGrid columns={Math.ceil(signs.length / 2)} options={options} spokenLabel={label} {...choice} />;
+  return <ChoiceGrid options={options} spokenLabel={label} {...choice} />;
 }
 
 /** Opens on the sign that was most often out of range. */

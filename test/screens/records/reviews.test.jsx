@@ -48,7 +48,11 @@ test('an invalid record is shown whole and in words, and can only be dismissed w
 
 test.each([
   ['intervention', 'close', { tier: [], bib: { a: 1 }, vitals: 'none', medications: [null, 7, { dose: {} }] }],
-  ['intervention', 'amend', { complaint: 'constructor', participantId: 4, startedAt: 'noon', toString: 1 }],
+  [
+    'intervention',
+    'amend',
+    { complaint: 'constructor', patientKind: 'dog', participantId: 4, startedAt: 'noon', toString: 1 },
+  ],
   ['station', 'put', { name: ['Forcella'], lat: 'north' }],
   [{ not: 'a name' }, null, {}],
 ])('a malformed item (%j, %j) opens like any other', async (entity, op, fields) => {

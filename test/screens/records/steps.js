@@ -1,10 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
+import { press } from '../shell/steps.js';
 import { renderApp } from '../support/render-app.jsx';
 
-export const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));
-export const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
-export const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+export { press, expectText as see, type } from '../shell/steps.js';
 
 /** Signs `user` in, opens the race and then the home's tile of that name. */
 export async function openTile(race, user, tile, options) {

@@ -1,13 +1,11 @@
 import { describeDifference } from '@staffetta/domain/records/describe-change';
-import { use, useImperativeHandle, useRef } from 'react';
 
 import { Card } from '#src/components/card.jsx';
 import { Field } from '#src/components/field.jsx';
-import { ScrollContext } from '#src/components/frame/scroll-area.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
-import { useFormField } from '#src/forms/use-form-field.js';
+import { Picked } from '#src/forms/form-fields.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { space } from '#src/theme/metrics.js';
 
@@ -29,23 +27,18 @@ function hintOf(difference, choice, names, t) {
   return difference[other] ? t('review.conflict.hint.dropped', { name: names[other] }) : null;
 }
 
-export function DifferenceChoice({ control, difference, name, names }) {
+function Sides({ difference, error, names, onChange, ref, value: chosen }) {
   const words = useWords();
-  const scroll = use(ScrollContext);
-  const viewRef = useRef(null);
   const { participantOf } = useRowLookup();
-  const field = useFormField({ control, messages: { default: words.t('review.conflict.chooseOne') }, name });
-
-  useImperativeHandle(field.ref, () => ({ focus: () => scroll.scrollTo(viewRef) }), [scroll]);
 
   const { t } = words;
   const { label, ...values } = describeDifference(difference, words, participantOf);
   const isLong = Object.values(values).some((value) => value?.length > LONGEST_SIDE_BY_SIDE);
-  const option = (choice) => ({ onPress: () => field.onChange(choice), selected: field.value === choice });
+  const option = (choice) => ({ onPress: () => onChange(choice), selected: chosen === choice });
 
   return (
     <Card>
-      <Field ref={viewRef} error={field.error} hint={hintOf(difference, field.value, names, t)} label={label}>
+      <Field ref={ref} error={error} hint={hintOf(difference, chosen, names, t)} label={label}>
         <Column aria-label={label} gap={2} role="radiogroup" style={{ marginVertical: space(1) }}>
           <Grid columns={isLong ? 1 : 2}>
             {['a', 'b'].map((side) => (
@@ -64,4 +57,10 @@ export function DifferenceChoice({ control, difference, name, names }) {
       </Field>
     </Card>
   );
+}
+
+export function DifferenceChoice(props) {
+  const { t } = useWords();
+
+  return <Picked as={Sides} messages={{ default: t('review.conflict.chooseOne') }} {...props} />;
 }

@@ -1,6 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { LIMITS } from '@staffetta/domain/limits';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { Banner } from '#src/components/banner.jsx';
 import { Button } from '#src/components/button.jsx';
@@ -8,8 +8,8 @@ import { Notice } from '#src/components/notice.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { Screen } from '#src/components/screen.jsx';
 import { SectionHeading } from '#src/components/section.jsx';
-import { confirmDiscard } from '#src/confirm/confirm.js';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { describeRefusal } from '#src/screens/sync/item-words.js';
 import { toast } from '#src/toast/toast.js';
@@ -25,25 +25,21 @@ function Round({ initialReason, onRestart, review }) {
   const words = useWords();
   const navigation = useNavigation();
   const { nameOf, rowOf } = useRowLookup();
-  const finished = useRef(false);
   const { differences, failure, form, outdated, pair, submit } = useSettlement(pairOf(review, rowOf), {
     initialReason,
     onSettled,
   });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty || initialReason !== '');
 
   const { t } = words;
   const names = sideNames(pair, nameOf, t);
   const waiting = review.rivals.length - 1;
 
-  usePreventRemove(form.formState.isDirty || initialReason !== '', async ({ data }) => {
-    if (finished.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
-  });
-
   function onSettled() {
     toast(t(waiting > 0 ? 'review.conflict.nextOne' : 'review.conflict.done'));
     if (waiting > 0) return onRestart('');
 
-    finished.current = true;
+    allowLeaving();
     navigation.goBack();
   }
 
