@@ -1,6 +1,7 @@
 import { alertAnswer } from './alert-answer.js';
 import { alert } from './alert.js';
 import { assignment } from './assignment.js';
+import { checklistTemplate } from './checklist-template.js';
 import { event } from './event.js';
 import { intervention } from './intervention.js';
 import { participant } from './participant.js';
@@ -24,6 +25,7 @@ export const OPERATIONS = {
   alert,
   alertAnswer,
   assignment,
+  checklistTemplate,
   event,
   intervention,
   participant,

@@ -8,6 +8,7 @@ const READERS = {
   course: staff,
   station: staff,
   vehicle: staff,
+  checklistTemplate: staff,
   assignment: staff,
   person: staff,
   participant: staff,

@@ -41,6 +41,7 @@ export const TABLES = {
   course: table('courses', 'eventId geoJson lengthKm waypoints'),
   station: table('stations', 'eventId name type lat lon radiusM active deleted'),
   vehicle: table('vehicles', 'eventId callSign type deleted'),
+  checklistTemplate: table('checklist_templates', 'eventId stationType items deleted'),
   assignment: table('assignments', 'eventId userId stationId vehicleId deleted'),
   participant: table('participants', 'eventId bib name birthYear sex nfcUid deleted'),
   history: table('participant_histories', 'eventId', { sealRest: true }),

@@ -1,4 +1,4 @@
-import { PATIENT_KINDS } from '@staffetta/domain/clinical/vocabulary';
+import { PATIENT_KINDS, STATION_TYPES } from '@staffetta/domain/clinical/vocabulary';
 import { operationOf } from '@staffetta/domain/operations/index';
 import { describePatient, dotted } from '@staffetta/domain/records/describe';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -16,6 +16,11 @@ const ENTITIES = {
   event: { icon: 'calendar-outline', name: ({ name }) => name },
   station: { icon: 'tent', name: ({ name }) => name },
   vehicle: { icon: 'ambulance', name: ({ callSign }) => callSign },
+  checklistTemplate: {
+    icon: 'format-list-checks',
+    name: ({ stationType }, _rowOf, { t }) =>
+      STATION_TYPES.includes(stationType) && t(`vocabulary.stationType.${stationType}`),
+  },
   participant: { icon: 'run', name: ({ bib, name }) => dotted([bib, name]) },
   assignment: { icon: 'account-group-outline', name: ({ userId }, rowOf) => rowOf('person', userId)?.fullName },
   alert: { icon: 'alarm-light-outline', name: ({ message }) => message },

@@ -27,6 +27,7 @@ export const operations = {
   },
   ...putAndDelete('station', ({ stationFields }) => stationFields),
   ...putAndDelete('vehicle', () => ({ callSign: 'Alfa 2', type: 'ambulance' })),
+  ...putAndDelete('checklistTemplate', () => ({ stationType: 'aed', items: [{ id: randomUUID(), label: 'Razor' }] })),
   ...putAndDelete('participant', () => ({ bib: randomUUID().slice(0, 8), name: 'Sara Conti' })),
   ...putAndDelete('assignment', async ({ server }) => ({ userId: (await server.signedIn('operator')).id })),
 };

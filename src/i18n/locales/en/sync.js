@@ -55,6 +55,7 @@ export const sync = {
     },
     event: { put: 'Event details', delete: 'Event deleted' },
     station: { put: 'Station', delete: 'Station deleted' },
+    checklistTemplate: { put: 'Checklist', delete: 'Checklist deleted' },
     vehicle: { put: 'Vehicle', delete: 'Vehicle deleted' },
     participant: { put: 'Participant', delete: 'Participant deleted' },
     assignment: { put: 'Staff assignment', delete: 'Assignment removed' },

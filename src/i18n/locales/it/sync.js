@@ -56,6 +56,7 @@ export const sync = {
     },
     event: { put: 'Dati della gara', delete: 'Gara eliminata' },
     station: { put: 'Postazione', delete: 'Postazione eliminata' },
+    checklistTemplate: { put: 'Checklist', delete: 'Checklist eliminata' },
     vehicle: { put: 'Mezzo', delete: 'Mezzo eliminato' },
     participant: { put: 'Partecipante', delete: 'Partecipante eliminato' },
     assignment: { put: 'Assegnazione', delete: 'Assegnazione rimossa' },
