@@ -12,7 +12,7 @@ import { Sheet } from '#src/components/sheet.jsx';
 
 const Separator = () => <Divider inset />;
 
-function OptionList({ onPick, options, searchPlaceholder, value }) {
+export function OptionList({ onPick, options, searchPlaceholder, value }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
 

@@ -17,6 +17,14 @@ onBothServers('accounts', (server) => {
 
   before(async () => (race = await stageSmallRace(server)));
 
+  it('changes its owner’s language and nothing else of an account', async () => {
+    const { api } = await race.enrol({ role: 'operator', locale: 'it' });
+    const { body } = await api.request('PATCH', '/me', { locale: 'en', role: 'admin' });
+
+    assert.deepEqual(body, { user: { ...api.user, locale: 'en' } });
+    assert.deepEqual(await api.get('/me'), { ...body, erasureRequest: null });
+  });
+
   it('lists a new registration as pending, whatever it claims to be', async () => {
     const email = `${randomUUID()}@example.org`;
     const { status } = await post('/auth/register', { ...PEOPLE.chiara, email, role: 'admin', status: 'approved' });

@@ -108,5 +108,6 @@ describe('breaking the glass', () => {
     assert.deepEqual(await found(), []);
     await open({ participantId: id });
     assert.deepEqual(await found(), [{ id, bib: 'K9', eventName: 'Trail delle Cime' }]);
+    assert.ok((await auditor.get('/audit/names')).body.participants.some((runner) => runner.id === id));
   });
 });

@@ -34,9 +34,11 @@ export async function readLogPage(db, { table, columns, equals }, { limit, curso
   if (to) conditions.push(`at < ${bind(to)}`);
 
   if (cursor) {
-    const key = isSearch ? 'at, position' : 'position';
+    const last = bind(cursor);
 
-    conditions.push(`(${key}) < (SELECT ${key} FROM ${table} WHERE position = ${bind(cursor)})`);
+    conditions.push(
+      isSearch ? `(at, position) < (SELECT at, position FROM ${table} WHERE position = ${last})` : `position < ${last}`,
+    );
   }
 
   const { rows } = await db.query(

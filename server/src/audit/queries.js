@@ -52,14 +52,14 @@ export async function loadNames(db, ids) {
   return (entity, id) => names.get(entity + id) ?? { name: null, eventName: null };
 }
 
-/** What a log can be searched by. Of the participants, only those with this bib whose history has been opened. */
+/** What a log can be searched by. Of the participants, only those whose history has been opened, with `bib` if given. */
 export async function listSearchableNames(db, bib) {
   const people = await db.query(`SELECT id, full_name AS "fullName", profession FROM users WHERE status <> 'erased'`);
   const participants = await db.query(
     `SELECT participants.id, bib, events.name AS "eventName"
      FROM participants JOIN events ON events.id = event_id
-     WHERE upper(bib) = upper($1) AND participants.id IN (SELECT participant_id FROM access_logs)
-     ORDER BY start_at DESC`,
+     WHERE ($1::text IS NULL OR upper(bib) = upper($1)) AND participants.id IN (SELECT participant_id FROM access_logs)
+     ORDER BY start_at DESC, length(bib), bib`,
     [bib],
   );
 

@@ -1,23 +1,15 @@
-import { FIELD_ROLES } from '@staffetta/domain/accounts/roles';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { ErrorState } from '#src/components/error-state.jsx';
 import { LoadingState } from '#src/components/loading-state.jsx';
 import { isNoSignal } from '#src/errors/no-signal.js';
 import { useWorkspace } from '#src/session/session-context.js';
-import { selectUser } from '#src/store/account-slice.js';
 
 /** "None" is said only once the server has `listed` none. Until then the list is unknown. */
 export function NoEvents({ failure, listed }) {
   const { t } = useTranslation();
   const { sync } = useWorkspace();
-  const { role } = useSelector(selectUser);
-
-  if (!FIELD_ROLES.includes(role)) {
-    return <EmptyState icon="shield-account-outline" message={t('events.noneForRole')} title={t('events.none')} />;
-  }
 
   if (listed) {
     return (

@@ -76,6 +76,6 @@ test('an auditor is offered no event', async () => {
 
   await renderApp(race, await race.enrol({ role: 'auditor' }));
 
-  await expectText(/auditors do not work at events/);
+  await expectText('Admin console');
   expectNoText(race.event.name);
 });

@@ -3,7 +3,6 @@ export const events = {
   loading: 'Looking for your events…',
   none: 'No events assigned',
   noneHint: 'An event appears here as soon as its coordinator adds you to the staff.',
-  noneForRole: 'Administrators and auditors do not work at events, and see no clinical data.',
   refresh: 'Refresh',
   listedAt: 'List last updated: {{when}}',
   today: 'Today',

@@ -3,7 +3,6 @@ export const events = {
   loading: 'Ricerca delle tue gare…',
   none: 'Nessuna gara assegnata',
   noneHint: 'Una gara compare qui appena il suo coordinatore ti inserisce nel personale.',
-  noneForRole: 'Amministratori e revisori non prestano servizio in gara e non vedono dati clinici.',
   refresh: 'Aggiorna',
   listedAt: 'Ultimo aggiornamento dell’elenco: {{when}}',
   today: 'Oggi',

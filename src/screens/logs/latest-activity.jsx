@@ -1,0 +1,29 @@
+import { ListGroup } from '#src/components/list-group.jsx';
+import { Section } from '#src/components/section.jsx';
+import { ServerAnswer } from '#src/components/server-answer.jsx';
+import { useFresh } from '#src/hooks/use-fresh.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { useWords } from '#src/i18n/use-words.js';
+import { useLogInfiniteQuery } from '#src/store/api/logs-api.js';
+
+import { AuditRow } from './audit-row.jsx';
+
+export function LatestActivity() {
+  const { t, format } = useWords();
+  const now = useNow();
+  const latest = useFresh(useLogInfiniteQuery({ url: '/audit', limit: 5 }));
+
+  return (
+    <ServerAnswer query={latest}>
+      {({ pages: [{ entries }] }) => (
+        <Section title={t('logs.latest')}>
+          <ListGroup>
+            {entries.map((entry) => (
+              <AuditRow key={entry.id} entry={entry} time={format.when(entry.at, now)} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </ServerAnswer>
+  );
+}
