@@ -54,7 +54,7 @@ export function MapScreen({ route }) {
   const isCutOff = useSelector(selectIsCutOff);
   const lines = useSelector(selectLines);
   const { locate, things } = useThings(alertId);
-  const { region, setView, show, showAll, showGroup, view } = useRegion(things, lines, alertId, words.now);
+  const { region, setView, show, showAll, showGroup, view } = useRegion(things, lines, route.params, words.now);
   const [hidden, setHidden] = useState([]);
   const [selectedId, setSelectedId] = useState(null);
   const [listScope, setListScope] = useState(null);
@@ -70,7 +70,7 @@ export function MapScreen({ route }) {
   useEffect(() => {
     setSelectedId(null);
     setListScope(null);
-  }, [alertId]);
+  }, [route.params]);
 
   const { t } = words;
   const { markers, neighbours, selected } = scene;

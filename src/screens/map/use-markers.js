@@ -23,7 +23,8 @@ function markerOf({ lead, piles, things, x, y }, words) {
     label,
     // At a post the count is of its people, and its records show as their gravest class.
     more: (things.length || recordCount) - 1,
-    severity: piles[0]?.worst.row.schwellnus,
+    // On an alert, a class would pass for that of its patient.
+    severity: lead.kind === 'alert' ? undefined : piles[0]?.worst.row.schwellnus,
     spokenLabel: dotted([title, subtitle, others > 0 && t('map.moreNearby', { count: others })]),
   };
 }

@@ -24,16 +24,16 @@ function wholeEvent({ alerts, records, stations, teams }, lines) {
 
 /**
  * The `region` that the map was last sent to and the `view` that it has now; both are null while nothing has a place.
- * It opens on the alert asked for, or on the whole event, and from then on moves only when the user says so.
+ * It opens on the alert in the route's `params`, or on the whole event, and then moves only when the user says so.
  */
-export function useRegion(things, lines, alertId, now) {
+export function useRegion(things, lines, params, now) {
   const [{ region, openedOn }, setSent] = useState({ region: null });
   const [view, setView] = useState(null);
 
-  const alert = things.alerts.find((thing) => thing.id === alertId && isLocated(thing));
-  const sendTo = (bounds) => bounds && setSent({ region: bounds, openedOn: alert?.id });
+  const alert = things.alerts.find((thing) => thing.id === params?.alertId && isLocated(thing));
+  const sendTo = (bounds) => bounds && setSent({ region: bounds, openedOn: alert && params });
 
-  if (alert && openedOn !== alert.id) sendTo(aroundAlert(alert, things, now));
+  if (alert && openedOn !== params) sendTo(aroundAlert(alert, things, now));
   else if (!region) sendTo(wholeEvent(things, lines));
 
   return {
