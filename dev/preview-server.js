@@ -39,8 +39,15 @@ export async function buildPreview(outDir) {
   await build({ ...shared, mode: 'development', build: { outDir, emptyOutDir: true, minify: false } });
 }
 
+/** Silent, or each page that closes with its socket open would print a stack trace. */
 export async function serveBuild({ outDir, ...address }) {
   return running(
-    await preview({ ...shared, plugins: [pushMessages(address)], build: { outDir }, preview: listening(address) }),
+    await preview({
+      ...shared,
+      logLevel: 'silent',
+      plugins: [pushMessages(address)],
+      build: { outDir },
+      preview: listening(address),
+    }),
   );
 }
