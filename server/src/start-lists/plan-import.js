@@ -66,7 +66,9 @@ export function planImport(rows, roster) {
     summary: {
       created: accepted.length - updated,
       updated,
-      skipped: matches.filter(({ skip }) => skip).map(({ read: { row, bib }, skip }) => ({ row, bib, ...skip })),
+      skipped: matches
+        .filter(({ skip }) => skip)
+        .map(({ read: { row, bib }, skip }) => ({ row, ...(bib && { bib }), ...skip })),
       unread: accepted.filter(({ read }) => read.unread).map(({ read }) => ({ row: read.row, fields: read.unread })),
       histories: accepted.filter(({ read }) => Object.values(read.history ?? {}).some((list) => list.length)).length,
       first: accepted.length > 0 ? first : null,

@@ -1,5 +1,4 @@
 import { LIMITS } from '@staffetta/domain/limits';
-import { historySchema } from '@staffetta/domain/operations/participant';
 import { HISTORY_FIELDS } from '@staffetta/domain/participants/start-list-columns';
 import { tagUid } from '@staffetta/domain/participants/tag-uid';
 
@@ -14,7 +13,8 @@ const TOTAL = /^(?:total[ei]?|totaux|summe|gesamt)\b/i;
 /** A cell without the marks that keep a spreadsheet from eating its zeros: `="007"`, `'007`. */
 const valueAt = (cells, at) => (NO_VALUE.test(cells[at] ?? '-') ? '' : cells[at].replace(/^="(.*)"$|^'(?=\d)/, '$1'));
 
-const entriesOf = (cell) => cell.split(/[;|\r\n]/).map((entry) => entry.trim());
+const entriesOf = (text) =>
+  text ? [...new Set(text.split(/[;|\r\n]/).map((entry) => entry.trim()))].filter(Boolean) : [];
 
 /** A line of totals, or one with a single cell, which names a group unless that cell is somebody's bib or name. */
 function isTitle(cells, columns) {
@@ -26,12 +26,14 @@ function isTitle(cells, columns) {
   return columns.bib.includes(at) ? !/^[a-z]{0,2}-?\d+$/i.test(cells[at]) : !columns.name.includes(at);
 }
 
+const isTooLong = (list) => list.length > LIMITS.recordEntries || list.some(({ length }) => length > LIMITS.shortText);
+
 function faultOf({ bib, name, history }) {
   if (!bib) return 'bib_missing';
   if (bib.length > LIMITS.bib) return 'bib_too_long';
   if (!name) return 'name_missing';
   if (name.length > LIMITS.name) return 'name_too_long';
-  if (history && !historySchema.safeParse(history).success) return 'history_too_long';
+  if (history && Object.values(history).some(isTooLong)) return 'history_too_long';
 }
 
 /** A row that outgrows both the header and most other rows has a stray separator, which shifted its cells. */
@@ -60,7 +62,7 @@ export function readRows(group, eventYear) {
 
   return rows.map(({ row, cells }) => {
     const valuesOf = (field) => columns[field].map((at) => valueAt(cells, at));
-    const listOf = (field) => [field, [...new Set(valuesOf(field).flatMap(entriesOf))].filter(Boolean)];
+    const listOf = (field) => [field, entriesOf(valuesOf(field).join('|'))];
     const read = {
       row,
       bib: plainNumber(valuesOf('bib').join('')),

@@ -50,6 +50,7 @@ function readText(bytes) {
   const text = textOf(bytes)?.replace(/\r\n?/g, '\n');
 
   if (!text || NOT_A_TABLE.test(text)) throw new ApiError(422, 'not_a_start_list');
+  if (!/[^\s;,|"]/.test(text)) throw new ApiError(422, 'file_empty');
 
   // Title rows mislead a count of separators. The right one is that which makes a header appear.
   const top = text.slice(0, 64 * 1024);

@@ -5,6 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { openBulkChanges } from '#server/sync/bulk-changes.js';
 import { loadRows, saveRows } from '#server/sync/row-queries.js';
+import { TABLES } from '#server/sync/tables.js';
 
 import { deferTagCheck, updateParticipants } from './queries.js';
 
@@ -29,16 +30,20 @@ function mergedHistory(given, stored) {
   return { ...Object.fromEntries(lists), ...(notCollected.length > 0 && { notCollected }) };
 }
 
-async function storeHistories(store, part) {
-  const given = part.filter(({ read }) => read.history);
-  const knownIds = given.filter(({ stored }) => stored?.has === 'history').map(({ stored }) => stored.id);
-  const known = new Map((await loadRows(store, 'history', knownIds)).map((history) => [history.id, history]));
-  const changed = given
-    .map(({ read, participant: { id, eventId } }) => ({ id, eventId, ...mergedHistory(read.history, known.get(id)) }))
-    .filter((history) => !isDeepStrictEqual(history, known.get(history.id)));
+async function loadHistories(store, part) {
+  const ids = part
+    .filter(({ read, stored }) => read.history && stored?.has === 'history')
+    .map(({ stored }) => stored.id);
 
-  await saveRows(store, 'history', changed);
+  return new Map((await loadRows(store, 'history', ids)).map((history) => [history.id, history]));
 }
+
+const sealChangedHistories = async ({ keyring }, part, known) =>
+  part
+    .filter(({ read }) => read.history)
+    .map(({ read, participant: { id, eventId } }) => ({ id, eventId, ...mergedHistory(read.history, known.get(id)) }))
+    .filter((history) => !isDeepStrictEqual(history, known.get(history.id)))
+    .map((history) => TABLES.history.toStored(history, keyring));
 
 /** Writes only what differs, so that a list imported again costs the phones no download. */
 export async function storeImport(store, eventId, accepted) {
@@ -55,10 +60,16 @@ export async function storeImport(store, eventId, accepted) {
     const changed = those(
       ({ stored, participant }) => stored && DETAILS.some((key) => stored[key] !== participant[key]),
     );
+    const known = await loadHistories(store, part);
 
-    await saveRows(store, 'participant', created);
+    // Sealing takes about as long as the insert, so it is done while PostgreSQL works.
+    const [, histories] = await Promise.all([
+      saveRows(store, 'participant', created),
+      sealChangedHistories(store, part, known),
+    ]);
+
     await updateParticipants(store.db, changed);
-    await storeHistories(store, part);
+    await store.db.query(TABLES.history.upsert, [JSON.stringify(histories)]);
     await feed.add([...created, ...changed].map((participant) => changeOf('participant', participant)));
   }
 

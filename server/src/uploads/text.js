@@ -4,7 +4,7 @@ import { chardet } from 'jschardet';
 import { ApiError } from '#server/http/api-error.js';
 
 // Names are no language, so among all encodings a list in capitals can pass for Hebrew.
-const includeEncodings = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+const includeEncodings = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
 /** Null for a file that is not text. */
 export function textOf(bytes) {
