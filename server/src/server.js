@@ -19,7 +19,8 @@ export function createServer(services) {
     ? https.createServer({ ...OPTIONS, cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) }, app)
     : http.createServer(OPTIONS, app);
   // An upgrade never reaches Express, which alone knows which proxy to believe.
-  const isAllowed = (upgrade) => !isEncrypted || Object.setPrototypeOf(upgrade, app.request).secure;
+  const protocolOf = (upgrade) => Object.setPrototypeOf(upgrade, app.request).protocol;
+  const isAllowed = (upgrade) => !isEncrypted || ['https', 'wss'].includes(protocolOf(upgrade));
 
   return serveRealtime(server, context, isAllowed);
 }

@@ -8,8 +8,8 @@ export async function phonesAtARace() {
   const { server, race } = await raceForEachTest();
 
   /** A new phone, signed in and up to date with the race. */
-  async function phoneOf(person) {
-    const phone = createTestPhone(() => server.url);
+  async function phoneOf(person, options) {
+    const phone = createTestPhone(() => server.url, options);
 
     await phone.launch();
     await phone.signIn(person, race.eventId);

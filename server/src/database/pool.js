@@ -8,7 +8,7 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(INT8, Number);
 types.setTypeParser(TIMESTAMPTZ, (value) => parseDate(value).toISOString());
 
-export function createPool(databaseUrl, log) {
+export function createPool(databaseUrl, log, options) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types,
@@ -16,6 +16,7 @@ export function createPool(databaseUrl, log) {
     connectionTimeoutMillis: 10_000,
     // A process that vanishes in mid-transaction must not hold the audit chain's lock against all the others.
     idle_in_transaction_session_timeout: 60_000,
+    ...options,
   });
 
   // An 'error' event with no listener ends the process, and the pool listens only to its idle clients.

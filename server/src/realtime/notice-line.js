@@ -12,7 +12,7 @@ const PROBE_MS = 5000;
  * alert never waits for the pool. `onRestored` runs after each gap, since notices sent meanwhile are gone.
  */
 export function openNoticeLine({ settings, log }, { onNotice, onRestored }) {
-  const pool = createPool(settings.databaseUrl, log);
+  const pool = createPool(settings.databaseUrl, log, { application_name: 'staffetta notices' });
   let isOpen = true;
   let interrupt = () => {};
   let connecting;
