@@ -48,9 +48,10 @@ test('300 staff and 10,000 records become a few dozen markers that do not overla
   assert.equal(new Set(idsOf(groups).flat()).size, 10_300);
 });
 
-test('a label goes above when a marker is below it, and is left out between two', () => {
+test('a label goes above when a marker is below it, and is left out between two unless selected', () => {
   const column = [0, 50, 100].map((y) => ({ x: 0, y, label: 'PMA Malga' }));
 
+  assert.equal(placeLabels(column.with(1, { ...column[1], selected: true }))[1].label, 'PMA Malga');
   assert.deepEqual(placeLabels(column), [
     { label: 'PMA Malga', labelAbove: true },
     {},

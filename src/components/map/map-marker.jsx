@@ -27,7 +27,7 @@ export const MapMarker = memo(function MapMarker({ icon, label, labelAbove, more
 
   return (
     <View collapsable={false} style={[styles.marker, labelAbove && styles.upwards]}>
-      <View style={styles.box}>
+      <View style={[styles.box, more > 9 && styles.wideBox]}>
         <View style={[styles.edge, !icon && styles.squareEdge, selected && styles.halo]}>
           <View
             style={[styles.disc, icon ? { backgroundColor: markerColors[tone] } : [styles.square, fillOf(severity)]]}
@@ -65,6 +65,7 @@ const useStyles = makeStyles(({ colors }) => ({
   marker: { alignItems: 'center' },
   upwards: { flexDirection: 'column-reverse' },
   box: { ...centred, height: MARKER.box, width: MARKER.width },
+  wideBox: { width: MARKER.width + 12 },
   edge: { backgroundColor: markerEdge, borderRadius: MARKER.box / 2, padding: 1 },
   squareEdge: { borderRadius: radius.card },
   halo: { backgroundColor: colors.primary, padding: 4 },

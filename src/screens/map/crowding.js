@@ -68,7 +68,7 @@ export const membersOf = ({ piles, things }) => things.concat(...piles.map(({ re
 
 const overlap = (a, b) => Math.abs(a.x - b.x) * 2 < a.width + b.width && Math.abs(a.y - b.y) * 2 < a.height + b.height;
 
-/** Puts each `{ x, y, label }`'s label below it, or else above, or leaves it out, so that none covers anything. */
+/** Puts each `{ x, y, label }`'s label below it, or else above, or with no room leaves it out unless it is selected. */
 export function placeLabels(markers) {
   const taken = markers.map(({ x, y }) => ({ x, y, width: MARKER.box, height: MARKER.disc }));
 
@@ -76,9 +76,13 @@ export function placeLabels(markers) {
     if (!label) return marker;
 
     const width = Math.min(MARKER.labelWidth, label.length * LETTER_WIDTH + 2 * MARKER.labelPadding);
-    const free = [1, -1]
-      .map((side) => ({ x, y: y + (side * (MARKER.box + MARKER.labelHeight)) / 2, width, height: MARKER.labelHeight }))
-      .find((box) => !taken.some((other) => overlap(box, other)));
+    const boxes = [1, -1].map((side) => ({
+      x,
+      y: y + (side * (MARKER.box + MARKER.labelHeight)) / 2,
+      width,
+      height: MARKER.labelHeight,
+    }));
+    const free = boxes.find((box) => !taken.some((other) => overlap(box, other))) ?? (marker.selected && boxes[0]);
 
     if (!free) return marker;
 

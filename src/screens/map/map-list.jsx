@@ -1,5 +1,5 @@
 import { fold } from '@staffetta/domain/search-text';
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 
 import { Card } from '#src/components/card.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
@@ -10,6 +10,9 @@ import { Caption } from '#src/components/text.jsx';
 
 import { ThingRow } from './thing-row.jsx';
 
+// So that a search rewrites the rows that are mounted, where keys by id would build each one anew.
+const byPlace = (_entry, place) => String(place);
+
 function entriesOf(sections, query) {
   const wanted = fold(query);
   const matches = ({ name }) => name && fold(name).includes(wanted);
@@ -17,34 +20,37 @@ function entriesOf(sections, query) {
   return sections.flatMap(({ things, title }) => {
     const found = wanted ? things.filter(matches) : things;
 
-    return found.length > 0 ? [{ id: title, heading: title, count: found.length }].concat(found) : [];
+    return found.length > 0 ? [{ heading: title, count: found.length }].concat(found) : [];
   });
 }
+
+const Entry = memo(function Entry({ entry, ...row }) {
+  return entry.heading ? (
+    <SectionHeading title={entry.heading} trailing={<Caption>{row.words.format.number(entry.count)}</Caption>} />
+  ) : (
+    <Card padding={0}>
+      <ThingRow thing={entry} {...row} />
+    </Card>
+  );
+});
 
 /** The map in words. `sections` are `{ title, things }`, and distances are from `origin`. */
 export function MapList({ filters, notice, onPick, origin, sections, words }) {
   const [query, setQuery] = useState('');
-  const entries = useMemo(() => entriesOf(sections, query), [query, sections]);
+  const sought = useDeferredValue(query);
+  const entries = useMemo(() => entriesOf(sections, sought), [sections, sought]);
 
-  const { format, t } = words;
-
-  const renderItem = ({ item }) =>
-    item.heading ? (
-      <SectionHeading title={item.heading} trailing={<Caption>{format.number(item.count)}</Caption>} />
-    ) : (
-      <Card padding={0}>
-        <ThingRow origin={origin} thing={item} words={words} onPick={onPick} />
-      </Card>
-    );
+  const { t } = words;
 
   return (
     <ListArea
       data={entries}
       gap={2}
       keyboardDismissMode="on-drag"
+      keyExtractor={byPlace}
       ListEmptyComponent={<EmptyState icon="magnify" message={t('map.noMatchHint')} title={t('common.noResults')} />}
-      renderItem={renderItem}
-      windowSize={3}
+      renderItem={({ item }) => <Entry entry={item} origin={origin} words={words} onPick={onPick} />}
+      windowSize={2}
     >
       {notice}
       <SearchField placeholder={t('map.search')} value={query} onChangeText={setQuery} />
