@@ -16,6 +16,7 @@ import { healthRoutes } from '#server/http/health.js';
 import { smallJsonBody } from '#server/http/json-body.js';
 import { requireHttps, securityHeaders } from '#server/http/transport.js';
 import { interventionRoutes } from '#server/interventions/routes.js';
+import { careRoutes } from '#server/participants/care-routes.js';
 import { tagRoutes } from '#server/participants/tag-routes.js';
 import { deviceRoutes } from '#server/push/routes.js';
 import { startListRoutes } from '#server/start-lists/routes.js';
@@ -50,6 +51,7 @@ export function createApp(context) {
   app.use(startListRoutes(context));
   app.use(interventionRoutes(context));
   app.use(tagRoutes(context));
+  app.use(careRoutes(context));
   app.use(accessLogRoutes(context));
   app.use(auditRoutes(context));
   app.use(profileRoutes(context));

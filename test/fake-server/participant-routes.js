@@ -1,4 +1,5 @@
 import { HISTORY_ACCESS_MS, historyAccessSchema } from '@staffetta/domain/accounts/history-access';
+import { isCareOf, latestFirst, visitOf } from '@staffetta/domain/participants/earlier-care';
 import { normaliseTagUid } from '@staffetta/domain/participants/tag-uid';
 import { presentRow } from '@staffetta/domain/sync/feed';
 import { ApiError } from '@staffetta/server/http/api-error';
@@ -16,6 +17,15 @@ export function participantRoutes(app, { tables, logs, now }) {
 
     if (!row) throw new ApiError(404, 'not_found');
     response.json({ participant: presentRow('participant', row) });
+  });
+
+  app.get('/participants/:id/care', ({ params, user }, response) => {
+    const participant = requireRow(tables, 'participant', params.id);
+    const records = tables.where('intervention', participant.eventId, 'eventId', participant.eventId);
+
+    requireAssignment(tables, user, participant.eventId);
+    logs.audit({ actorId: user.id, action: 'participant.readCare', entityId: participant.id });
+    response.json({ visits: latestFirst(records.filter((record) => isCareOf(record, participant)).map(visitOf)) });
   });
 
   app.post('/access-logs', ({ body, user }, response) => {

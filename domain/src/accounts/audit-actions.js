@@ -9,7 +9,7 @@ const OUTSIDE_THE_OUTBOX = {
   erasureRequest: ['open', 'carryOut', 'refuse'],
   event: ['giveCoordinator', 'importParticipants', 'setCourse', 'deleteHistories'],
   intervention: ['read', 'conflict'],
-  participant: ['readHistory'],
+  participant: ['readHistory', 'readCare'],
   accessLog: ['read'],
   item: ['refused'],
   request: ['refused'],

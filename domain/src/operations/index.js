@@ -1,11 +1,13 @@
 import { alertAnswer } from './alert-answer.js';
 import { alert } from './alert.js';
 import { assignment } from './assignment.js';
+import { checklistRun } from './checklist-run.js';
 import { checklistTemplate } from './checklist-template.js';
 import { event } from './event.js';
 import { intervention } from './intervention.js';
 import { participant } from './participant.js';
 import { reviewOperations } from './review.js';
+import { shift } from './shift.js';
 import { station } from './station.js';
 import { vehicle } from './vehicle.js';
 
@@ -25,11 +27,13 @@ export const OPERATIONS = {
   alert,
   alertAnswer,
   assignment,
+  checklistRun,
   checklistTemplate,
   event,
   intervention,
   participant,
   review: reviewOperations(operationOf),
+  shift,
   station,
   vehicle,
 };

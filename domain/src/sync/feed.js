@@ -1,6 +1,7 @@
 import { standingOf } from '../operations/access.js';
 
 const staff = () => ['staff'];
+const ownerAndCoordinators = ({ userId }) => ['coordinators', `member:${userId}`];
 
 /** The entities that phones pull, each with the groups that may read a row of it. No other row leaves the server. */
 const READERS = {
@@ -19,6 +20,8 @@ const READERS = {
     `member:${authorId}`,
     ...(stationId ? [`station:${stationId}`] : []),
   ],
+  shift: ownerAndCoordinators,
+  checklistRun: ownerAndCoordinators,
   review: () => ['coordinators'],
   receipt: ({ authorId }) => [`user:${authorId}`],
 };

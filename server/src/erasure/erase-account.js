@@ -1,3 +1,4 @@
+import { eraseShiftWhereabouts } from '#server/shifts/erase-whereabouts.js';
 import { publishChanges } from '#server/sync/feed-queries.js';
 import { changesOfPerson, leaveEveryTeam } from '#server/users/teams.js';
 
@@ -14,10 +15,11 @@ const ERASURES = [
 ];
 
 /** Leaves an id that leads to nobody. Records and logs hold only that id, so they stay as they are. */
-export async function eraseAccount(db, userId) {
+export async function eraseAccount({ db, keyring }, userId) {
   const departures = await leaveEveryTeam(db, userId);
+  const shifts = await eraseShiftWhereabouts({ db, keyring }, userId);
 
   for (const statement of ERASURES) await db.query(statement, [userId]);
 
-  await publishChanges(db, [...departures, ...(await changesOfPerson(db, userId))]);
+  await publishChanges(db, [...departures, ...shifts, ...(await changesOfPerson(db, userId))]);
 }

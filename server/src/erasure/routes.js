@@ -48,7 +48,7 @@ export function erasureRoutes(context) {
 
       if (status === 'done') {
         await checkAccountChange(db, userId, { change: 'erase' });
-        await eraseAccount(db, userId);
+        await eraseAccount({ db, keyring }, userId);
         entries.push({ actorId, action: 'user.erase', entityId: userId });
       }
 

@@ -58,6 +58,10 @@ export const TABLES = {
     sealRest: true,
   }),
   alertAnswer: table('alert_answers', 'eventId alertId userId answer at receivedAt seq'),
+  shift: table('shifts', 'eventId userId stationId kind at receivedAt seq outOfZone locationMissing', {
+    sealRest: true,
+  }),
+  checklistRun: table('checklist_runs', 'eventId userId templateId stationId at receivedAt status', { sealRest: true }),
   receipt: table('receipts', 'eventId authorId entity entityId op baseRevision digest status outcome', {
     sealRest: true,
   }),

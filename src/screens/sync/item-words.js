@@ -9,6 +9,7 @@ import { confirmedTable } from '#src/store/tables.js';
 import { selectRow } from '#src/store/view.js';
 
 const patientOf = (record, rowOf, words) => describePatient(record, rowOf('participant', record.participantId), words);
+const stationOf = ({ stationId }, rowOf) => rowOf('station', stationId)?.name;
 
 /** A new entity adds a line here, and words for each of its ops under `sync.item`. */
 const ENTITIES = {
@@ -28,6 +29,12 @@ const ENTITIES = {
     icon: 'reply-outline',
     name: ({ alertId }, rowOf) => rowOf('person', rowOf('alert', alertId)?.senderId)?.fullName,
   },
+  shift: {
+    icon: 'clock-check-outline',
+    name: (shift, rowOf, { t }) =>
+      dotted([['in', 'out'].includes(shift.kind) && t(`shifts.${shift.kind}.title`), stationOf(shift, rowOf)]),
+  },
+  checklistRun: { icon: 'bag-personal-outline', name: stationOf },
   review: {
     icon: 'clipboard-check-outline',
     name({ entityId }, rowOf, words) {

@@ -51,6 +51,7 @@ export const errors = {
   not_acceptable: 'This cannot be accepted as it is. It can only be dismissed with a note.',
   not_sender: 'Only its sender or a coordinator can end an alert.',
   must_be_resumed: 'The team has already been told of this suspension. Resume the event to lift it.',
+  event_suspended: 'Nobody can clock in while the event is suspended. Clock in again once it resumes.',
   must_be_settled: 'Conflicting versions must be compared and settled.',
   invalid: 'Some of the data is not valid.',
 

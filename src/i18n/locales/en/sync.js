@@ -60,6 +60,8 @@ export const sync = {
     participant: { put: 'Participant', delete: 'Participant deleted' },
     assignment: { put: 'Staff assignment', delete: 'Assignment removed' },
     alert: { create: 'Alert to the team', end: 'Alert ended' },
+    shift: { create: 'Shift record' },
+    checklistRun: { create: 'Equipment check' },
     alertAnswer: { create: 'Answer to an alert' },
     review: { accept: 'Review accepted', dismiss: 'Review dismissed' },
   },

@@ -61,6 +61,8 @@ export const sync = {
     participant: { put: 'Partecipante', delete: 'Partecipante eliminato' },
     assignment: { put: 'Assegnazione', delete: 'Assegnazione rimossa' },
     alert: { create: 'Allarme alla squadra', end: 'Allarme terminato' },
+    shift: { create: 'Registrazione del turno' },
+    checklistRun: { create: 'Checklist compilata' },
     alertAnswer: { create: 'Risposta a un allarme' },
     review: { accept: 'Verifica: invio accettato', dismiss: 'Verifica archiviata' },
   },

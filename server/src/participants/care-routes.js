@@ -1,0 +1,32 @@
+import { FIELD_ROLES } from '@staffetta/domain/accounts/roles';
+import { isCareOf, latestFirst, visitOf } from '@staffetta/domain/participants/earlier-care';
+import { Router } from 'express';
+
+import { auditAlone } from '#server/audit/trail.js';
+import { requireRole } from '#server/auth/authenticate.js';
+import { requireEventStaff } from '#server/events/access.js';
+import { ApiError } from '#server/http/api-error.js';
+import { parseId } from '#server/http/parse.js';
+import { loadRows } from '#server/sync/row-queries.js';
+
+import { findPossibleCare } from './queries.js';
+
+export function careRoutes(context) {
+  const { pool, keyring } = context;
+  const store = { db: pool, keyring };
+
+  return Router().get('/participants/:id/care', requireRole(...FIELD_ROLES), async ({ params, user }, response) => {
+    const [participant] = await loadRows(store, 'participant', [parseId(params.id)]);
+
+    if (!participant) throw new ApiError(404, 'not_found');
+
+    response.locals.subject = { entity: 'participant', entityId: participant.id };
+    await requireEventStaff(pool, user, participant.eventId);
+
+    const records = await loadRows(store, 'intervention', await findPossibleCare(pool, participant));
+    const visits = latestFirst(records.filter((record) => isCareOf(record, participant)).map(visitOf));
+
+    await auditAlone(context, { actorId: user.id, action: 'participant.readCare', entityId: participant.id });
+    response.json({ visits });
+  });
+}
