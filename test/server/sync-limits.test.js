@@ -94,12 +94,15 @@ it('refuses an item nested a hundred thousand deep without following it', async 
   assert.deepEqual(body.results[0].error.issues, [{ path: '', code: 'too_deep' }]);
 });
 
+/** Those of the batch's own transaction: other connections have work of theirs. */
 async function statementsFor(test, items) {
   const { mock } = test.mock.method(pg.Client.prototype, 'query');
 
   await store(race.giulia, ...items);
 
-  const count = mock.callCount();
+  const indexOf = (statement) => mock.calls.findIndex((call) => call.arguments[0] === statement);
+  const during = mock.calls.slice(indexOf('BEGIN'), indexOf('COMMIT'));
+  const count = during.filter((call) => call.this === during[0].this).length;
 
   mock.restore();
   assert.ok(count > 0);

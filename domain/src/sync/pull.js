@@ -8,10 +8,7 @@ export function rebuildableRecords(submissions, writes) {
   return submissions.flatMap(({ item }) => {
     const record = item?.entity === 'intervention' && writes.get('intervention')?.get(item.payload.id);
 
-    // An item that a later one in the batch accepted is still answered with its refusal, and so is not rebuilt.
-    const stored = record && record.revision === item.id && !writes.get('receipt').get(item.id)?.outcome;
-
-    return stored && followsFromItem(record, item) ? [record] : [];
+    return record && record.revision === item.id && followsFromItem(record, item) ? [record] : [];
   });
 }
 

@@ -7,6 +7,16 @@ const revising = (op, fields) => async (scene) => {
   return { ...record, baseRevision: record.revision, ...fields?.(record) };
 };
 
+async function settlement(scene) {
+  const record = await revising('close')(scene);
+  const { item: rival } = await scene.submit(scene.operator, 'intervention', 'close', {
+    ...record,
+    baseRevision: null,
+  });
+
+  return { ...record, settles: [rival.id] };
+}
+
 async function heldItem(scene) {
   const { item } = await scene.submit(scene.operator, 'station', 'put', scene.stationFields);
   const { rows } = await scene.server.pool.query('SELECT id FROM reviews WHERE item_id = $1', [item.id]);
@@ -35,7 +45,7 @@ export const operations = {
     prepare: revising('close', () => ({ reason: 'Wrong class' })),
   },
   'intervention.discard': { allowed: ['operator'], prepare: revising('save') },
-  'intervention.settle': { allowed: ['coordinator'], prepare: revising('close') },
+  'intervention.settle': { allowed: ['coordinator'], prepare: settlement },
   'review.accept': { allowed: ['coordinator'], prepare: heldItem },
   'review.dismiss': { allowed: ['coordinator'], prepare: heldItem },
 };
