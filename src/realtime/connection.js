@@ -13,7 +13,7 @@ const LONGEST_DELAY_MS = 30_000;
 export function createConnection({ services, tokens }, { onReady, onFrame, onLost }) {
   const { clock } = services;
   const url = services.serverUrl.replace(/^http/, 'ws') + REALTIME_PATH;
-  // `{ socket, token, isReady }`, or null between tries.
+  // `{ socket, since, token, isReady }`, or null between tries.
   let line = null;
   let failures = 0;
   let cancelTimer = () => {};
@@ -80,9 +80,10 @@ export function createConnection({ services, tokens }, { onReady, onFrame, onLos
   }
 
   function open() {
-    const own = { socket: services.openSocket(url), token: null, isReady: false };
+    const own = { socket: services.openSocket(url), since: clock.now(), token: null, isReady: false };
     const whileCurrent = (handle) => (event) => line === own && handle(event);
 
+    hangUp();
     line = own;
     next(OPENING_MS, lose);
     own.socket.onopen = whileCurrent(signIn);
@@ -92,8 +93,11 @@ export function createConnection({ services, tokens }, { onReady, onFrame, onLos
   }
 
   function check(isPromising) {
+    // A socket that has been opening for a while may be doing so on a network that is gone.
+    const hasJustBegun = line && clock.now() - line.since < HURRIED_ANSWER_MS;
+
     if (line?.isReady) probe(HURRIED_ANSWER_MS);
-    else if (isPromising && !line) open();
+    else if (isPromising && !hasJustBegun) open();
   }
 
   return {

@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
+import { answerTo, emergency, ending, resumption, suspension } from '../support/alert-items.js';
 import { amend, decide } from '../support/bare-race.js';
 import { raceForEachTest } from '../support/race-tests.js';
 
@@ -39,9 +40,12 @@ function soundItems() {
     treatments: [{ id: 3, at, description: 'Riposo' }],
     medications: [{ id: 4, at, atcCode: 'N02BE01', drugName: 'Paracetamolo', dose: 1, unit: 'g', route: 'oral' }],
   });
+  const alarm = emergency(race.eventId, { message: 'Aiuto', lat: 46, lon: 12, accuracyM: 5, fixAt: at });
+  const halt = suspension(race.eventId, { id: race.malga });
 
   return [
     closing,
+    ...[alarm, halt, resumption(halt), ending(halt), answerTo(halt, 'seen')],
     amend(race.record('close', { id: race.rifugio })),
     race.put('event', { ...race.event, id: randomUUID(), emergencyPhone: '118' }),
     race.put('station', { name: 'Base', type: 'base', lat: 46, lon: 12, radiusM: 50, active: true }),

@@ -3,7 +3,7 @@ import { describeEntry, dotted } from '@staffetta/domain/records/describe';
 import { ENTRY_SCHEMAS } from '@staffetta/domain/records/entry-schemas';
 
 // A held item can be any JSON. Its keys and values are only ever looked up as own properties, never passed to t().
-const BOOKKEEPING = ['id', 'eventId', 'baseRevision', 'settles', 'formularyId'];
+const BOOKKEEPING = ['id', 'eventId', 'baseRevision', 'settles', 'formularyId', 'alertId', 'suspensionId'];
 const LABELS = ['record.field', 'record.entryField', 'vocabulary.vital', 'review.refused.field'];
 
 const VOCABULARIES = {
@@ -43,9 +43,11 @@ function describePlain(value, [field, parent], { rowOf, words: { t, format } }) 
   const [entity, nameOf] = own(REFERENCES, field) ?? [];
   const vocabulary = vocabularyOf(field, parent);
   const word = vocabulary && wordIn(t, `vocabulary.${vocabulary}`, value);
+  const alertWord = ['type', 'answer'].includes(field) && wordIn(t, 'review.refused.alert', value);
 
   if (entity) return nameOf(rowOf(entity, value) ?? {}) || t('review.refused.notInEvent');
   if (word) return word;
+  if (alertWord) return alertWord;
   if (field === 'schwellnus') return dotted([String(value), wordIn(t, 'vocabulary.severity', value)]);
   if (typeof value === 'boolean') return t(value ? 'record.yes' : 'record.no');
   if (typeof value === 'number') return format.plain(value);
