@@ -12,7 +12,7 @@ const CONVENTIONS = {
 const JUST_NOW_MS = 5000;
 
 /** moment knows only the device's zone and UTC, so another zone's wall clock is read from Intl and held as UTC. */
-function wallClockIn(timeZone) {
+export function wallClockIn(timeZone) {
   const clock = new Intl.DateTimeFormat('en-GB', {
     timeZone,
     year: 'numeric',
