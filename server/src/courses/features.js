@@ -1,9 +1,8 @@
-import { gpx, kml } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
-
 import { ApiError } from '#server/http/api-error.js';
 import { textOf } from '#server/uploads/text.js';
 import { isZip, unzip } from '#server/uploads/zip.js';
+
+import { gpxFeatures, kmlFeatures } from './xml-features.js';
 
 function parsed(parse) {
   try {
@@ -11,16 +10,6 @@ function parsed(parse) {
   } catch {
     throw new ApiError(422, 'file_damaged');
   }
-}
-
-// Only a fatal error throws: a bare ampersand in a name is no reason to refuse a course.
-const documentOf = (text) => new DOMParser({ locator: false, onError() {} }).parseFromString(text, 'text/xml');
-
-/** A route beside a track is the same course again, as its turns alone. */
-function withoutRoutes(features) {
-  const isA = (type) => (feature) => feature.properties._gpxType === type;
-
-  return features.some(isA('trk')) ? features.filter((feature) => !isA('rte')(feature)) : features;
 }
 
 function kmlInside(bytes) {
@@ -34,10 +23,10 @@ function kmlInside(bytes) {
 /** The GeoJSON features of a GPX, KML, KMZ or GeoJSON file. Its content says which it is, whatever its name. */
 export function readFeatures(bytes) {
   const text = textOf(isZip(bytes) ? kmlInside(bytes) : bytes)?.trim() ?? '';
-  const root = text.startsWith('<') && /<(gpx|kml)[\s>]/.exec(text)?.[1];
+  const root = text.startsWith('<') && /<(?:\w+:)?(gpx|kml)[\s>]/.exec(text)?.[1];
 
-  if (root === 'gpx') return parsed(() => withoutRoutes(gpx(documentOf(text)).features));
-  if (root === 'kml') return parsed(() => kml(documentOf(text)).features);
+  if (root === 'gpx') return parsed(() => gpxFeatures(text));
+  if (root === 'kml') return parsed(() => kmlFeatures(text));
 
   const json = text.startsWith('{') ? parsed(() => JSON.parse(text)) : {};
 

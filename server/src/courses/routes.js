@@ -21,7 +21,7 @@ export function courseRoutes(context) {
 
     await requireEventCoordinator(pool, user, eventId);
 
-    const read = await readOffThread(READER, await receiveFile(request, response), { heapMb: 1024 });
+    const read = await readOffThread(READER, await receiveFile(request, response));
     const course = { id: eventId, eventId, ...read };
     const entry = { actorId: user.id, action: 'event.setCourse', entityId: eventId, payload: course };
 

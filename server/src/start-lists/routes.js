@@ -52,7 +52,7 @@ export function startListRoutes(context) {
     const { preview } = parse(querySchema, request.query);
     const bytes = await receiveFile(request, response);
     const input = { bytes, eventYear: yearOf(await loadEvent(pool, eventId)), ...parse(choicesSchema, request.body) };
-    const { layout, rows } = await readOffThread(READER, input, { heapMb: 768 });
+    const { layout, rows } = await readOffThread(READER, input);
 
     if (preview) return response.json({ ...planImport(rows, await loadRoster(pool, eventId)).summary, layout });
 

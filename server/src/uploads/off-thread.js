@@ -4,14 +4,15 @@ import { parentPort, Worker, workerData } from 'node:worker_threads';
 import { ApiError } from '#server/http/api-error.js';
 
 const TIME_LIMIT_MS = 60_000;
+const HEAP_LIMIT_MB = 768;
 
 let lastTurn = Promise.resolve();
 
-async function run(script, input, heapMb) {
+async function run(script, input) {
   const worker = new Worker(script, {
     workerData: input,
     execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: heapMb },
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_LIMIT_MB },
   });
 
   try {
@@ -28,8 +29,8 @@ async function run(script, input, heapMb) {
 }
 
 /** Reads a file in a thread of its own, so that no alert waits for it, and one at a time, so that memory is bounded. */
-export function readOffThread(script, input, { heapMb }) {
-  const reading = lastTurn.then(() => run(script, input, heapMb));
+export function readOffThread(script, input) {
+  const reading = lastTurn.then(() => run(script, input));
 
   lastTurn = Promise.allSettled([reading]).then(() => {});
 

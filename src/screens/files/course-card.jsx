@@ -1,4 +1,4 @@
-import { boundsOf, linesOf } from '@staffetta/domain/geo';
+import { boundsOf, distanceM, linesOf } from '@staffetta/domain/geo';
 import { dotted } from '@staffetta/domain/records/describe';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,20 +8,18 @@ import { Summary } from '#src/components/summary.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 
-// More would bury the line.
-const MOST_MARKERS = 30;
-const MARGIN_M_PER_KM = 20;
+// Markers would bury the line on so small a map, so a waypoint is a ring of this part of the course's extent.
+const RING = 1 / 70;
 
 export function CourseCard({ course: { geoJson, lengthKm, waypoints } }) {
   const { format, t } = useWords();
   const { MapView } = useServices();
   const lines = useMemo(() => linesOf(geoJson), [geoJson]);
-  const region = useMemo(() => boundsOf(lines.flat(), lengthKm * MARGIN_M_PER_KM), [lengthKm, lines]);
+  const region = useMemo(() => boundsOf(lines.flat()), [lines]);
 
-  const markers = (waypoints.length > MOST_MARKERS ? [] : waypoints).map(({ lat, lon, name }, index) => ({
-    ...{ id: String(index), lat, lon, icon: 'flag-variant' },
-    spokenLabel: name || t('files.course.unnamed', { number: index + 1 }),
-  }));
+  const radiusM = RING * distanceM({ lat: region.south, lon: region.west }, { lat: region.north, lon: region.east });
+  const circles = waypoints.map(({ lat, lon }, index) => ({ id: String(index), lat, lon, radiusM }));
+  const markers = [{ ...lines[0][0], id: 'start', icon: 'flag-variant', label: t('files.course.start') }];
   const parts = [
     lines.length > 1 && t('files.course.sections', { count: lines.length }),
     waypoints.length > 0 ? t('files.course.waypoints', { count: waypoints.length }) : t('files.course.noWaypoints'),
@@ -31,7 +29,7 @@ export function CourseCard({ course: { geoJson, lengthKm, waypoints } }) {
     <Card
       footer={
         <View style={styles.map}>
-          <MapView label={t('files.course.map')} lines={lines} markers={markers} region={region} />
+          <MapView circles={circles} label={t('files.course.map')} lines={lines} markers={markers} region={region} />
         </View>
       }
     >
@@ -44,4 +42,4 @@ export function CourseCard({ course: { geoJson, lengthKm, waypoints } }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 300 } });
+const styles = StyleSheet.create({ map: { height: 340 } });

@@ -63,7 +63,7 @@ export function CourseScreen() {
     <Card padding={0}>
       <ListRow
         dense
-        icon="flag-variant"
+        icon="map-marker-outline"
         subtitle={format.coordinates(item)}
         title={item.name || t('files.course.unnamed', { number: index + 1 })}
       />

@@ -6,9 +6,10 @@ import { UploadNotice } from './upload-notice.jsx';
 
 const PASSING_FAILURES = ['offline', 'timeout', 'unexpected_answer', 'server_error'];
 
-export function ImportFooter({ onDone, state: { busy, choose, confirm, failure, file, preview, result, retry } }) {
+export function ImportFooter({ onDone, state }) {
   const { format, t } = useWords();
 
+  const { busy, choose, confirm, failure, file, layout, preview, result, retry } = state;
   const count = preview ? preview.created + preview.updated : 0;
 
   function mainAction() {
@@ -32,6 +33,7 @@ export function ImportFooter({ onDone, state: { busy, choose, confirm, failure, 
           busy={busy}
           icon="folder-open-outline"
           title={t(file ? 'files.chooseAnother' : 'files.choose')}
+          variant={layout ? 'outline' : 'primary'}
           onPress={choose}
         />
       )}

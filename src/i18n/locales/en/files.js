@@ -92,6 +92,7 @@ export const files = {
       stationsHint: 'You can place a station on any of them.',
     },
     map: 'Map of the course',
+    start: 'Start',
     length: '{{km}} km',
     sections_one: '{{count}} section',
     sections_other: '{{count}} sections',

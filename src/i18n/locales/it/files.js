@@ -92,6 +92,7 @@ export const files = {
       stationsHint: 'Su ognuno puoi collocare una postazione.',
     },
     map: 'Mappa del percorso',
+    start: 'Partenza',
     length: '{{km}} km',
     sections_one: '{{count}} tratto',
     sections_other: '{{count}} tratti',

@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { readList } from '../support/start-lists.js';
+
+/** The values that one column gives for `field`. */
+async function readColumn(heading, cells, field) {
+  const lines = [`Bib\tName\t${heading}`, ...cells.map((cell, index) => `${index + 1}\tAda\t${cell}`)];
+
+  return (await readList(lines.join('\n'))).participants.map((participant) => participant[field]);
+}
+
+describe('headings', () => {
+  const LAYOUTS = [
+    'N° Pett.;Cogn.;Nome;S;Anno\n7;Neri;Ada;F;84',
+    'N.;Nome società;Cognome e nome;Luogo di nascita;Nato/a il;Sesso (M/F);Pettorale\n1;ASD;Ada Neri;Roma;3-4-84;F;7',
+    'Num.;Atleta;Anno iscrizione;Età;M/F\n7;Ada Neri;2026;43 anni;F',
+    'sep=;\nSt.-Nr.;Name;Vorname;Jg.;m/w;Verein\n7;Neri;Ada;1984;w;LG Süd',
+    'Startnummer|Nachname|Vorname|Geb.-Datum|Geschlecht\n7|Neri|Ada|03.04.1984|weiblich',
+    'Nº Dorsal,Nombre,Apellidos,F. Nac.,Género\n7,Ada,Neri,3 de abril de 1984,Mujer',
+    'N° de dossard;Nom / Prénom;Né(e) le;H/F\n7;Ada Neri;3 avr. 84;F',
+    'Pettorale / Startnummer;Cognome / Nachname;Nome / Vorname;Anno nascita / Jahrgang;Sesso / Geschlecht\n7;Neri;Ada;1984;F',
+    'Race No,Name (last),Name (first),Emergency contact name,Date of Birth (DD/MM/YYYY),Sex\n7.0,Neri,Ada,Ugo,03/04/1984,f',
+    'Race name,participant_first_name,participant_last_name,bib_number,year_of_birth,gender\nUltra,Ada,Neri,7,1984,F',
+    'Iscritti, aggiornati al 3 maggio, ore 12\n\n;Pettorale;"Nome\natleta";Cognome atleta;Data nasc.;Genere\n;7;Ada;Neri;30775;Donna',
+  ];
+
+  for (const text of LAYOUTS) {
+    it(`are matched in ${text.split('\n')[0]}`, async () => {
+      assert.deepEqual((await readList(text)).participants, [
+        { bib: '7', name: 'Ada Neri', birthYear: 1984, sex: 'F' },
+      ]);
+    });
+  }
+
+  it('give both Spanish family names', async () => {
+    const { first } = await readList('Dorsal;Primer apellido;Segundo apellido;Nombre\n7;Ruiz;Gil;Ana');
+
+    assert.equal(first.name, 'Ana Ruiz Gil');
+  });
+
+  it('are followed when a later group has them in another order', async () => {
+    const { participants, skipped } = await readList(
+      'Bib,Name,Age\n1,Ada,30\nWomen,,\nName,Age,Bib\nEva,40,2\nTotal,70,\n',
+    );
+
+    assert.deepEqual(
+      participants.map(({ bib, name, birthYear }) => [bib, name, birthYear]),
+      [
+        ['1', 'Ada', 1997],
+        ['2', 'Eva', 1987],
+      ],
+    );
+    assert.deepEqual(skipped, []);
+  });
+
+  it('leave a timing chip and a medical certificate alone, and gather every column of allergies', async () => {
+    const text = 'Bib,Name,Chip,Medical certificate,Food allergies,Drug allergies\n1,Ada,12345678,yes,Nuts,Aspirin';
+    const [{ nfcUid, history }] = (await readList(text)).participants;
+
+    assert.deepEqual([nfcUid, history], [undefined, { allergies: ['Nuts', 'Aspirin'] }]);
+  });
+
+  it('can be chosen when they are unknown', async () => {
+    const text = 'Stevnet 2027\nStartnumer;Navn;Klubb\n7;Ada Neri;IL\n';
+    const { code, extra } = await readList(text).catch((error) => error);
+
+    assert.deepEqual([code, extra.layout.headings], ['columns_missing', ['Startnumer', 'Navn', 'Klubb']]);
+    assert.equal((await readList(text, { columns: { bib: [0], name: [1] } })).created, 1);
+  });
+
+  it('are not made of a first participant, whose history would show', async () => {
+    const text = '7;Ada Neri;Allergia al lattice\n8;Ugo Neri;\n';
+    const { extra } = await readList(text).catch((error) => error);
+
+    assert.deepEqual(extra.layout.headings, ['', '', '']);
+    assert.equal((await readList(text, { columns: { bib: [0], name: [1], allergies: [2] } })).created, 2);
+  });
+
+  it('of a history cannot be given to a field that everyone sees', () =>
+    assert.rejects(readList('Bib,Name,Allergies\n1,Ada,Nuts', { columns: { name: [1, 2] } }), {
+      code: 'history_column',
+    }));
+});
+
+describe('cells', () => {
+  it('give the year of a date in any spelling', async () => {
+    const dates = [
+      '3/4/84',
+      '1984-04-03T00:00:00Z',
+      '4/3/84 12:00 AM',
+      'Apr 3, 1984',
+      '03-apr-84',
+      '19840403',
+      '03041984',
+    ];
+    const years = ['1984.0', '1.984', '1,984E+03', '１９８４', "'84", '30775', '19041984'];
+
+    assert.deepEqual(new Set(await readColumn('DOB', [...dates, ...years], 'birthYear')), new Set([1984]));
+    assert.deepEqual(await readColumn('DOB', ['84-04-03', '04-02-29'], 'birthYear'), [1984, 2004]);
+  });
+
+  it('give no year for a placeholder or an age group', async () => {
+    assert.deepEqual(
+      await readColumn('DOB', ['01/01/1900', '00/00/0000', '12-mar', '2031'], 'birthYear'),
+      Array(4).fill(null),
+    );
+    assert.deepEqual(await readColumn('Age', ['0', '40-44', '40-44 anni', 'M40'], 'birthYear'), Array(4).fill(null));
+  });
+
+  it('read a letter for a sex by the others in its column', async () => {
+    const CASES = {
+      'H M': ['M', 'F'],
+      'H F': ['M', 'F'],
+      'U D': ['M', 'F'],
+      'm w d': ['M', 'F', 'X'],
+      'M F U': ['M', 'F', null],
+    };
+
+    for (const [cells, sexes] of Object.entries(CASES))
+      assert.deepEqual(await readColumn('Sexo', cells.split(' '), 'sex'), sexes);
+    assert.deepEqual(await readColumn('Category', ['M', 'F40'], 'sex'), [null, null]);
+  });
+
+  it("keep a bib's zeros and letters", async () => {
+    const { participants } = await readList('Bib;Name\n="007";Ada\n\'008;Eva\nF12;Ida\n1.207;Ugo\n');
+
+    assert.deepEqual(
+      participants.map(({ bib }) => bib),
+      ['007', '008', 'F12', '1207'],
+    );
+  });
+
+  it('that cannot be read are reported, and cost nobody their place', async () => {
+    const { created, unread } = await readList('Bib;Name;Born;Sex;NFC\n1;Ada;ieri;SF40;4.12346E+12\n');
+
+    assert.deepEqual([created, unread], [1, [{ row: 2, fields: ['birthYear', 'sex', 'nfcUid'] }]]);
+  });
+});
+
+describe('rows', () => {
+  it('without a given name go under the family name, and one without a bib holds up none after it', async () => {
+    const { participants, skipped } = await readList('Pettorale;Cognome;Nome\n1;Neri;\n;Riva;Ugo\n3;Conti;Eva\n');
+
+    assert.deepEqual(
+      participants.map(({ name }) => name),
+      ['Neri', 'Eva Conti'],
+    );
+    assert.deepEqual(skipped, [{ row: 3, code: 'bib_missing' }]);
+  });
+
+  it('are skipped with their number in the spreadsheet and their cause', async () => {
+    const rows = [
+      'f1,Ada,9B3E71C4',
+      '',
+      'F1,Eva,',
+      '2,Ida,9b:3e:71:c4',
+      '3,,',
+      '4,Neri,Ugo,04A1B2C3',
+      `5,${'a'.repeat(201)},`,
+    ];
+
+    assert.deepEqual((await readList(`Bib,Name,NFC\n${rows.join('\n')}\n`)).skipped, [
+      { row: 4, bib: 'F1', code: 'bib_repeated', firstRow: 2 },
+      { row: 5, bib: '2', code: 'tag_repeated', firstRow: 2 },
+      { row: 6, code: 'name_missing' },
+      { row: 7, code: 'cells_shifted' },
+      { row: 8, code: 'name_too_long' },
+    ]);
+  });
+});
