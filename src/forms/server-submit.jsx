@@ -25,10 +25,10 @@ export function FailureNotice({ failure, needsSignal }) {
 }
 
 /** The footer of a `useServerForm`. A failure shows over the button, where the eye is when it arrives. */
-export function ServerSubmit({ form: { busy, failure, submit }, ...button }) {
+export function ServerSubmit({ form: { busy, failure, submit }, needsSignal, ...button }) {
   return (
     <>
-      {failure ? <FailureNotice failure={failure} /> : null}
+      {failure ? <FailureNotice failure={failure} needsSignal={needsSignal} /> : null}
       <Button busy={busy} onPress={submit} {...button} />
     </>
   );

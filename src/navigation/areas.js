@@ -10,6 +10,7 @@ import { logScreens } from '#src/screens/logs/screens.js';
 import { mapScreens } from '#src/screens/map/screens.js';
 import { reviewScreens } from '#src/screens/review/screens.js';
 import { settingsScreens } from '#src/screens/settings/screens.js';
+import { setupScreens } from '#src/screens/setup/screens.js';
 import { syncScreens } from '#src/screens/sync/screens.js';
 import { selectUser } from '#src/store/account-slice.js';
 import { selectEvent } from '#src/store/view.js';
@@ -20,7 +21,7 @@ export const SIGNED_OUT_SCREENS = { ...authScreens };
 
 const everyone = { ...settingsScreens, ...syncScreens };
 const operator = { ...everyone, ...eventScreens, ...editorScreens, ...interventionScreens, ...mapScreens };
-const coordinator = { ...operator, ...reviewScreens, ...fileScreens };
+const coordinator = { ...operator, ...reviewScreens, ...setupScreens, ...fileScreens };
 const auditor = { ...everyone, ...consoleScreens, ...logScreens };
 const admin = { ...auditor, ...adminScreens };
 

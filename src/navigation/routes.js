@@ -14,6 +14,23 @@ export const ROUTES = {
   reviews: 'Reviews',
   /** `{ reviewId }` */
   review: 'Review',
+  newEvent: 'NewEvent',
+  setup: 'Setup',
+  setupEvent: 'SetupEvent',
+  setupStations: 'SetupStations',
+  /** `{ stationId }`, or for a new one `{ waypoint }` or nothing. */
+  setupStation: 'SetupStation',
+  setupVehicles: 'SetupVehicles',
+  setupStaff: 'SetupStaff',
+  /** `{ stationId }` to start with, or nothing. */
+  setupAddStaff: 'SetupAddStaff',
+  setupParticipants: 'SetupParticipants',
+  /** `{ participantId }`, or nothing for a new one. */
+  setupParticipant: 'SetupParticipant',
+  setupTags: 'SetupTags',
+  setupChecklists: 'SetupChecklists',
+  /** `{ stationType }`, and `templateId` when that type has a list. */
+  setupChecklist: 'SetupChecklist',
   importParticipants: 'ImportParticipants',
   course: 'Course',
   /** `{ email, password }`, as far as they are known. */

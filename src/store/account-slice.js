@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const initialState = { user: null, eventId: null, eventsListedAt: null };
+const initialState = { user: null, eventId: null, eventsListedAt: null, directory: null };
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -9,12 +9,16 @@ export const accountSlice = createSlice({
     userKnown: (state, { payload: user }) => ({ ...state, user }),
     eventOpened: (state, { payload: eventId }) => ({ ...state, eventId }),
     eventsListed: (state, { payload: eventsListedAt }) => ({ ...state, eventsListedAt }),
+    directoryListed: (state, { payload: directory }) => ({ ...state, directory }),
     accountCleared: () => initialState,
   },
 });
 
-export const { userKnown, eventOpened, eventsListed, accountCleared } = accountSlice.actions;
+export const { userKnown, eventOpened, eventsListed, directoryListed, accountCleared } = accountSlice.actions;
 
 export const selectUser = (state) => state.account.user;
 export const selectEventId = (state) => state.account.eventId;
 export const selectIsCoordinator = (state) => state.account.user?.role === 'coordinator';
+
+/** `{ people, listedAt }`: the approved staff as a coordinator last fetched them, or null. */
+export const selectDirectory = (state) => state.account.directory;

@@ -1,5 +1,6 @@
 import { decideAccountChange } from '@staffetta/domain/accounts/account-changes';
 import { profileSchema, reasonSchema, roleSchema } from '@staffetta/domain/accounts/account-schemas';
+import { searchPeople, staffDirectory } from '@staffetta/domain/accounts/search-people';
 import { ApiError } from '@staffetta/server/http/api-error';
 import { parse } from '@staffetta/server/http/parse';
 
@@ -10,7 +11,11 @@ const CHANGES = { approve: roleSchema, reject: reasonSchema, suspend: null, rest
 export function userRoutes(app, { tables, sessions, logs }) {
   const withStatus = (status) => tables.all('account').filter((user) => !status || user.status === status);
 
-  app.get('/users', onlyFor('admin'), ({ query }, response) => response.json({ users: withStatus(query.status) }));
+  app.get('/users', onlyFor('admin', 'coordinator'), ({ query, user }, response) => {
+    const accounts = withStatus(query.status);
+
+    response.json({ users: user.role === 'admin' ? accounts : searchPeople(staffDirectory(accounts)) });
+  });
 
   app.get('/me', ({ user }, response) => response.json({ user: tables.get('account', user.id), erasureRequest: null }));
 

@@ -67,10 +67,9 @@ function readLink(link) {
   }
 }
 
-/**
- * Reads decimal degrees, degrees with minutes and seconds, or a link to a map. Gives `{ place }`, or `{ code }` with
- * required, not_coordinates, link_without_position or off_the_globe.
- */
+export const PLACE_FAULTS = ['required', 'not_coordinates', 'link_without_position', 'off_the_globe'];
+
+/** Reads decimal degrees, degrees with minutes and seconds, or a link to a map. Gives `{ place }` or `{ code }`. */
 export function readPastedPlace(text) {
   if (!text.trim()) return { code: 'required' };
 

@@ -9,9 +9,10 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
+import { NewEventButton } from '#src/screens/setup/event/new-event-prompts.jsx';
 import { SyncBanner } from '#src/screens/sync/sync-banner.jsx';
 import { useWorkspace } from '#src/session/session-context.js';
-import { selectUser } from '#src/store/account-slice.js';
+import { selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectEvents } from '#src/store/view.js';
 import { toast } from '#src/toast/toast.js';
@@ -27,6 +28,7 @@ export function EventsScreen({ navigation }) {
   const settingsAction = useSettingsAction();
   const events = useSelector(selectEvents, shallowEqual);
   const fullName = useSelector((state) => selectUser(state).fullName);
+  const isCoordinator = useSelector(selectIsCoordinator);
   const listedAt = useSelector((state) => state.account.eventsListedAt);
   const failure = useSelector((state) => selectLink(state).failure);
 
@@ -39,6 +41,8 @@ export function EventsScreen({ navigation }) {
       return services.lifecycle.subscribe((inFront) => inFront && sync.refresh());
     }, [workspace]),
   );
+
+  const hasNone = !!listedAt && events.length === 0;
 
   function open({ id }) {
     try {
@@ -53,6 +57,7 @@ export function EventsScreen({ navigation }) {
     <Screen
       actions={[settingsAction]}
       banners={listedAt ? <SyncBanner /> : null}
+      footer={isCoordinator && !hasNone ? <NewEventButton variant="outline" /> : null}
       subtitle={fullName}
       title={t('events.title')}
     >

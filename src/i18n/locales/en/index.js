@@ -14,3 +14,4 @@ export * from './privacy.js';
 export * from './admin.js';
 export * from './logs.js';
 export * from './files.js';
+export * from './setup.js';

@@ -8,6 +8,7 @@ import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { MapTile } from '#src/screens/map/map-tile.jsx';
 import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
+import { SetupTile } from '#src/screens/setup/setup-tile.jsx';
 import { SyncTile } from '#src/screens/sync/sync-tile.jsx';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectEvent } from '#src/store/view.js';
@@ -59,6 +60,7 @@ export function HomeScreen({ navigation }) {
         <MapTile />
         <SyncTile />
         {isCoordinator ? <ReviewsTile /> : null}
+        {isCoordinator ? <SetupTile status={event.status} /> : null}
       </TileGrid>
       <DownloadCard />
       <UnfinishedRecords />

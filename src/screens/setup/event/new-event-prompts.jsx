@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { ROUTES } from '#src/navigation/routes.js';
+
+import { useDirectoryRefresh } from '../staff/use-directory-refresh.js';
+
+export function NewEventButton({ variant }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  // Here already, so that an event made with no signal can be staffed too.
+  useDirectoryRefresh();
+
+  return (
+    <Button
+      icon="plus"
+      title={t('setup.event.new')}
+      variant={variant}
+      onPress={() => navigation.navigate(ROUTES.newEvent)}
+    />
+  );
+}
+
+export function FirstEvent({ refresh }) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState icon="calendar-plus" message={t('setup.event.firstHint')} title={t('setup.event.first')}>
+      <NewEventButton />
+      <Button size="compact" variant="text" {...refresh} />
+    </EmptyState>
+  );
+}

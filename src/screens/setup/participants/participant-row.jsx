@@ -1,0 +1,24 @@
+import { dotted } from '@staffetta/domain/records/describe';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BibPlate } from '#src/components/bib-plate.jsx';
+import { Card } from '#src/components/card.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+
+export const ParticipantRow = memo(function ParticipantRow({ onOpen, participant }) {
+  const { t } = useTranslation();
+
+  const { bib, birthYear, id, name, nfcUid, sex } = participant;
+
+  return (
+    <Card padding={0}>
+      <ListRow
+        leading={<BibPlate bib={bib} />}
+        subtitle={dotted([sex, birthYear, nfcUid && t('setup.participants.tagged')])}
+        title={name}
+        onPress={onOpen ? () => onOpen(id) : undefined}
+      />
+    </Card>
+  );
+});

@@ -1,0 +1,68 @@
+import { inBibOrder } from '@staffetta/domain/participants/bib-order';
+import { searchRoster } from '@staffetta/domain/participants/roster-search';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+
+import { Button } from '#src/components/button.jsx';
+import { EmptyState } from '#src/components/empty-state.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { useRoster } from '#src/components/participants/use-roster.js';
+import { Screen } from '#src/components/screen.jsx';
+import { SearchField } from '#src/components/search-field.jsx';
+import { Caption } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { ROUTES } from '#src/navigation/routes.js';
+
+import { counted } from '../hub/steps.js';
+import { ParticipantRow } from './participant-row.jsx';
+
+const MOST_FOUND = 30;
+
+export function ParticipantsScreen({ event, navigation }) {
+  const { format, t } = useWords();
+  const roster = useRoster();
+  const [query, setQuery] = useState('');
+  const sought = useDeferredValue(query.trim());
+  const everyone = useMemo(() => inBibOrder(roster), [roster]);
+  const found = useMemo(() => (sought ? searchRoster(roster, sought, MOST_FOUND) : null), [roster, sought]);
+  const open = useCallback(
+    (participantId) => navigation.navigate(ROUTES.setupParticipant, { participantId }),
+    [navigation],
+  );
+
+  const isEmpty = roster.length === 0;
+  const list = {
+    data: found ?? everyone,
+    // By position, so that a new search rewords the rows on show instead of replacing them.
+    keyExtractor: (_participant, index) => String(index),
+    renderItem: ({ item }) => <ParticipantRow participant={item} onOpen={open} />,
+    ListEmptyComponent: <EmptyState icon="magnify" message={t('common.noResultsHint')} title={t('common.noResults')} />,
+    ListFooterComponent:
+      found?.length === MOST_FOUND ? <Caption align="center">{t('rosterSearch.more')}</Caption> : null,
+    windowSize: 7,
+  };
+
+  return (
+    <Screen
+      footer={
+        <Row align="stretch" gap={2.5}>
+          <Button icon="plus" title={t('common.add')} variant="outline" onPress={() => open()} />
+          <Button
+            grow
+            title={t('setup.participants.import')}
+            onPress={() => navigation.navigate(ROUTES.importParticipants)}
+          />
+        </Row>
+      }
+      gap={2}
+      list={isEmpty ? null : list}
+      subtitle={isEmpty ? event.name : t('setup.participants.count', counted(roster.length, format))}
+      title={t('setup.participants.title')}
+    >
+      {isEmpty ? (
+        <EmptyState icon="run" message={t('setup.participants.noneHint')} title={t('setup.participants.none')} />
+      ) : (
+        <SearchField placeholder={t('rosterSearch.prompt')} value={query} onChangeText={setQuery} />
+      )}
+    </Screen>
+  );
+}

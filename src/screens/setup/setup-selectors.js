@@ -1,0 +1,42 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { readinessOf } from '@staffetta/domain/setup/readiness';
+
+import { selectDirectory, selectEventId, selectUser } from '#src/store/account-slice.js';
+import { selectRow, selectRows, selectTable } from '#src/store/view.js';
+
+const rowsOf = (entity) => (state) => selectRows(state, entity);
+const tableOf = (entity) => (state) => selectTable(state, entity);
+
+const collator = new Intl.Collator('it', { numeric: true });
+const sortedBy = (field) => (rows) => [...rows].sort((a, b) => collator.compare(a[field] ?? '', b[field] ?? ''));
+
+export const selectStations = createSelector([rowsOf('station')], sortedBy('name'));
+export const selectVehicles = createSelector([rowsOf('vehicle')], sortedBy('callSign'));
+export const selectTemplates = rowsOf('checklistTemplate');
+export const selectCourse = (state) => selectRow(state, 'course', selectEventId(state));
+
+/** Each assignment with its `fullName`, `profession`, `role`, `station` and `vehicle`, as far as they are known. */
+export const selectTeam = createSelector(
+  [rowsOf('assignment'), tableOf('person'), tableOf('station'), tableOf('vehicle'), selectDirectory, selectUser],
+  (assignments, people, stations, vehicles, directory, user) => {
+    // Someone assigned with no signal has no `person` row until the server answers.
+    const accounts = new Map([...(directory?.people ?? []), user].map((account) => [account.id, account]));
+    const members = assignments.map((assignment) => {
+      const { stationId, userId, vehicleId } = assignment;
+      const { fullName, profession, role } = { ...accounts.get(userId), ...people.get(userId) };
+      const post = { station: stations.get(stationId), vehicle: vehicles.get(vehicleId) };
+
+      return { ...assignment, ...post, fullName, profession, role };
+    });
+
+    return sortedBy('fullName')(members);
+  },
+);
+
+export const selectReadiness = createSelector(
+  [selectCourse, rowsOf('participant'), selectStations, selectTeam, selectTemplates, selectVehicles],
+  (course, participants, stations, team, templates, vehicles) =>
+    readinessOf({ course, participants, stations, team, templates, vehicles }),
+);
+
+export const stepsIn = (readiness, state) => Object.keys(readiness).filter((step) => readiness[step].state === state);

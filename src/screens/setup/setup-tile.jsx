@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Tile } from '#src/components/tile.jsx';
+import { ROUTES } from '#src/navigation/routes.js';
+
+export function SetupTile({ status }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Tile
+      icon="tune-variant"
+      subtitle={t(status === 'planned' ? 'setup.tile.planned' : 'setup.tile.other')}
+      title={t('setup.title')}
+      tone={status === 'planned' ? 'warning' : 'primary'}
+      onPress={() => navigation.navigate(ROUTES.setup)}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { dotted } from '@staffetta/domain/records/describe';
+import { lacksPost } from '@staffetta/domain/setup/readiness';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { ListGroup } from '#src/components/list-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
+import { PROFESSION_ICONS } from '#src/components/map/map-icons.js';
+import { Notice } from '#src/components/notice.jsx';
+import { Screen } from '#src/components/screen.jsx';
+import { Section } from '#src/components/section.jsx';
+import { ROUTES } from '#src/navigation/routes.js';
+
+import { selectStations, selectTeam } from '../setup-selectors.js';
+import { describeProfession, nameOf } from './describe-staff.js';
+import { MemberSheet } from './member-sheet.jsx';
+
+/** Who still needs a post comes first. An active station shows even when empty, since that is a gap in the cover. */
+function groupsOf(team, stations, t) {
+  const group = (key, belongs) => ({ key, title: t(`setup.staff.group.${key}`), members: team.filter(belongs) });
+  const atStation = ({ active, id, name }) => ({
+    key: id,
+    title: name,
+    members: team.filter(({ stationId }) => stationId === id),
+    needsStaff: active,
+  });
+
+  return [
+    group('unposted', lacksPost),
+    ...stations.map(atStation),
+    group('crews', ({ station, vehicle }) => vehicle && !station),
+    group('coordination', ({ role, station, vehicle }) => role === 'coordinator' && !station && !vehicle),
+  ].filter(({ members, needsStaff }) => needsStaff || members.length > 0);
+}
+
+export function StaffScreen({ event, navigation }) {
+  const { t } = useTranslation();
+  const team = useSelector(selectTeam);
+  const stations = useSelector(selectStations);
+  const [edited, setEdited] = useState(null);
+
+  const add = (stationId) => navigation.navigate(ROUTES.setupAddStaff, { stationId });
+
+  const renderItem = ({ item: { key, members, title } }) => (
+    <Section title={title}>
+      <ListGroup>
+        {members.map((member) => (
+          <ListRow
+            key={member.id}
+            icon={PROFESSION_ICONS[member.profession] ?? 'account'}
+            subtitle={dotted([describeProfession(member, t), member.vehicle?.callSign])}
+            title={nameOf(member, t)}
+            tone={lacksPost(member) ? 'warning' : 'primary'}
+            onPress={() => setEdited(member)}
+          />
+        ))}
+        {members.length === 0 ? (
+          <ListRow
+            icon="account-plus-outline"
+            subtitle={t('setup.staff.nobodyHint')}
+            title={t('setup.staff.nobody')}
+            tone="neutral"
+            onPress={() => add(key)}
+          />
+        ) : null}
+      </ListGroup>
+    </Section>
+  );
+
+  return (
+    <>
+      <Screen
+        footer={<Button icon="account-plus-outline" title={t('setup.staff.add')} onPress={() => add()} />}
+        gap={4}
+        list={{ data: groupsOf(team, stations, t), renderItem }}
+        subtitle={dotted([event.name, t('setup.hub.staff', { count: team.length })])}
+        title={t('setup.staff.title')}
+      >
+        {team.length > 1 ? null : <Notice message={t('setup.staff.aloneHint')} title={t('setup.staff.alone')} />}
+      </Screen>
+      {edited ? <MemberSheet member={edited} team={team} onClose={() => setEdited(null)} /> : null}
+    </>
+  );
+}
