@@ -1,11 +1,14 @@
+import { EmptyState } from '#src/components/empty-state.jsx';
 import { OptionList } from '#src/components/option-sheet.jsx';
 import { ServerAnswer } from '#src/components/server-answer.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 
-/** An `OptionSheet` over `optionsOf(data)` of a server query. `onPick` gets the whole option. */
-export function ServerOptionSheet({ onClose, onPick, optionsOf, query, searchPlaceholder, value, ...sheet }) {
+/** An `OptionSheet` over a query's `optionsOf(data)`. `onPick` gets the whole option; `empty` words a lack of any. */
+export function ServerOptionSheet({ empty, onClose, onPick, optionsOf, query, searchPlaceholder, value, ...sheet }) {
   function list(data) {
     const options = optionsOf(data);
+
+    if (options.length === 0) return <EmptyState {...empty} />;
 
     function pick(picked) {
       onClose();

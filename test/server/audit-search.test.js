@@ -68,6 +68,13 @@ describe('searching the audit trail', () => {
     assert.deepEqual(await actions({ actorId: people[0].id }), ['intervention.close', 'user.signIn']);
   });
 
+  it('gives one entry by its position, the newest too', async () => {
+    const [newest] = await search({});
+    const { body } = await auditor.get('/audit', { cursor: newest.position + 1, limit: 1 });
+
+    assert.deepEqual(body.entries, [newest]);
+  });
+
   it('filters by action, subject and dates, alone and together', async () => {
     const day = { from: '2027-06-14T00:00:00Z', to: '2027-06-15T00:00:00Z' };
 

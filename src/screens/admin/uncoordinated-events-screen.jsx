@@ -58,9 +58,14 @@ export function UncoordinatedEventsScreen() {
       />
       {chosen ? (
         <ServerOptionSheet
+          empty={{
+            icon: 'account-off-outline',
+            message: t('admin.verbs.appoint.noneHint'),
+            title: t('admin.verbs.appoint.none'),
+          }}
           optionsOf={coordinatorsAmong}
           query={accounts}
-          subtitle={t('admin.verbs.appoint.hint')}
+          subtitle={chosen.name}
           title={t('admin.verbs.appoint.title')}
           onClose={() => setChosen(null)}
           onPick={appoint}

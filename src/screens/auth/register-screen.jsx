@@ -47,7 +47,12 @@ export function RegisterScreen({ navigation, route }) {
       <Text tone="secondary">{t('auth.register.intro')}</Text>
       <NameField control={control} {...leadingTo(form, 'email')} />
       <EmailField control={control} {...leadingTo(form, 'password')} />
-      <NewPasswordField control={control} label={t('auth.password')} name="password" />
+      <NewPasswordField
+        control={control}
+        label={t('auth.password')}
+        name="password"
+        {...(route.params?.password && { hint: t('auth.register.samePassword') })}
+      />
       <FormChoice
         columns={2}
         control={control}

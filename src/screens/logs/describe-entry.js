@@ -1,15 +1,10 @@
 import { dotted } from '@staffetta/domain/records/describe';
 
+import { iconOfEntity } from '#src/screens/sync/item-words.js';
+
 const ICONS = {
   user: 'account-outline',
   erasureRequest: 'account-remove-outline',
-  intervention: 'clipboard-text-outline',
-  review: 'clipboard-check-outline',
-  event: 'calendar-outline',
-  station: 'tent',
-  vehicle: 'ambulance',
-  assignment: 'account-group-outline',
-  participant: 'run',
   accessLog: 'eye-outline',
 };
 
@@ -36,7 +31,7 @@ function lookOf({ action, entity }, isRefusal) {
   if (isRefusal) return { icon: 'cancel', tone: 'danger' };
   if (action === 'participant.readHistory') return { icon: 'lock-open-alert-outline', tone: 'warning' };
 
-  return { icon: ICONS[entity] ?? 'text-box-outline', tone: 'primary' };
+  return { icon: ICONS[entity] ?? iconOfEntity(entity) ?? 'text-box-outline', tone: 'primary' };
 }
 
 /** An audit entry as `{ action, actor, subject, icon, tone }`. The subject is empty when nothing names it. */

@@ -22,7 +22,7 @@ const ICONS = {
 
 const NamesSheet = (props) => <ServerOptionSheet query={useLogNamesQuery()} {...props} />;
 
-export function LogFilters({ choices, onChange, search }) {
+export function LogFilters({ choices, empty, onChange, search }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(null);
 
@@ -69,7 +69,12 @@ export function LogFilters({ choices, onChange, search }) {
       ) : null}
       {open === 'dates' ? <DatesSheet {...sheet} /> : null}
       {choices[open] ? (
-        <NamesSheet optionsOf={(known) => choices[open](t, known)} title={t(`logs.filters.${open}`)} {...sheet} />
+        <NamesSheet
+          empty={empty}
+          optionsOf={(known) => choices[open](t, known)}
+          title={t(`logs.filters.${open}`)}
+          {...sheet}
+        />
       ) : null}
     </>
   );

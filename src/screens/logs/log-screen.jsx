@@ -65,7 +65,7 @@ export function LogScreen({ choices, empty, onSearch, renderEntry, search, title
       rowsOf={() => rows}
       title={title}
     >
-      <LogFilters choices={choices} search={search} onChange={onSearch} />
+      <LogFilters choices={choices} empty={empty} search={search} onChange={onSearch} />
     </ServerListScreen>
   );
 }

@@ -45,6 +45,8 @@ const ENTITIES = {
   },
 };
 
+export const iconOfEntity = (entity) => ENTITIES[entity]?.icon;
+
 // An item held for review was refused, so its payload can be anything.
 const isReadable = ([field, value]) =>
   field === 'patientKind' ? PATIENT_KINDS.includes(value) : typeof value === 'string';

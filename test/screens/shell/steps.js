@@ -51,7 +51,7 @@ export function interceptable(server) {
       const response = await link.answer(config);
 
       if (!response) return server.adapter(config);
-      if (response.status < 400) return { ...response, config };
+      if (config.validateStatus(response.status)) return { ...response, config };
 
       throw new AxiosError('Refused', AxiosError.ERR_BAD_RESPONSE, config, {}, response);
     },

@@ -130,7 +130,8 @@ export const admin = {
     },
     appoint: {
       title: 'Appoint a coordinator',
-      hint: 'Active accounts with that role',
+      none: 'No active coordinator',
+      noneHint: 'First give someone that role, under Users.',
       question: 'Appoint {{name}}?',
       message: 'They will run {{event}} and see all its records.',
       confirm: 'Appoint',

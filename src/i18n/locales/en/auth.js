@@ -22,6 +22,7 @@ export const auth = {
     licenceHint: 'Add the board or province that holds it.',
     licenceMissing: 'Doctors and nurses must give their licence number.',
     send: 'Send the request',
+    samePassword: 'To ask again with the same e-mail, keep this password.',
     again: 'Correct it and ask again',
   },
 

@@ -130,7 +130,8 @@ export const admin = {
     },
     appoint: {
       title: 'Nomina un coordinatore',
-      hint: 'Account attivi con questo ruolo',
+      none: 'Nessun coordinatore attivo',
+      noneHint: 'Prima assegna il ruolo a qualcuno, dalla sezione Utenti.',
       question: 'Nominare {{name}}?',
       message: 'Coordinerà «{{event}}» e ne vedrà tutte le schede.',
       confirm: 'Nomina',

@@ -22,6 +22,7 @@ export const auth = {
     licenceHint: 'Indica anche l’ordine o la provincia.',
     licenceMissing: 'Medici e infermieri devono indicare il numero di iscrizione.',
     send: 'Invia la richiesta',
+    samePassword: 'Per usare la stessa e-mail, lascia questa password.',
     again: 'Correggi e invia di nuovo',
   },
 
