@@ -2,7 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 
 /**
  * How far each event has been pulled: `{ cursor, syncedAt, download, keepFrom }`. `syncedAt` is when the phone last had
- * everything. Until the last page, `download` is `{ received, remaining }` and `keepFrom` holds a reset's page marks.
+ * everything. Until the last page, `download` is `{ received, remaining }`, `keepFrom` holds a reset's page marks,
+ * and `restored` says that the reset follows a restore of the database.
  */
 export const cursorsSlice = createSlice({
   name: 'cursors',

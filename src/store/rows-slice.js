@@ -29,6 +29,12 @@ export function nextPageNumber(rows, eventId, entity) {
   return last ? numberOf(last) + 1 : 0;
 }
 
+/** The rows that a reset is replacing, as they were before it named any of them again. */
+export const rowsBefore = (rows, eventId, entity, firstPage) =>
+  pageNames(rows, eventId, entity)
+    .filter((name) => numberOf(name) < firstPage)
+    .flatMap((name) => Object.values(rows[name]));
+
 export const heldEventIds = (rows) => [
   ...new Set(Object.keys(rows).flatMap((name) => (name.includes('/event/') ? name.split('/', 1) : []))),
 ];

@@ -2,6 +2,7 @@ import { FULL_LOAD_BYTES, LEAST_LOAD_BYTES } from '@staffetta/domain/sync/reques
 
 import { linkChanged } from '#src/store/link-slice.js';
 import { heardConfirmed, selectHeard } from '#src/store/live-slice.js';
+import { verdictsReceived } from '#src/store/outbox-slice.js';
 
 import { packBatch } from './batch.js';
 import { postBatch } from './post-batch.js';
@@ -19,11 +20,13 @@ const clockSkew = (from, to, serverTime) => Math.max(0, from - serverTime) + Mat
 export function createExchange(workspace) {
   const { store, services } = workspace;
   let loadBytes = FULL_LOAD_BYTES;
+  let pushFirst = false;
 
   return async function exchange(eventId, items) {
     const state = store.getState();
     const cursor = state.cursors[eventId]?.cursor ?? null;
-    const pull = { eventId, cursor, maxBytes: Math.max(LEAST_LOAD_BYTES, loadBytes) };
+    const maxBytes = Math.max(LEAST_LOAD_BYTES, loadBytes);
+    const pull = pushFirst && items.length > 0 ? null : { eventId, cursor, maxBytes };
     const batch = packBatch(items, { pull }, loadBytes);
     const startedAt = services.clock.now();
     let answer;
@@ -34,7 +37,9 @@ export function createExchange(workspace) {
       const divisible = batch.items.length > 1;
 
       if (failure.code === 'timeout' || failure.status === 413) {
-        loadBytes = Math.ceil((divisible ? batch.body.length : Math.max(LEAST_LOAD_BYTES, loadBytes)) / 2);
+        loadBytes = Math.ceil((divisible ? batch.body.length : maxBytes) / 2);
+        // One row too large for this link, such as a long course, must not keep the records on the phone.
+        pushFirst ||= failure.code === 'timeout' && maxBytes === LEAST_LOAD_BYTES;
       }
 
       if (failure.status === 413 && divisible) return exchange(eventId, batch.items);
@@ -44,6 +49,14 @@ export function createExchange(workspace) {
     const endedAt = services.clock.now();
 
     if (endedAt - startedAt < QUICK_MS) loadBytes = Math.min(FULL_LOAD_BYTES, loadBytes * 2);
+
+    if (!pull) {
+      workspace.commit(verdictsReceived({ results: answer.results, confirmed: [] }));
+
+      return true;
+    }
+
+    pushFirst = false;
     storeAnswer(workspace, { eventId, items: batch.items, acceptedBefore: acceptedItems(state, eventId) }, answer);
     if (!answer.more) store.dispatch(heardConfirmed(selectHeard(state, eventId)));
     store.dispatch(linkChanged({ clockSkewMs: clockSkew(startedAt, endedAt, Date.parse(answer.serverTime)) }));

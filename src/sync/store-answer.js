@@ -3,8 +3,10 @@ import { presentRow, PULLED_ENTITIES } from '@staffetta/domain/sync/feed';
 import { eventIdOf } from '@staffetta/domain/sync/read-item';
 
 import { cursorMoved } from '#src/store/cursors-slice.js';
-import { verdictsReceived } from '#src/store/outbox-slice.js';
-import { nextPageNumber, rowsReceived } from '#src/store/rows-slice.js';
+import { itemQueued, verdictsReceived } from '#src/store/outbox-slice.js';
+import { nextPageNumber, rowsReceived, rowsReducer } from '#src/store/rows-slice.js';
+
+import { lostRecordItems } from './lost-records.js';
 
 /** The records that the answer left out because the phone's own items describe them. */
 function rebuiltRecords(items, { results, serverTime }, actorId) {
@@ -38,6 +40,7 @@ export function storeAnswer({ store, commit, services }, { eventId, items, accep
   const { rows, cursors, account } = store.getState();
   const { results, cursor, more, remaining } = answer;
   const position = cursors[eventId];
+  const restored = answer.restored ?? position?.restored;
 
   const replaced = position?.cursor ? answer.reset : PULLED_ENTITIES;
   const marks = Object.fromEntries(replaced.map((entity) => [entity, nextPageNumber(rows, eventId, entity)]));
@@ -45,14 +48,18 @@ export function storeAnswer({ store, commit, services }, { eventId, items, accep
   const changes = [...rebuiltRecords(items, answer, account.user.id), ...answer.changes];
 
   // The old cursor must not outlive its rows: were the change of station undone, the server would take it as good.
-  if (position?.cursor && replaced.length > 0) commit(cursorMoved({ eventId, cursor: null }));
+  if (position?.cursor && replaced.length > 0) commit(cursorMoved({ eventId, cursor: null, restored }));
 
-  commit(rowsReceived({ eventId, changes, keepFrom, last: !more }));
+  const page = rowsReceived({ eventId, changes, keepFrom, last: !more });
+  const lost = restored && !more ? lostRecordItems(store.getState(), rowsReducer(rows, page), page.payload) : [];
+
+  for (const item of lost) commit(itemQueued({ item }));
+  commit(page);
 
   const received = (replaced.length > 0 ? 0 : (position.download?.received ?? 0)) + answer.changes.length;
   const progress = more
     ? { keepFrom, download: { received, remaining } }
-    : { keepFrom: null, download: null, syncedAt: new Date(services.clock.now()).toISOString() };
+    : { keepFrom: null, download: null, restored: undefined, syncedAt: new Date(services.clock.now()).toISOString() };
 
   commit(cursorMoved({ eventId, cursor, ...progress }));
 

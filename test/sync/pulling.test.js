@@ -8,7 +8,7 @@ import { store } from '../support/bare-race.js';
 import { dumpData, restoreData } from '../support/database-copy.js';
 import { createTestPhone } from '../support/test-phone.js';
 import { startTestServer } from '../support/test-server.js';
-import { idsOf, killAfterWrites, notesOf, phonesAtARace, queueRecords } from './phones.js';
+import { closeRecord, idsOf, killAfterWrites, notesOf, phonesAtARace, queueRecords } from './phones.js';
 
 const { server, race, phoneOf } = await phonesAtARace();
 
@@ -114,4 +114,56 @@ it('finds a first assignment by itself while no event is open', async () => {
   await store(race.elena, race.assign(newcomer));
   await phone.wait(30_000);
   assert.deepEqual(idsOf(selectEvents(phone.state())), [race.eventId]);
+});
+
+it('sends again the records and amendments that a restored database has lost, wherever the app is killed', async (test) => {
+  for (const writes of [1, 4, Infinity]) {
+    let { url } = server;
+    const phone = createTestPhone(() => url);
+
+    await phone.launch();
+    await phone.signIn(race.giulia, race.eventId);
+
+    const [kept, amended] = [await closeRecord(phone), await closeRecord(phone)];
+    const database = await restoreData(await dumpData(server.pool));
+    const restored = await startTestServer({ env: { ...server.env, DATABASE_URL: database.url } });
+
+    test.after(() => restored.stop().then(database.drop));
+    await closeRecord(phone, { complaintNote: 'Rettifica persa' }, amended);
+
+    const lost = await closeRecord(phone, { complaintNote: 'Scheda persa' });
+
+    ({ url } = restored);
+    killAfterWrites(phone, writes);
+    await phone.sync();
+    await phone.launch();
+
+    const elena = restored.withToken(race.elena.accessToken);
+    const notesAt = async (id) => notesOf((await elena.get(`/interventions/${id}`)).body.revisions);
+
+    assert.deepEqual(await Promise.all([kept, amended, lost].map(notesAt)), [
+      [undefined],
+      [undefined, 'Rettifica persa'],
+      ['Scheda persa'],
+    ]);
+    assert.deepEqual(phone.state().outbox.entries, []);
+  }
+});
+
+it('sends its records without pulling once even the smallest page has timed out', async () => {
+  const phone = await phoneOf(race.giulia);
+  const ids = await queueRecords(phone, 1);
+
+  phone.link.faults = Array(6).fill('hang');
+  for (let tries = 0; tries < 7; tries += 1) await phone.sync();
+
+  assert.deepEqual(
+    phone.link.requests.slice(-3).map(({ body }) => [body.items.length, Boolean(body.pull)]),
+    [
+      [1, true],
+      [1, false],
+      [0, true],
+    ],
+  );
+  assert.deepEqual([idsOf(phone.rows('intervention')), phone.state().outbox.entries], [ids, []]);
 });

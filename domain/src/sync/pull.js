@@ -55,6 +55,7 @@ export async function answerPull({ eventId, cursor, maxBytes }, { user, rebuilda
     cursor: writeCursor({ seq, floor, head, stamp, scope }),
     more,
     reset,
+    ...(!genuine && readCursor(cursor)?.head > 0 && { restored: true }),
     ...(more && { remaining: await feed.countUnread({ eventId, seq, floor, groups }) }),
   };
 }
