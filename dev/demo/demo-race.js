@@ -5,6 +5,7 @@ import { v4 } from 'react-native-uuid/dist/v4.js';
 import { stageRace } from '../stage-race.js';
 import { caseItems } from './case-items.js';
 import { demoCourseForm } from './course.js';
+import { stageDuty } from './duty.js';
 import { EVERYDAY_CASES } from './everyday-cases.js';
 import { startList } from './participants.js';
 import { PEOPLE } from './people.js';
@@ -31,6 +32,8 @@ export async function stageDemoRace(services, api, now) {
   for (const record of [...EVERYDAY_CASES, ...SERIOUS_CASES]) {
     await race.people[record.by].api.send(caseItems(race, record, { now, newId }));
   }
+
+  await stageDuty(race, { newId });
 
   return race;
 }

@@ -1,16 +1,20 @@
 import { CONSOLE_ROLES } from '@staffetta/domain/accounts/roles';
 
 import { adminScreens, consoleScreens } from '#src/screens/admin/screens.js';
+import { alertScreens } from '#src/screens/alerts/screens.js';
 import { authScreens } from '#src/screens/auth/screens.js';
+import { checklistScreens } from '#src/screens/checklists/screens.js';
 import { editorScreens } from '#src/screens/editor/screens.js';
 import { eventScreens } from '#src/screens/events/screens.js';
 import { fileScreens } from '#src/screens/files/screens.js';
 import { interventionScreens } from '#src/screens/interventions/screens.js';
 import { logScreens } from '#src/screens/logs/screens.js';
 import { mapScreens } from '#src/screens/map/screens.js';
+import { participantScreens } from '#src/screens/participants/screens.js';
 import { reviewScreens } from '#src/screens/review/screens.js';
 import { settingsScreens } from '#src/screens/settings/screens.js';
 import { setupScreens } from '#src/screens/setup/screens.js';
+import { coverageScreens, shiftScreens } from '#src/screens/shifts/screens.js';
 import { syncScreens } from '#src/screens/sync/screens.js';
 import { selectUser } from '#src/store/account-slice.js';
 import { selectEvent } from '#src/store/view.js';
@@ -20,8 +24,18 @@ import { ROUTES } from './routes.js';
 export const SIGNED_OUT_SCREENS = { ...authScreens };
 
 const everyone = { ...settingsScreens, ...syncScreens };
-const operator = { ...everyone, ...eventScreens, ...editorScreens, ...interventionScreens, ...mapScreens };
-const coordinator = { ...operator, ...reviewScreens, ...setupScreens, ...fileScreens };
+const operator = {
+  ...everyone,
+  ...eventScreens,
+  ...editorScreens,
+  ...interventionScreens,
+  ...mapScreens,
+  ...shiftScreens,
+  ...checklistScreens,
+  ...participantScreens,
+  ...alertScreens,
+};
+const coordinator = { ...operator, ...reviewScreens, ...coverageScreens, ...setupScreens, ...fileScreens };
 const auditor = { ...everyone, ...consoleScreens, ...logScreens };
 const admin = { ...auditor, ...adminScreens };
 

@@ -1,12 +1,34 @@
 import { useState } from 'react';
 
 import { FrameContext } from '#src/components/frame/frame-context.js';
+import { AlertBanners } from '#src/screens/alerts/alert-banners.jsx';
+import { AlertButton } from '#src/screens/alerts/alert-button.jsx';
+import { SuspendedEventBanners, SuspensionBanner } from '#src/screens/alerts/suspension-banner.jsx';
+import { IncompleteBanner } from '#src/screens/checklists/incomplete-banner.jsx';
 import { SyncBanner } from '#src/screens/sync/sync-banner.jsx';
 
 import { ROUTES } from './routes.js';
 
-const OUTSIDE_EVENT = { banners: null, headerAction: null };
-const INSIDE_EVENT = { banners: <SyncBanner />, headerAction: null };
+const OUTSIDE_EVENT = {
+  banners: (
+    <>
+      <SuspendedEventBanners />
+      <IncompleteBanner />
+    </>
+  ),
+  headerAction: null,
+};
+const INSIDE_EVENT = {
+  banners: (
+    <>
+      <SuspensionBanner />
+      <AlertBanners />
+      <IncompleteBanner />
+      <SyncBanner />
+    </>
+  ),
+  headerAction: <AlertButton />,
+};
 
 function isInsideEvent(navigation, route) {
   const { routes } = navigation.getState();

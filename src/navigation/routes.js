@@ -4,10 +4,19 @@ export const ROUTES = {
   home: 'Home',
   settings: 'Settings',
   sync: 'Sync',
-  /** `{ recordId }`, or nothing for a new record. */
+  /** `{ recordId }`; for a new record, `{ participant }` or nothing. */
   editor: 'Editor',
   /** `{ alertId }` to centre on, or nothing for the whole event. */
   map: 'Map',
+  alerts: 'Alerts',
+  /** `{ alertId }` */
+  alert: 'Alert',
+  clock: 'Clock',
+  coverage: 'Coverage',
+  checklistRun: 'ChecklistRun',
+  scan: 'Scan',
+  /** `{ participant }`, and a `reasonCategory` to start with. */
+  history: 'History',
   records: 'Records',
   /** `{ recordId }` */
   record: 'Record',

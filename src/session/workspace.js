@@ -13,6 +13,7 @@ import { createSyncRunner } from '#src/sync/runner.js';
 
 import { createHttp, RequestFailure } from './http.js';
 import { openDisk } from './open-disk.js';
+import { createOpenHistories } from './open-histories.js';
 import { createTokens } from './tokens.js';
 
 /** Leaves only the work that the server lacks or has yet to decide. Cursors go first: none may outlive its rows. */
@@ -76,6 +77,7 @@ export async function openWorkspace(services, { userId, accessToken, onRevoked }
       closed = true;
       workspace.sync.stop();
       workspace.realtime.stop();
+      workspace.histories.stop();
       tokens.close();
       store.dispatch(serverApi.util.resetApiState());
     },
@@ -85,6 +87,7 @@ export async function openWorkspace(services, { userId, accessToken, onRevoked }
 
   workspace.sync = createSyncRunner(workspace);
   workspace.realtime = createRealtime(workspace);
+  workspace.histories = createOpenHistories(workspace);
 
   return workspace;
 }

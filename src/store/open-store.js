@@ -3,10 +3,12 @@ import { persistReducer, persistStore } from 'redux-persist';
 
 import { accountSlice } from './account-slice.js';
 import { serverApi } from './api/server-api.js';
+import { checklistsSlice } from './checklists-slice.js';
 import { cursorsSlice } from './cursors-slice.js';
 import { linkSlice } from './link-slice.js';
 import { liveSlice } from './live-slice.js';
 import { outboxSlice } from './outbox-slice.js';
+import { pagerSlice } from './pager-slice.js';
 import { rowsReducer } from './rows-slice.js';
 import { openSliceStorage, StorageFailure } from './slice-storage.js';
 
@@ -14,8 +16,10 @@ export const STORE_FORMAT = 1;
 
 const PERSISTED = {
   account: accountSlice.reducer,
+  checklists: checklistsSlice.reducer,
   cursors: cursorsSlice.reducer,
   outbox: outboxSlice.reducer,
+  pager: pagerSlice.reducer,
   rows: rowsReducer,
 };
 

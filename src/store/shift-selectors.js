@@ -2,7 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { inOrderMade } from '@staffetta/domain/shifts/duty';
 
 import { selectUser } from './account-slice.js';
-import { selectRows } from './view.js';
+import { selectOwnAssignment, selectRow, selectRows } from './view.js';
+
+export const selectOwnStation = (state) => selectRow(state, 'station', selectOwnAssignment(state)?.stationId);
 
 const ownRows = (entity) =>
   createSelector(

@@ -25,7 +25,10 @@ export function participantRoutes(app, { tables, logs, now }) {
 
     requireAssignment(tables, user, participant.eventId);
     logs.audit({ actorId: user.id, action: 'participant.readCare', entityId: participant.id });
-    response.json({ visits: latestFirst(records.filter((record) => isCareOf(record, participant)).map(visitOf)) });
+    response.json({
+      at: now(),
+      visits: latestFirst(records.filter((record) => isCareOf(record, participant)).map(visitOf)),
+    });
   });
 
   app.post('/access-logs', ({ body, user }, response) => {

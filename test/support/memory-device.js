@@ -23,6 +23,7 @@ export function createManualClock(start = Date.now()) {
 
   return {
     now: () => offset + elapsed,
+    steady: () => elapsed,
     set: (time) => (offset = new Date(time).getTime() - elapsed),
 
     after(ms, task) {

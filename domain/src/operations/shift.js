@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { byServerClock } from '../alerts/server-time.js';
 import { wasSuspendedAt } from '../alerts/suspension.js';
 import { instant, latitude, longitude, text, uuid, withoutNulls } from '../fields.js';
 import { isLocated } from '../geo.js';
@@ -62,10 +61,7 @@ const create = {
     const { at, eventId, kind } = item.payload;
 
     if (isStored(item, context)) return clash('id_reused');
-
-    if (kind === 'in' && wasSuspendedAt(context.ledger, eventId, byServerClock(at, context))) {
-      return clash('event_suspended');
-    }
+    if (kind === 'in' && wasSuspendedAt(context.ledger, eventId, at)) return clash('event_suspended');
 
     return requireReferences(item.payload, ['station'], context);
   },

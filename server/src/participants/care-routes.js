@@ -12,7 +12,7 @@ import { loadRows } from '#server/sync/row-queries.js';
 import { findPossibleCare } from './queries.js';
 
 export function careRoutes(context) {
-  const { pool, keyring } = context;
+  const { pool, keyring, clock } = context;
   const store = { db: pool, keyring };
 
   return Router().get('/participants/:id/care', requireRole(...FIELD_ROLES), async ({ params, user }, response) => {
@@ -27,6 +27,6 @@ export function careRoutes(context) {
     const visits = latestFirst(records.filter((record) => isCareOf(record, participant)).map(visitOf));
 
     await auditAlone(context, { actorId: user.id, action: 'participant.readCare', entityId: participant.id });
-    response.json({ visits });
+    response.json({ at: new Date(clock.now()).toISOString(), visits });
   });
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TapShield } from '#src/components/frame/tap-shield.jsx';
 import { useSharedState } from '#src/hooks/shared-state.js';
+import { AlertOffer } from '#src/screens/alerts/alert-offer.jsx';
 import { dismissToast } from '#src/toast/toast.js';
 
 import { EditorContext } from './editor-context.js';
@@ -13,8 +14,8 @@ import { useEndings } from './use-endings.js';
 import { useOpenEditor } from './use-open-editor.js';
 import { usePlace } from './use-place.js';
 
-function Editor({ recordId }) {
-  const editor = useOpenEditor(recordId);
+function Editor({ participant, recordId }) {
+  const editor = useOpenEditor(recordId, participant);
   const readingRef = useRef(null);
   const endings = useEndings(editor, readingRef);
   const place = usePlace(editor.record);
@@ -36,10 +37,11 @@ function Editor({ recordId }) {
       ) : null}
       <TapShield key={entry?.list} />
       <EditorSheets place={place} onDiscard={endings.discard} />
+      <AlertOffer />
     </EditorContext>
   );
 }
 
-export const EditorScreen = ({ route }) => <Editor key={route.params?.recordId} recordId={route.params?.recordId} />;
+export const EditorScreen = ({ route }) => <Editor key={route.params?.recordId} {...route.params} />;
 
 const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -8,6 +8,7 @@ import { useWorkspace } from '#src/session/session-context.js';
 
 import { createEditor } from './create-editor.js';
 import { toFormErrors } from './form-errors.js';
+import { listedPatient } from './patient/patient-fields.js';
 
 // The form is submitted only to close or amend: a draft may lack anything.
 function closingResolver(values, { mode }) {
@@ -24,12 +25,13 @@ const startingValues = ({ content, typing }) => ({
   tier: Math.max(content.tier, typing?.reading ? 2 : 1),
 });
 
-export function useOpenEditor(recordId) {
+/** A new record starts with `participant` as its patient, when one is given. */
+export function useOpenEditor(recordId, participant) {
   const workspace = useWorkspace();
   const [record] = useState(() => openRecord(workspace, recordId));
   const form = useForm({
     context: record,
-    defaultValues: startingValues(record),
+    defaultValues: { ...startingValues(record), ...(participant && listedPatient(participant)) },
     resolver: closingResolver,
     shouldFocusError: false,
   });

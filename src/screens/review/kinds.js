@@ -1,3 +1,6 @@
+import { checklistIncomplete } from '#src/screens/checklists/incomplete-review.jsx';
+import { outOfZone, shiftUnlocated } from '#src/screens/shifts/shift-reviews.jsx';
+
 import { conflict } from './conflict/conflict.js';
 import { locationMissing } from './location-missing.jsx';
 import { refused } from './refused/refused.js';
@@ -13,7 +16,14 @@ import { unknownKind } from './unknown-kind.jsx';
  *
  * Components take the prop `review`.
  */
-const KINDS = { conflict, refused, location_missing: locationMissing };
+const KINDS = {
+  conflict,
+  refused,
+  checklist_incomplete: checklistIncomplete,
+  out_of_zone: outOfZone,
+  shift_unlocated: shiftUnlocated,
+  location_missing: locationMissing,
+};
 
 export const kindOf = (review) => KINDS[review.kind] ?? unknownKind;
 

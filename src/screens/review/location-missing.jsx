@@ -6,6 +6,7 @@ import { OriginCard } from '#src/components/records/origin-card.jsx';
 import { RecordCard } from '#src/components/records/record-card.jsx';
 import { selectRow } from '#src/store/view.js';
 
+import { markAsSeen } from './mark-as-seen.js';
 import { patientOf } from './patient-of.js';
 
 const icon = 'map-marker-off-outline';
@@ -33,12 +34,5 @@ export const locationMissing = {
     subject: patientOf(rowOf('intervention', entityId), rowOf, words),
   }),
   Body,
-  decisions: (_review, t) => [
-    {
-      op: 'dismiss',
-      title: t('review.seen.action'),
-      hint: t('review.locationMissing.noteHint'),
-      done: t('review.seen.done'),
-    },
-  ],
+  decisions: markAsSeen('review.locationMissing.noteHint'),
 };

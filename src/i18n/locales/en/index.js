@@ -1,5 +1,6 @@
 export * from './common.js';
 export * from './interventions.js';
+export * from './alerts.js';
 export * from './auth.js';
 export * from './errors.js';
 export * from './events.js';
@@ -15,3 +16,6 @@ export * from './admin.js';
 export * from './logs.js';
 export * from './files.js';
 export * from './setup.js';
+export * from './shifts.js';
+export * from './checklists.js';
+export * from './participants.js';

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '#src/components/field.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
-import { Notice } from '#src/components/notice.jsx';
 import { describeInvalid } from '#src/forms/describe-invalid.js';
 import { FormSelect, FormText } from '#src/forms/form-fields.jsx';
 
@@ -15,7 +14,9 @@ import { AllergyNotice } from './allergy-notice.jsx';
 import { DrugByHand } from './drug-by-hand.jsx';
 import { DrugSearch } from './drug-search.jsx';
 import { EntryTime } from './entry-fields.jsx';
+import { DrugCautions, GivenSummary } from './given-notices.jsx';
 import { checkedOnLeaving } from './use-entry-form.js';
+import { useGivenDoses } from './use-given-doses.js';
 
 const DOSE_LENGTH = 10;
 
@@ -68,8 +69,11 @@ function Administration({ drug, form }) {
 }
 
 export function DrugFields({ form }) {
-  const { t } = useTranslation();
-  const [id, formularyId, byHand] = useWatch({ control: form.control, name: ['id', 'formularyId', 'byHand'] });
+  const [id, formularyId, byHand, atcCode] = useWatch({
+    control: form.control,
+    name: ['id', 'formularyId', 'byHand', 'atcCode'],
+  });
+  const given = useGivenDoses(id);
 
   const drug = formularyDrug(formularyId);
   const isByHand = byHand ?? (id != null && !drug);
@@ -81,9 +85,10 @@ export function DrugFields({ form }) {
 
   return (
     <>
+      <GivenSummary given={given} />
       <AllergyNotice />
       {isByHand ? <DrugByHand form={form} onChange={change} /> : <DrugSearch form={form} onChange={change} />}
-      {drug?.nsaid ? <Notice message={t('editor.medications.nsaid')} tone="warning" /> : null}
+      <DrugCautions atcCode={atcCode?.trim().toUpperCase() ?? ''} doses={given.doses} formularyId={formularyId} />
       {drug || isByHand ? <Administration drug={drug} form={form} /> : null}
     </>
   );

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '#src/components/card.jsx';
-import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { describeSexAndAge } from '#src/components/participants/describe-participant.js';
@@ -17,6 +16,7 @@ import { size, space } from '#src/theme/metrics.js';
 
 import { useEditor, useFields, usePatient } from '../editor-context.js';
 import { BibField } from './bib-field.jsx';
+import { PatientAction } from './patient-action.jsx';
 
 /** The card's two lines, or null while nothing is known of the patient. */
 function linesOf(
@@ -64,7 +64,7 @@ export function PatientCard() {
 
   return (
     <Card padding={1}>
-      <Row gap={2.5}>
+      <Row gap={0.5}>
         <BibField bib={patient.bib} roster={roster} />
         <Touchable
           aria-label={t('common.labelled', { label: t('record.field.patient'), value: dotted([title, subtitle]) })}
@@ -78,8 +78,8 @@ export function PatientCard() {
 
             <Caption numberOfLines={1}>{subtitle}</Caption>
           </Column>
-          {showsClass ? null : <Icon name="account-search-outline" tone={lines ? 'secondary' : 'primary'} />}
         </Touchable>
+        <PatientAction compact={showsClass} participant={patient.participant} />
         {showsClass ? (
           <Touchable style={styles.severity} onPress={() => showSheet('classes')}>
             <SeverityBadge severity={schwellnus} />
@@ -91,11 +91,10 @@ export function PatientCard() {
 }
 
 const styles = StyleSheet.create({
-  name: { alignItems: 'center', flex: 1, flexDirection: 'row', minHeight: size.control, paddingRight: space(2) },
+  name: { alignItems: 'center', flex: 1, flexDirection: 'row', minHeight: size.control, paddingLeft: space(2) },
   severity: {
     alignItems: 'center',
     justifyContent: 'center',
-    marginLeft: -space(3),
     minHeight: size.control,
     minWidth: size.control,
   },

@@ -6,9 +6,14 @@ import { Screen } from '#src/components/screen.jsx';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
+import { AlertsTile } from '#src/screens/alerts/alerts-tile.jsx';
+import { RingRow } from '#src/screens/alerts/ring-row.jsx';
+import { ChecklistTile } from '#src/screens/checklists/checklist-tile.jsx';
 import { MapTile } from '#src/screens/map/map-tile.jsx';
+import { ScanTile } from '#src/screens/participants/scan/scan-tile.jsx';
 import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
 import { SetupTile } from '#src/screens/setup/setup-tile.jsx';
+import { CoverageTile } from '#src/screens/shifts/coverage-tile.jsx';
 import { SyncTile } from '#src/screens/sync/sync-tile.jsx';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectEvent } from '#src/store/view.js';
@@ -47,20 +52,25 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Screen actions={[settingsAction]} subtitle={describeDates(event, now, words)} title={event.name}>
-      <PostCard status={event.status} />
+      <PostCard now={now} status={event.status} />
       <Button
         icon="plus"
         size="hero"
         title={t('home.newIntervention')}
         onPress={() => navigation.navigate(ROUTES.editor)}
       />
+      <RingRow />
       <ClockNotice />
       <TileGrid>
+        <ScanTile />
         <RecordsTile now={now} />
         <MapTile />
-        <SyncTile />
+        <ChecklistTile />
+        <AlertsTile />
         {isCoordinator ? <ReviewsTile /> : null}
+        {isCoordinator ? <CoverageTile /> : null}
         {isCoordinator ? <SetupTile status={event.status} /> : null}
+        <SyncTile />
       </TileGrid>
       <DownloadCard />
       <UnfinishedRecords />

@@ -1,11 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { dotted } from '@staffetta/domain/records/describe';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
+import { Badge } from '#src/components/badge.jsx';
+import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { StatusStrip } from '#src/components/status-strip.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { ROUTES } from '#src/navigation/routes.js';
+import { describeShift } from '#src/screens/shifts/describe-shift.js';
 import { selectLink } from '#src/store/link-slice.js';
+import { selectOpenShift } from '#src/store/shift-selectors.js';
 
 import { EventStatusBadge } from '../event-status-badge.jsx';
 import { selectOwnPost } from './home-selectors.js';
@@ -16,22 +24,45 @@ function describePost({ station, vehicle }, t) {
   return vehicle ? [vehicle.callSign, vehicle.type] : [t('home.noStation'), t('home.anywhere')];
 }
 
-export function PostCard({ status }) {
-  const { t } = useTranslation();
+/** The user's post and shift, with the way to clock in or out. */
+export function PostCard({ now, status }) {
+  const words = useWords();
+  const navigation = useNavigation();
   const post = useSelector(selectOwnPost, shallowEqual);
+  const shift = useSelector((state) => selectOpenShift(state));
   const failure = useSelector((state) => selectLink(state).failure);
 
+  const { t } = words;
   const [title, detail] = post
     ? describePost(post, t)
     : [t(failure ? 'home.notDownloaded' : 'sync.readiness.downloading'), t('home.recordAnyway')];
+  const isBlocked = !shift && status === 'suspended';
+  const canClock = Boolean(shift) || (!isBlocked && status !== 'closed');
 
   return (
-    <Card gap={1.5}>
-      <EventStatusBadge status={status} />
-      <Column gap={0.5}>
-        <Text variant="title">{title}</Text>
-        <Caption>{detail}</Caption>
-      </Column>
+    <Card footer={isBlocked ? <StatusStrip icon="lock-outline" label={t('shifts.blocked')} tone="neutral" /> : null}>
+      <Row wrap gap={1.5}>
+        <EventStatusBadge status={status} />
+        {shift ? (
+          <Badge icon="clock-check-outline" label={describeShift(shift, now, words)} tone="success" />
+        ) : (
+          <Badge icon="clock-outline" label={t('shifts.off')} tone="neutral" />
+        )}
+      </Row>
+      <Row gap={3}>
+        <Column grow gap={0.5}>
+          <Text variant="title">{title}</Text>
+          <Caption>{detail}</Caption>
+        </Column>
+        {canClock ? (
+          <Button
+            size="compact"
+            title={t(shift ? 'shifts.out.title' : 'shifts.in.title')}
+            variant={shift ? 'outline' : 'tint'}
+            onPress={() => navigation.navigate(ROUTES.clock)}
+          />
+        ) : null}
+      </Row>
     </Card>
   );
 }

@@ -3,7 +3,18 @@ import { describeEntry, dotted } from '@staffetta/domain/records/describe';
 import { ENTRY_SCHEMAS } from '@staffetta/domain/records/entry-schemas';
 
 // A held item can be any JSON. Its keys and values are only ever looked up as own properties, never passed to t().
-const BOOKKEEPING = ['id', 'eventId', 'baseRevision', 'settles', 'formularyId', 'alertId', 'suspensionId'];
+const BOOKKEEPING = [
+  'id',
+  'eventId',
+  'baseRevision',
+  'settles',
+  'formularyId',
+  'templateId',
+  'itemId',
+  'knownZone',
+  'alertId',
+  'suspensionId',
+];
 const LABELS = ['record.field', 'record.entryField', 'vocabulary.vital', 'review.refused.field'];
 
 const VOCABULARIES = {
@@ -48,6 +59,7 @@ function describePlain(value, [field, parent], { rowOf, words: { t, format } }) 
   if (entity) return nameOf(rowOf(entity, value) ?? {}) || t('review.refused.notInEvent');
   if (word) return word;
   if (alertWord) return alertWord;
+  if (field === 'kind' && !parent && ['in', 'out'].includes(value)) return t(`shifts.${value}.title`);
   if (field === 'schwellnus') return dotted([String(value), wordIn(t, 'vocabulary.severity', value)]);
   if (typeof value === 'boolean') return t(value ? 'record.yes' : 'record.no');
   if (typeof value === 'number') return format.plain(value);

@@ -1,0 +1,73 @@
+export const shifts = {
+  since: 'On shift since {{time}}',
+  ended: 'Shift ended at {{time}}',
+  onDay: '{{time}} on {{date}}',
+  off: 'Off shift',
+  blocked: 'Clock-in is blocked until the event resumes',
+  blockedHint: 'The event is suspended. You can still record interventions and send alerts.',
+  searching: 'Finding your location…',
+  refresh: 'Refresh',
+  notePrompt: 'Where you are, and why',
+  noteRequired: 'Say why you are away from the station.',
+
+  in: {
+    title: 'Clock in',
+    action: 'Start shift',
+    done: 'Clocked in at {{time}}',
+    withoutFix: 'You cannot clock in without a location. You can still record interventions and send alerts.',
+  },
+  out: {
+    title: 'Clock out',
+    action: 'End shift',
+    done: 'Clocked out at {{time}}',
+    withoutFix: 'You can clock out all the same. The coordinator will see that the location is missing.',
+  },
+
+  mend: {
+    denied: 'Allow it in the settings, with precise location.',
+    disabled: 'Turn it on in the settings and come back.',
+    unavailable: 'Check that location is on, and try again outdoors.',
+    timeout: 'Move to where you can see the sky and try again. No network is needed.',
+  },
+
+  zone: {
+    you: 'You',
+    fromStation: 'from the station',
+    towards: '{{direction}} of the station',
+    radius: 'radius {{radius}}',
+    accuracy: 'accuracy ±{{accuracy}}',
+    inside: 'You are at your station',
+    outside: 'You are out of zone',
+    outsideHint: 'Say why: the coordinator will read it.',
+    approximate: 'Approximate location',
+    approximateHint: 'It is too rough to show where you are. Allow Staffetta your precise location.',
+    none: 'You have no station, so only the time and the place are recorded.',
+  },
+
+  coverage: {
+    title: 'Coverage',
+    subtitle: 'Who is on shift',
+    stations_one: 'Stations covered: {{count}} of {{total}}',
+    stations_other: 'Stations covered: {{count}} of {{total}}',
+    people_one: '{{count}} person of {{total}} on shift',
+    people_other: '{{count}} people of {{total}} on shift',
+    gaps_one: '{{count}} station uncovered',
+    gaps_other: '{{count}} stations uncovered',
+    allCovered: 'All stations covered',
+    covered: 'Covered',
+    uncovered: 'Uncovered',
+    nobodyAssigned: 'Nobody assigned',
+    notStarted: 'Not clocked in',
+    elsewhere: 'Without a station',
+    empty: 'No active stations',
+    emptyHint: 'Add the stations and assign the staff, and you will see here who is on shift at each.',
+  },
+
+  review: {
+    outOfZone: { in: 'Clock-in out of zone', out: 'Clock-out out of zone' },
+    unlocated: 'Clock-out without location',
+    unlocatedHint: 'The phone could not get its location. The clock-out stands all the same.',
+    erased: 'Erased with the account',
+    noteHint: 'If you have looked into it, say so in the note.',
+  },
+};

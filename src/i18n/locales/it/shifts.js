@@ -1,0 +1,73 @@
+export const shifts = {
+  since: 'In servizio dalle {{time}}',
+  ended: 'Turno finito alle {{time}}',
+  onDay: '{{time}} del {{date}}',
+  off: 'Fuori servizio',
+  blocked: 'Inizio turno bloccato fino alla ripresa',
+  blockedHint: 'La gara è sospesa. Puoi comunque registrare interventi e inviare allarmi.',
+  searching: 'Ricerca della posizione…',
+  refresh: 'Aggiorna',
+  notePrompt: 'Dove sei e perché',
+  noteRequired: 'Scrivi perché sei fuori postazione.',
+
+  in: {
+    title: 'Inizio turno',
+    action: 'Inizia il turno',
+    done: 'Turno iniziato alle {{time}}',
+    withoutFix: 'Senza posizione non puoi iniziare il turno. Puoi comunque registrare interventi e inviare allarmi.',
+  },
+  out: {
+    title: 'Fine turno',
+    action: 'Termina il turno',
+    done: 'Fine turno registrata alle {{time}}',
+    withoutFix: 'Puoi terminare il turno lo stesso: il coordinatore vedrà che manca la posizione.',
+  },
+
+  mend: {
+    denied: 'Concedilo nelle impostazioni, con la posizione precisa.',
+    disabled: 'Attivala nelle impostazioni e torna qui.',
+    unavailable: 'Controlla che la localizzazione sia attiva e riprova all’aperto.',
+    timeout: 'Spostati dove si vede il cielo e riprova. La rete non serve.',
+  },
+
+  zone: {
+    you: 'Tu',
+    fromStation: 'dalla postazione',
+    towards: 'a {{direction}} della postazione',
+    radius: 'raggio {{radius}}',
+    accuracy: 'precisione ±{{accuracy}}',
+    inside: 'Sei in postazione',
+    outside: 'Sei fuori postazione',
+    outsideHint: 'Scrivi il motivo: lo leggerà il coordinatore.',
+    approximate: 'Posizione approssimativa',
+    approximateHint: 'Non basta a mostrare dove sei. Consenti a Staffetta la posizione precisa.',
+    none: 'Non hai una postazione assegnata: si registrano solo l’ora e il luogo.',
+  },
+
+  coverage: {
+    title: 'Copertura',
+    subtitle: 'Chi è in servizio',
+    stations_one: '{{count}} postazione coperta su {{total}}',
+    stations_other: '{{count}} postazioni coperte su {{total}}',
+    people_one: '{{count}} persona in servizio su {{total}}',
+    people_other: '{{count}} persone in servizio su {{total}}',
+    gaps_one: '{{count}} postazione scoperta',
+    gaps_other: '{{count}} postazioni scoperte',
+    allCovered: 'Postazioni coperte',
+    covered: 'Coperta',
+    uncovered: 'Scoperta',
+    nobodyAssigned: 'Senza personale',
+    notStarted: 'Turno non iniziato',
+    elsewhere: 'Senza postazione',
+    empty: 'Nessuna postazione attiva',
+    emptyHint: 'Aggiungi le postazioni e assegna il personale: qui vedrai chi è in servizio in ciascuna.',
+  },
+
+  review: {
+    outOfZone: { in: 'Inizio turno fuori postazione', out: 'Fine turno fuori postazione' },
+    unlocated: 'Fine turno senza posizione',
+    unlocatedHint: 'Il telefono non ha rilevato la posizione. La fine del turno è valida lo stesso.',
+    erased: 'Cancellata con l’account',
+    noteHint: 'Se hai chiarito la situazione, scrivilo nella nota.',
+  },
+};

@@ -1,0 +1,12 @@
+import { serverApi } from './server-api.js';
+
+export const { useEarlierCareQuery, useLazyParticipantByTagQuery } = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    participantByTag: build.query({
+      query: ({ eventId, uid }) => ({ url: `/participants/by-tag/${uid}`, params: { eventId } }),
+      transformResponse: ({ participant }) => participant,
+    }),
+
+    earlierCare: build.query({ query: (participantId) => ({ url: `/participants/${participantId}/care` }) }),
+  }),
+});
