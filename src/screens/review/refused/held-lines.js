@@ -25,6 +25,7 @@ const VOCABULARIES = {
   route: 'route',
   sex: 'sex',
   side: 'side',
+  stationType: 'stationType',
   status: 'eventStatus',
   tempSite: 'tempSite',
   tier: 'tier',

@@ -51,10 +51,10 @@ export function TemplateScreen({ navigation, route }) {
       {items.value.length > 0 ? <ItemList items={items.value} onChange={items.onChange} /> : null}
       <TextField
         ref={items.ref}
-        blurOnSubmit={false}
         error={items.error}
         label={t('setup.checklists.next')}
         maxLength={LIMITS.name}
+        submitBehavior="submit"
         trailing={<IconButton icon="plus" label={t('common.add')} tone="primary" onPress={addNext} />}
         value={next.value}
         onChangeText={next.onChange}

@@ -26,9 +26,9 @@ export function TypedTag({ onTag }) {
 
   return (
     <UidField
-      blurOnSubmit={false}
       control={form.control}
       hint={t('setup.tags.uidHint')}
+      submitBehavior="submit"
       trailing={
         <Button size="compact" style={styles.bind} title={t('setup.tags.bind')} variant="text" onPress={submit} />
       }
