@@ -10,8 +10,10 @@ import { encryptedStorage } from '#src/device/encrypted-storage.js';
 import { GoogleMap } from '#src/device/google-map.jsx';
 import { keychainSecrets } from '#src/device/keychain-secrets.js';
 import { networkLink } from '#src/device/network-link.js';
+import { phoneDialler } from '#src/device/phone-dialler.js';
 import { phoneLocation } from '#src/device/phone-location.js';
 import { phoneNfc } from '#src/device/phone-nfc.js';
+import { phoneNotifications, registerNotificationTasks } from '#src/device/phone-notifications.js';
 import { preferredLanguages } from '#src/device/preferred-languages.js';
 import { secureRandomBytes } from '#src/device/secure-random.js';
 import { parseServerUrl } from '#src/device/server-url.js';
@@ -19,6 +21,8 @@ import { appLifecycle } from '#src/services/app-lifecycle.js';
 import { systemClock } from '#src/services/system-clock.js';
 
 import app from './app.json';
+
+registerNotificationTasks();
 
 // Built once, outside the provider: the system may mount the root again, and there must be one outbox runner.
 const App = createApp({
@@ -34,6 +38,8 @@ const App = createApp({
   lifecycle: appLifecycle,
   location: phoneLocation,
   nfc: phoneNfc,
+  notifications: phoneNotifications,
+  dialler: phoneDialler,
   MapView: GoogleMap,
   files: documentPicker,
   DateTimePicker: Platform.select({ android: DateTimeDialog, ios: DateTimeSheet }),

@@ -4,6 +4,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ConfirmHost } from '#src/confirm/confirm-host.jsx';
 import { createI18n } from '#src/i18n/create-i18n.js';
 import { SessionGate } from '#src/navigation/session-gate.jsx';
+import { PagerContext } from '#src/pager/pager-context.js';
+import { createPager } from '#src/pager/pager.js';
 import { ServicesContext } from '#src/services/services-context.js';
 import { SessionContext } from '#src/session/session-context.js';
 import { createSession } from '#src/session/session.js';
@@ -14,6 +16,7 @@ import { ToastHost } from '#src/toast/toast-host.jsx';
 export function createApp(services) {
   const session = createSession(services);
   const i18n = createI18n(session.getState().locale);
+  const pager = createPager(session, i18n);
 
   session.subscribe(() => {
     const { locale } = session.getState();
@@ -32,7 +35,9 @@ export function createApp(services) {
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
               <SessionContext value={session}>
-                <SessionGate />
+                <PagerContext value={pager}>
+                  <SessionGate />
+                </PagerContext>
               </SessionContext>
               <ToastHost />
               <ConfirmHost />

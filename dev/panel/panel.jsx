@@ -5,6 +5,7 @@ import { GpsSection } from './gps-section.jsx';
 import { MapSection } from './map-section.jsx';
 import { NetworkSection } from './network-section.jsx';
 import { NfcSection } from './nfc-section.jsx';
+import { PagerSection } from './pager-section.jsx';
 import { PanelIcon } from './panel-icon.jsx';
 import { PushSection } from './push-section.jsx';
 import { SignInSection } from './sign-in-section.jsx';
@@ -37,6 +38,7 @@ export function Panel() {
         <GpsSection />
         <NfcSection />
         <MapSection />
+        <PagerSection />
         <PushSection />
       </aside>
     </>

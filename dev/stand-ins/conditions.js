@@ -1,8 +1,9 @@
 import { STATIONS } from '../demo/places.js';
 import { openFolder } from './phone-disk.js';
+import { QUIET_PHONE } from './pretend-pager.js';
 
 const { lat, lon } = STATIONS.rifugio;
-const INITIAL = { airplane: false, gps: 'fix', position: { lat, lon }, nfc: 'ready', tiles: true };
+const INITIAL = { airplane: false, gps: 'fix', position: { lat, lon }, nfc: 'ready', tiles: true, ...QUIET_PHONE };
 
 const folder = openFolder('');
 const listeners = new Set();

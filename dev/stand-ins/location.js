@@ -1,4 +1,7 @@
+import { systemClock } from '#src/services/system-clock.js';
+
 import { conditions } from './conditions.js';
+import { polledWatch } from './polled-watch.js';
 
 const FIX_TIMEOUT_MS = 20_000;
 const METRES_PER_DEGREE = 111_195;
@@ -17,18 +20,23 @@ const searchEnds = () =>
     }
   });
 
+function readFix() {
+  const { gps, position } = conditions.get();
+  const fix = { accuracyM: 8, ...position, at: Date.now() };
+
+  if (gps === 'fix') return fix;
+  if (gps === 'away') return { ...fix, lat: fix.lat + AWAY_M / METRES_PER_DEGREE };
+
+  throw Object.assign(new Error('No fix'), { code: gps === 'searching' ? 'timeout' : gps });
+}
+
 export const location = {
   async getFix() {
     if (conditions.get().gps === 'searching') await searchEnds();
 
-    const { gps, position } = conditions.get();
-    const fix = { accuracyM: 8, ...position, at: Date.now() };
-
-    if (gps === 'fix') return fix;
-    if (gps === 'away') return { ...fix, lat: fix.lat + AWAY_M / METRES_PER_DEGREE };
-
-    throw Object.assign(new Error('No fix'), { code: gps === 'searching' ? 'timeout' : gps });
+    return readFix();
   },
+  watch: polledWatch(readFix, systemClock),
   // As if the user had turned location on there and come back.
   openSettings: async () => conditions.set({ gps: 'fix' }),
 };

@@ -7,6 +7,7 @@ import { location } from './location.js';
 import { DrawnMap } from './map/drawn-map.jsx';
 import { network } from './network.js';
 import { nfc } from './nfc.js';
+import { dialler, notifications } from './pager.js';
 import { secrets } from './secrets.js';
 import { openSocket } from './socket.js';
 import { storage } from './storage.js';
@@ -25,6 +26,8 @@ export const services = {
   lifecycle: appLifecycle,
   location,
   nfc,
+  notifications,
+  dialler,
   MapView: DrawnMap,
   files,
   DateTimePicker,

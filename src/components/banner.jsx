@@ -8,8 +8,11 @@ import { size, space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 import { useColors } from '#src/theme/use-colors.js';
 
-/** A full-width line under the header. `urgent` makes it solid red, for what stops the race. */
-export function Banner({ icon, message, onPress, title, tone = 'warning', urgent }) {
+/**
+ * A full-width line under the header. `urgent` makes it solid red, for what stops the race, and cuts its message at
+ * three lines; `compact` then keeps it one target high.
+ */
+export function Banner({ compact, icon, message, onPress, title, tone = 'warning', urgent }) {
   const colors = useColors();
 
   const Surface = onPress ? Touchable : View;
@@ -17,19 +20,21 @@ export function Banner({ icon, message, onPress, title, tone = 'warning', urgent
   const ink = urgent ? 'onFill' : tone;
   const backgroundColor = colors[urgent ? 'dangerFill' : `${tone}Tint`];
   const textProps = { maxFontSizeMultiplier: maxFontScale.compact, tone: ink };
+  const isLarge = urgent && !compact;
+  const urgentLines = compact ? 1 : 3;
 
   return (
     <Surface
-      style={[styles.banner, !!message && styles.tall, urgent && styles.urgent, { backgroundColor }]}
+      style={[styles.banner, !!message && !compact && styles.tall, isLarge && styles.urgent, { backgroundColor }]}
       {...surfaceProps}
     >
-      {icon ? <Icon name={icon} size={urgent ? 30 : 22} tone={ink} /> : null}
+      {icon ? <Icon name={icon} size={isLarge ? 30 : 22} tone={ink} /> : null}
       <Column grow>
-        <Text {...textProps} variant={urgent ? 'title' : 'label'} weight={message || urgent ? 'bold' : 'semibold'}>
+        <Text {...textProps} variant={isLarge ? 'title' : 'label'} weight={message || urgent ? 'bold' : 'semibold'}>
           {title}
         </Text>
         {message ? (
-          <Text {...textProps} variant="label" weight="regular">
+          <Text {...textProps} numberOfLines={urgent ? urgentLines : undefined} variant="label" weight="regular">
             {message}
           </Text>
         ) : null}

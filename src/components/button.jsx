@@ -18,6 +18,7 @@ const VARIANTS = {
   dangerText: { ink: 'danger' },
   onAlert: { fill: 'onFill', ink: 'dangerFill' },
   onAlertOutline: { edge: 'onFill', ink: 'onFill' },
+  onSuccess: { fill: 'onFill', ink: 'successFill' },
 };
 
 const TEXT_VARIANTS = { compact: 'label', regular: 'button', hero: 'title' };

@@ -17,6 +17,15 @@ const FIX_OPTIONS = {
   showLocationDialog: false,
 };
 
+const WATCH_OPTIONS = {
+  ...FIX_OPTIONS,
+  interval: 10_000,
+  fastestInterval: 5000,
+  // Once iOS pauses the updates of a medic who stands still, it suspends the app, and no alert arrives.
+  pauseUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+};
+
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
 const TIMEOUT = 3;
@@ -38,10 +47,14 @@ const toFix = ({ coords, timestamp }) => ({
   at: Math.round(timestamp),
 });
 
-async function getFix() {
+async function requirePermission() {
   const permission = await askLocationPermission();
 
   if (permission !== 'granted') throw noFix(permission);
+}
+
+async function getFix() {
+  await requirePermission();
 
   return new Promise((resolve, reject) => {
     Geolocation.getCurrentPosition(
@@ -52,4 +65,12 @@ async function getFix() {
   });
 }
 
-export const phoneLocation = { getFix, openSettings: openLocationSettings };
+async function watch(onFix) {
+  await requirePermission();
+
+  const id = Geolocation.watchPosition((position) => onFix(toFix(position)), null, WATCH_OPTIONS);
+
+  return () => Geolocation.clearWatch(id);
+}
+
+export const phoneLocation = { getFix, watch, openSettings: openLocationSettings };

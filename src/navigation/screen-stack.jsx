@@ -10,7 +10,7 @@ const Stack = createStackNavigator();
 const OPTIONS = { cardStyle: { flex: 1 }, headerShown: false };
 
 /** `screens` maps route names to components. `openingRoutes` is the stack at mount, bottom first. */
-export function ScreenStack({ layout, openingRoutes, screens }) {
+export function ScreenStack({ children, layout, openingRoutes, screens }) {
   const { page } = useColors();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }), [page]);
 
@@ -25,6 +25,7 @@ export function ScreenStack({ layout, openingRoutes, screens }) {
           <Stack.Screen key={name} component={component} name={name} />
         ))}
       </Stack.Navigator>
+      {children}
     </NavigationContainer>
   );
 }

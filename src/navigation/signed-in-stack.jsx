@@ -1,5 +1,6 @@
 import { useSelector, useStore } from 'react-redux';
 
+import { IncomingAlerts } from '#src/screens/alerts/incoming-alerts.jsx';
 import { AccountLanguage } from '#src/screens/settings/account-language.js';
 import { selectUser } from '#src/store/account-slice.js';
 
@@ -25,7 +26,9 @@ export function SignedInStack() {
 
   return (
     <>
-      <ScreenStack key={routes[0]} layout={layout} openingRoutes={routes} screens={SCREENS_BY_ROLE[role]} />
+      <ScreenStack key={routes[0]} layout={layout} openingRoutes={routes} screens={SCREENS_BY_ROLE[role]}>
+        <IncomingAlerts />
+      </ScreenStack>
       <AccountLanguage />
     </>
   );

@@ -2,6 +2,7 @@ const fixed = {
   onFill: '#FFFFFF',
   onFillMuted: '#D5E6EA',
   dangerFill: '#BE1E24',
+  successFill: '#14703A',
   accent: '#FFC24B',
 };
 

@@ -1,10 +1,26 @@
+import { NavigationContext } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
+import { use, useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Rise } from '#src/components/frame/rise.jsx';
 import { TapShield } from '#src/components/frame/tap-shield.jsx';
+import { createSharedState } from '#src/hooks/shared-state.js';
 import { space } from '#src/theme/metrics.js';
+
+export const overlaysOpened = createSharedState(0);
+
+/** An alert can lead to the map from over a sheet. A modal would stay above the map, so it waits for its screen. */
+function useIsScreenInFront() {
+  const navigation = use(NavigationContext);
+  const [isInFront, setIsInFront] = useState(true);
+
+  useEffect(() => navigation?.addListener('blur', () => setIsInFront(false)), [navigation]);
+  useEffect(() => navigation?.addListener('focus', () => setIsInFront(true)), [navigation]);
+
+  return isInFront;
+}
 
 /**
  * A panel over a dimmed screen, open while it is mounted. The modal itself is not animated: iOS drops a modal that is
@@ -13,6 +29,11 @@ import { space } from '#src/theme/metrics.js';
 export function Overlay({ children, label, onDismiss, style }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isInFront = useIsScreenInFront();
+
+  useEffect(() => overlaysOpened.set(overlaysOpened.get() + 1), []);
+
+  if (!isInFront) return null;
 
   return (
     <Modal navigationBarTranslucent statusBarTranslucent transparent aria-label={label} onRequestClose={onDismiss}>

@@ -6,11 +6,11 @@ import { useServices } from '#src/services/services-context.js';
 const DOUBLE_TAP_MS = 300;
 
 /** Takes the second half of a gloved double tap, which would press whatever has just appeared under the finger. */
-export function TapShield() {
+export function TapShield({ ms = DOUBLE_TAP_MS }) {
   const { clock } = useServices();
   const [raised, setRaised] = useState(true);
 
-  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setRaised(false)), [clock]);
+  useEffect(() => clock.after(ms, () => setRaised(false)), [clock, ms]);
 
   return raised ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }

@@ -1,8 +1,12 @@
-import { isLocated } from '@staffetta/domain/geo';
+import { compassPoint, distanceM, isLocated } from '@staffetta/domain/geo';
 import { describePatient, dotted } from '@staffetta/domain/records/describe';
 import { isStale } from '@staffetta/domain/whereabouts';
 
 import { PROFESSION_ICONS, STATION_ICONS, VEHICLE_ICON } from '#src/components/map/map-icons.js';
+
+// Closer than this, a direction would only be the error of two fixes.
+const SAME_PLACE_M = 25;
+const CREW_NAMED = 4;
 
 const initialled = (name) => name.replace(/^(\S)\S*\s+/u, '$1. ');
 
@@ -33,10 +37,14 @@ const DESCRIBE = {
     };
   },
 
-  station: ({ name, row }, { t }) => ({
+  station: ({ name, onShift, row }, { t }) => ({
     icon: STATION_ICONS[row.type],
     title: name,
-    subtitle: t(`vocabulary.stationType.${row.type}`),
+    subtitle: dotted([
+      t(`vocabulary.stationType.${row.type}`),
+      onShift === 0 && t('map.uncovered'),
+      onShift > 0 && t('map.onShift', { total: onShift }),
+    ]),
     label: name,
     tone: 'post',
   }),
@@ -75,4 +83,23 @@ export function describeDoubt(alert, { format, now, t }) {
   if (isBorrowed) return t('map.doubt.borrowed', { ago: format.ago(fixAt, now) });
 
   return isStale({ at: fixAt }, Date.parse(row.at)) ? t('map.doubt.old', { ago: format.ago(fixAt, now) }) : null;
+}
+
+export function describeWay(self, thing, { format, t }) {
+  const metres = distanceM(self, thing);
+
+  return metres < SAME_PLACE_M
+    ? t('map.withYou')
+    : t('map.fromYou', { direction: t(`map.compass.${compassPoint(self, thing)}`), distance: format.distance(metres) });
+}
+
+export function describeCrew(crew, t) {
+  const names = crew
+    .slice(0, CREW_NAMED)
+    .map(({ name }) => name)
+    .join(', ');
+
+  return crew.length > CREW_NAMED
+    ? t('map.crewAndMore', { count: crew.length - CREW_NAMED, names })
+    : names || t('map.noCrew');
 }

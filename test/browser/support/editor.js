@@ -35,6 +35,7 @@ async function choose(phone, label, vocabulary, key, chipVocabulary = vocabulary
 export async function assess(phone, { complaint, schwellnus, outcome }) {
   if (complaint) await choose(phone, 'record.field.complaint', 'complaint', complaint, 'complaintShort');
   if (schwellnus) await classChip(phone, schwellnus).click();
+  if (['III', 'IV'].includes(schwellnus)) await button(phone, 'alerts.notNow').click();
   if (outcome) await chip(phone, `outcomeShort.${outcome}`).click();
   if (outcome === 'deceased') await button(phone, 'editor.deceased.confirm').click();
 }

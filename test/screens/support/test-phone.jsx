@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { STATIONS } from '../../../dev/demo/places.js';
 import { withAirplaneMode } from '../../../dev/stand-ins/airplane-mode.js';
 import { withCutSocket } from '../../../dev/stand-ins/cut-socket.js';
+import { polledWatch } from '../../../dev/stand-ins/polled-watch.js';
+import { createPretendPager, QUIET_PHONE } from '../../../dev/stand-ins/pretend-pager.js';
 import { createPretendReader } from '../../../dev/stand-ins/pretend-reader.js';
 import { createMemoryDevice } from '../../support/memory-device.js';
 import { PlainMap } from './plain-map.jsx';
@@ -14,14 +16,14 @@ const DateTimePicker = (props) => <View testID="date-time-picker" {...props} />;
 export function createTestPhone(server, { locale, gps = 'fix', live = false, services: overrides }) {
   const { clock } = server;
   const { lat, lon } = STATIONS.rifugio;
-  const conditions = { airplane: false, gps, nfc: 'ready', scanning: false };
+  const conditions = { airplane: false, gps, nfc: 'ready', scanning: false, ...QUIET_PHONE };
   const reader = createPretendReader({
     getState: () => conditions.nfc,
     onScanning: (scanning) => (conditions.scanning = scanning),
     openSettings: jest.fn(),
   });
 
-  async function getFix() {
+  function readFix() {
     if (conditions.gps === 'fix') return { lat, lon, accuracyM: 8, at: clock.now() };
 
     throw Object.assign(new Error('No fix'), { code: conditions.gps });
@@ -33,7 +35,8 @@ export function createTestPhone(server, { locale, gps = 'fix', live = false, ser
     ...(live && { openSocket: withCutSocket(server.openSocket, () => conditions.airplane) }),
     clock,
     languages: () => [locale],
-    location: { getFix, openSettings: jest.fn() },
+    location: { getFix: async () => readFix(), watch: polledWatch(readFix, clock), openSettings: jest.fn() },
+    ...createPretendPager({ get: () => conditions, set: (changes) => void Object.assign(conditions, changes) }),
     nfc: reader.nfc,
     MapView: PlainMap,
     DateTimePicker,
@@ -42,6 +45,7 @@ export function createTestPhone(server, { locale, gps = 'fix', live = false, ser
 
   return {
     services,
+    conditions,
     setGps: (state) => (conditions.gps = state),
     setAirplaneMode(airplane) {
       conditions.airplane = airplane;

@@ -1,0 +1,112 @@
+import { Linking, Platform, Vibration } from 'react-native';
+import notifee, {
+  AndroidCategory,
+  AndroidForegroundServiceType,
+  AndroidImportance,
+  AndroidVisibility,
+  AuthorizationStatus,
+  IOSNotificationSetting,
+} from 'react-native-notify-kit';
+
+import { lightColors } from '#src/theme/colors.js';
+
+// Android fixes a channel's sound and importance when it is first made, so changing either takes a new id.
+const ALERTS = 'alerts';
+const AWAKE = 'awake';
+const SMALL_ICON = 'ic_notification';
+const BUZZ = [400, 600];
+const LONG_BUZZ = Array(20).fill(BUZZ).flat();
+
+// By alert, the notification on its way to the screen.
+const ringing = new Map();
+let staysAwake = Promise.resolve();
+
+/** Android runs these tasks with no screen, so the entry point registers them. */
+export function registerNotificationTasks() {
+  // React Native keeps timers running in the background for as long as this promise is pending.
+  notifee.registerForegroundService(() => staysAwake);
+  // A tap opens the app, which shows the alert by itself. The library still wants a handler.
+  notifee.onBackgroundEvent(async () => {});
+}
+
+const allows = async ({ authorizationStatus, ios }) =>
+  authorizationStatus === AuthorizationStatus.AUTHORIZED &&
+  ios.sound !== IOSNotificationSetting.DISABLED &&
+  !(await notifee.isChannelBlocked(ALERTS));
+
+async function show({ channel, ...words }) {
+  await notifee.createChannel({
+    id: ALERTS,
+    name: channel,
+    importance: AndroidImportance.HIGH,
+    bypassDnd: true,
+    sound: 'alarm',
+    vibrationPattern: BUZZ,
+  });
+  await notifee.displayNotification({
+    ...words,
+    android: {
+      channelId: ALERTS,
+      category: AndroidCategory.ALARM,
+      color: lightColors.dangerFill,
+      importance: AndroidImportance.HIGH,
+      lightUpScreen: true,
+      loopSound: true,
+      smallIcon: SMALL_ICON,
+      sound: 'alarm',
+      visibility: AndroidVisibility.PUBLIC,
+    },
+    ios: { interruptionLevel: 'timeSensitive', sound: 'alarm.wav' },
+  });
+}
+
+function ring(notification) {
+  // This needs no permission, so an open app is felt even when the notification is forbidden or fails.
+  Vibration.vibrate(LONG_BUZZ);
+  ringing.set(notification.id, Promise.allSettled([show(notification)]));
+}
+
+async function silence(id) {
+  const shown = ringing.get(id);
+
+  if (ringing.delete(id) && ringing.size === 0) Vibration.cancel();
+  // Cancelled before it is shown, it would ring with nothing left to stop it.
+  await shown;
+  await notifee.cancelDisplayedNotification(id);
+}
+
+async function keepAwake({ channel, ...words }) {
+  // On iOS it is the position watch that keeps the app running.
+  if (Platform.OS !== 'android') return async () => {};
+
+  let endTask;
+
+  staysAwake = new Promise((resolve) => (endTask = resolve));
+  await notifee.createChannel({ id: AWAKE, name: channel, importance: AndroidImportance.LOW, badge: false });
+  await notifee.displayNotification({
+    ...words,
+    id: AWAKE,
+    android: {
+      channelId: AWAKE,
+      asForegroundService: true,
+      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
+      ongoing: true,
+      smallIcon: SMALL_ICON,
+    },
+  });
+
+  return () => {
+    endTask();
+
+    return notifee.stopForegroundService();
+  };
+}
+
+export const phoneNotifications = {
+  ask: async () => allows(await notifee.requestPermission()),
+  isAllowed: async () => allows(await notifee.getNotificationSettings()),
+  openSettings: () => (Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings()),
+  ring,
+  silence,
+  keepAwake,
+};

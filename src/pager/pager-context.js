@@ -1,0 +1,5 @@
+import { createContext, use } from 'react';
+
+export const PagerContext = createContext(null);
+
+export const usePager = () => use(PagerContext);

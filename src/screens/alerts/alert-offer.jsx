@@ -1,0 +1,31 @@
+import { offersAlert } from '@staffetta/domain/alerts/standing';
+import { dotted } from '@staffetta/domain/records/describe';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useEditor, useFields } from '#src/screens/editor/editor-context.js';
+
+import { RaiseSheet } from './raise-sheet.jsx';
+
+/** Offers the alert as class III or IV is chosen. A reopened draft has had its offer, and an amendment is history. */
+export function AlertOffer() {
+  const { t } = useTranslation();
+  const { record } = useEditor();
+  const [severity, complaint] = useFields('schwellnus', 'complaint');
+  const [offeredAt, setOfferedAt] = useState(severity);
+
+  if (record.mode !== 'draft' || !offersAlert(severity, offeredAt)) return null;
+
+  return (
+    <RaiseSheet
+      cancelLabel={t('alerts.notNow')}
+      initialMessage={dotted([
+        t('common.severityClass', { name: t(`vocabulary.severity.${severity}`), severity }),
+        complaint && t(`vocabulary.complaintShort.${complaint}`),
+      ])}
+      title={t('alerts.offer', { severity })}
+      type="emergency"
+      onClose={() => setOfferedAt(severity)}
+    />
+  );
+}

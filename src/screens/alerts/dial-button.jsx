@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { FieldError } from '#src/components/field.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Caption } from '#src/components/text.jsx';
+import { useServices } from '#src/services/services-context.js';
+
+const EMERGENCY_NUMBER = '112';
+
+/** Opens the dialler or a message, beside an optional `note`, and says so where the phone has neither. */
+export function DialButton({ note, onDial, ...button }) {
+  const { t } = useTranslation();
+  const { dialler } = useServices();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function dial() {
+    setHasFailed(false);
+
+    return onDial(dialler).catch(() => setHasFailed(true));
+  }
+
+  return (
+    <Column gap={1}>
+      <Row gap={3}>
+        <Caption grow>{note}</Caption>
+        <Button grow={!note} {...button} onPress={dial} />
+      </Row>
+      {hasFailed ? <FieldError message={t('alerts.fallback.failed')} /> : null}
+    </Column>
+  );
+}
+
+export function EmergencyCall() {
+  const { t } = useTranslation();
+
+  return (
+    <DialButton
+      icon="phone"
+      note={t('alerts.fallback.notACall')}
+      size="compact"
+      title={t('alerts.fallback.call', { number: EMERGENCY_NUMBER })}
+      variant="outline"
+      onDial={(dialler) => dialler.call(EMERGENCY_NUMBER)}
+    />
+  );
+}

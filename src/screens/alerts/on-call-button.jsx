@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Button } from '#src/components/button.jsx';
+import { TapShield } from '#src/components/frame/tap-shield.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Notice } from '#src/components/notice.jsx';
+import { describeError } from '#src/errors/describe-error.js';
+import { selectDuty } from '#src/pager/duty.js';
+import { useWorkspace } from '#src/session/session-context.js';
+import { selectEventId } from '#src/store/account-slice.js';
+import { onCallChanged } from '#src/store/pager-slice.js';
+
+/** For whoever cannot clock in: the phone rings and shares its position as on shift, with no shift record. */
+export function OnCallButton({ variant = 'tint' }) {
+  const { t } = useTranslation();
+  const { commit } = useWorkspace();
+  const eventId = useSelector(selectEventId);
+  const isOnCall = useSelector((state) => selectDuty(state)?.kind === 'call');
+  const [failure, setFailure] = useState(null);
+
+  function toggle() {
+    try {
+      commit(onCallChanged(isOnCall ? null : eventId));
+      setFailure(null);
+    } catch (error) {
+      setFailure(error);
+    }
+  }
+
+  return (
+    <Column gap={2}>
+      {failure ? <Notice message={describeError(t, failure)} tone="danger" /> : null}
+      <Button
+        icon={isOnCall ? 'bell-off-outline' : 'bell-ring-outline'}
+        title={t(isOnCall ? 'alerts.pocket.goOffCall' : 'alerts.pocket.goOnCall')}
+        variant={isOnCall ? 'outline' : variant}
+        onPress={toggle}
+      />
+      <TapShield key={isOnCall} />
+    </Column>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { selectIsCoordinator } from '#src/store/account-slice.js';
+import { selectAlerts } from '#src/store/alert-selectors.js';
+import { selectEvent } from '#src/store/view.js';
+
+import { ALERT_ICONS } from './alert-words.js';
+
+/** What a coordinator may do to the race: 'suspend' or 'resume'. Null while they have one of the two on its way. */
+export function selectSuspensionStep(state) {
+  const event = selectEvent(state);
+  const isOnItsWay = ({ delivery, endedAt, receivedAt, type }) =>
+    type !== 'emergency' && !receivedAt && !endedAt && delivery !== 'refused';
+
+  if (!selectIsCoordinator(state) || !event || event.status === 'closed' || selectAlerts(state).some(isOnItsWay))
+    return null;
+
+  return event.suspensionId ? 'resume' : 'suspend';
+}
+
+export function SuspensionButton({ onPress, step, ...button }) {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      icon={ALERT_ICONS[step]}
+      title={t(`alerts.raise.${step}.send`)}
+      variant={step === 'resume' ? 'primary' : 'dangerOutline'}
+      {...button}
+      onPress={() => onPress(step)}
+    />
+  );
+}

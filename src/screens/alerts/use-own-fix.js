@@ -1,0 +1,24 @@
+import { isStale } from '@staffetta/domain/whereabouts';
+import { useEffect } from 'react';
+
+import { useSharedState } from '#src/hooks/shared-state.js';
+import { useNow } from '#src/hooks/use-now.js';
+import { lastFixOf } from '#src/location/last-fix.js';
+import { takeFix } from '#src/location/take-fix.js';
+import { useServices } from '#src/services/services-context.js';
+
+// After this long the user could be at another station, and no place misleads less than the old one.
+const USELESS_AFTER_MS = 30 * 60_000;
+
+/** The latest fix at once, if there is one, and a new one when it comes. `isOld` once it is over two minutes old. */
+export function useOwnFix(isWanted) {
+  const services = useServices();
+  const now = useNow();
+  const last = useSharedState(lastFixOf(services));
+
+  useEffect(() => {
+    if (isWanted) takeFix(services);
+  }, [isWanted, services]);
+
+  return isWanted && last && now - last.at < USELESS_AFTER_MS ? { ...last, isOld: isStale(last, now) } : null;
+}
