@@ -1,11 +1,16 @@
 import { NEWS_FIELDS } from '@staffetta/domain/alerts/news';
 
+import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { liveChanged, positionsHeard, rowsHeard } from '#src/store/live-slice.js';
-import { selectEvents } from '#src/store/view.js';
+import { selectEvents, selectRow } from '#src/store/view.js';
 
 import { createConnection } from './connection.js';
 
-const UNDER_WAY = ['active', 'suspended'];
+const isUnderWay = (event) => event?.status === 'active' || event?.status === 'suspended';
+
+/** A coordinator answers for every event of theirs that is under way, whichever is open. */
+const isFollowed = (state, id) =>
+  id === state.account.eventId || (selectIsCoordinator(state) && isUnderWay(selectRow(state, 'event', id, id)));
 
 /** What the phone does with its socket. A frame is only a fast path: whatever one says, a pull says too. */
 export function createRealtime(workspace) {
@@ -21,7 +26,7 @@ export function createRealtime(workspace) {
     const state = store.getState();
     const others = selectEvents(state).filter(({ id }) => id !== state.account.eventId);
 
-    for (const { id, status } of others) if (UNDER_WAY.includes(status)) sync.pullEvent(id);
+    for (const { id } of others.filter(isUnderWay)) sync.pullEvent(id);
   }
 
   function show(frame) {
@@ -47,7 +52,7 @@ export function createRealtime(workspace) {
     position: (frame) => store.dispatch(positionsHeard(frame)),
     changed(frame) {
       if (frame.catchUp) catchUp();
-      else if (frame.eventId === store.getState().account.eventId) sync.pull();
+      else if (isFollowed(store.getState(), frame.eventId)) sync.pullEvent(frame.eventId);
     },
   };
 

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, beforeEach, it } from 'node:test';
 
 import { createFakePushGateway } from '../../dev/fake-push-gateway.js';
+import { outboxItem } from '../../dev/race-client.js';
 import { emergency, ending, resumption, suspension } from '../support/alert-items.js';
 import { stageBareRace, store } from '../support/bare-race.js';
 import { listenAs } from '../support/socket-client.js';
@@ -39,6 +41,26 @@ it('pushes a suspension and a resume, but no repeat and nothing that is already 
   assert.equal((await pushed(race.elena, item)).payload.type, 'suspend');
   await store(race.elena, item, over, ending(over));
   assert.equal((await pushed(race.elena, resumption(item))).payload.type, 'resume');
+});
+
+it('pushes an incomplete checklist to the coordinators, and a complete one to nobody', async () => {
+  const { eventId, rifugio: stationId, event } = race;
+  const itemId = randomUUID();
+  const template = race.put('checklistTemplate', {
+    stationType: 'medical_point',
+    items: [{ id: itemId, label: 'DAE' }],
+  });
+  const shared = { eventId, stationId, templateId: template.payload.id, at: event.startAt };
+  const [complete, incomplete] = [true, false].map((ok) =>
+    outboxItem('checklistRun', 'create', { id: randomUUID(), ...shared, results: [{ itemId, ok }] }),
+  );
+
+  await store(race.elena, template);
+
+  const { userIds, payload } = await pushed(race.giulia, complete, incomplete);
+
+  assert.deepEqual(userIds.sort(), idsOf(race.elena, race.marco));
+  assert.deepEqual([payload.type, payload.checklistRunId], ['checklist_incomplete', incomplete.payload.id]);
 });
 
 it('pushes nothing to someone who has signed out, been suspended or left the team', async () => {

@@ -4,7 +4,7 @@ import { afterEach, it } from 'node:test';
 
 import { selectOpenAlerts, selectRingingAlerts } from '#src/store/alert-selectors.js';
 import { selectIsLive, selectPositions } from '#src/store/live-slice.js';
-import { selectEvent, selectEvents } from '#src/store/view.js';
+import { selectEvent, selectEvents, selectRows } from '#src/store/view.js';
 
 import { answerTo, emergency, ending, LANDSLIDE, resumption, suspension } from '../support/alert-items.js';
 import { stageBareRace, store } from '../support/bare-race.js';
@@ -116,6 +116,19 @@ it("brings a new record to the coordinator's phone unasked", async () => {
 
   await store(race.giulia, item);
   assert.equal((await until(() => phone.rows('intervention')[0])).id, item.payload.id);
+});
+
+it('keeps a coordinator up to date with an event under way that is not the open one', async () => {
+  const other = await stageBareRace(server);
+
+  await store(other.elena, other.assign(race.marco));
+
+  const phone = await livePhoneOf(race.marco);
+  const item = other.record('close');
+
+  await until(() => phone.state().cursors[other.eventId]?.syncedAt);
+  await store(other.giulia, item);
+  assert.equal((await until(() => selectRows(phone.state(), 'intervention', other.eventId)[0])).id, item.payload.id);
 });
 
 for (const [sign, waitMs, notice] of [

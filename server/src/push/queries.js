@@ -1,5 +1,3 @@
-import { FIELD_ROLES } from '@staffetta/domain/accounts/roles';
-
 /** A session has one token, and a token follows whoever signed in on its phone last. */
 export async function saveDevice(db, { token, sessionId }) {
   await db.query(
@@ -10,8 +8,8 @@ export async function saveDevice(db, { token, sessionId }) {
   );
 }
 
-/** The sender's teammates who are signed in somewhere, each with the tokens of their phones. */
-export async function findRecipients(db, { eventId, senderId }) {
+/** The event's staff in these roles who are signed in somewhere, each with the tokens of their phones. */
+export async function findRecipients(db, eventId, { roles, except }) {
   const { rows } = await db.query(
     `SELECT users.id AS "userId", array_remove(array_agg(token), NULL) AS tokens
      FROM assignments
@@ -20,7 +18,7 @@ export async function findRecipients(db, { eventId, senderId }) {
      LEFT JOIN devices ON session_id = sessions.id
      WHERE event_id = $1 AND live AND users.id <> $2
      GROUP BY users.id`,
-    [eventId, senderId, FIELD_ROLES],
+    [eventId, except, roles],
   );
 
   return rows;

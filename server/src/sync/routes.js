@@ -1,4 +1,3 @@
-import { raisedAlerts } from '@staffetta/domain/alerts/news';
 import { LIMITS } from '@staffetta/domain/limits';
 import { answerPull, rebuildableRecords, syncAnswer } from '@staffetta/domain/sync/pull';
 import { readItem } from '@staffetta/domain/sync/read-item';
@@ -7,7 +6,7 @@ import { json, Router } from 'express';
 
 import { parse } from '#server/http/parse.js';
 import { findCurrentRevisions } from '#server/interventions/queries.js';
-import { pushAlert } from '#server/push/gateway.js';
+import { sendPushes } from '#server/push/gateway.js';
 
 import { countUnread, findReader, readFeed } from './feed-queries.js';
 import { pushBatch } from './push.js';
@@ -30,7 +29,7 @@ export function syncRoutes(context) {
 
     const { results, writes } = await pushBatch(context, { submissions, actor: user, receivedAt, sentAt, pull });
 
-    for (const alert of raisedAlerts(writes)) pushAlert(context, alert);
+    sendPushes(context, writes);
 
     const rebuildable = rebuildableRecords(submissions, writes);
     const pulled = pull ? await answerPull(pull, { user, rebuildable, feed }) : undefined;
