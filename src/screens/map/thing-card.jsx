@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compassPoint, distanceM, isLocated } from '@staffetta/domain/geo';
+import { isLocated } from '@staffetta/domain/geo';
 import { dotted } from '@staffetta/domain/records/describe';
 import { isStale } from '@staffetta/domain/whereabouts';
 
@@ -12,32 +12,11 @@ import { ListGroup } from '#src/components/list-group.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ROUTES } from '#src/navigation/routes.js';
 
-import { describeDoubt } from './describe-thing.js';
+import { describeCrew, describeDoubt, describeWay } from './describe-thing.js';
 import { ThingRow } from './thing-row.jsx';
 import { crewOf } from './things.js';
 
-// Closer than this, a direction would only be the error of two fixes.
-const SAME_PLACE_M = 25;
-const CREW_NAMED = 4;
-
-function describeWay(self, thing, { format, t }) {
-  const metres = distanceM(self, thing);
-
-  return metres < SAME_PLACE_M
-    ? t('map.withYou')
-    : t('map.fromYou', { direction: t(`map.compass.${compassPoint(self, thing)}`), distance: format.distance(metres) });
-}
-
-function describeCrew(crew, t) {
-  const names = crew
-    .slice(0, CREW_NAMED)
-    .map(({ name }) => name)
-    .join(', ');
-
-  return crew.length > CREW_NAMED
-    ? t('map.crewAndMore', { count: crew.length - CREW_NAMED, names })
-    : names || t('map.noCrew');
-}
+const PAGES = { alert: { route: ROUTES.alert, param: 'alertId' }, record: { route: ROUTES.record, param: 'recordId' } };
 
 function factsOf(thing, { self, teams }, words) {
   const { format, now, t } = words;
@@ -59,6 +38,7 @@ export function ThingCard({ onClose, onZoom, self, teams, thing, words }) {
   const navigation = useNavigation();
 
   const { t } = words;
+  const page = PAGES[thing.kind];
   const buttons = (
     <>
       {isLocated(thing) ? (
@@ -80,12 +60,12 @@ export function ThingCard({ onClose, onZoom, self, teams, thing, words }) {
             </Text>
           </Row>
         ))}
-        {thing.kind === 'record' ? (
+        {page ? (
           <Button
             size="compact"
-            title={t('map.openRecord')}
+            title={t(`map.open.${thing.kind}`)}
             variant="tint"
-            onPress={() => navigation.navigate(ROUTES.record, { recordId: thing.id })}
+            onPress={() => navigation.navigate(page.route, { [page.param]: thing.id })}
           />
         ) : null}
       </Column>

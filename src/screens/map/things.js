@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { distanceM, isLocated, linesOf } from '@staffetta/domain/geo';
+import { coverageOf } from '@staffetta/domain/shifts/duty';
 import { latestOf, nearestTo } from '@staffetta/domain/whereabouts';
 
 import { selectEventId, selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
@@ -20,11 +21,18 @@ export const selectLines = createSelector(
   linesOf,
 );
 
-export const selectStations = createSelector([rowsOf('station')], (stations) =>
-  stations
-    .filter(({ active }) => active)
-    .map((row) => thingOf('station', row, { name: row.name }))
-    .sort(byName),
+/** The active ones. Only a coordinator's phone knows how many are `onShift` at each. */
+export const selectStations = createSelector(
+  [rowsOf('assignment'), rowsOf('shift'), rowsOf('station'), selectIsCoordinator],
+  (assignments, shifts, stations, isCoordinator) =>
+    coverageOf({ assignments, shifts, stations })
+      .posts.map(({ station, team }) =>
+        thingOf('station', station, {
+          name: station.name,
+          onShift: isCoordinator ? team.filter(({ isOnShift }) => isOnShift).length : null,
+        }),
+      )
+      .sort(byName),
 );
 
 export const selectVehicles = createSelector([rowsOf('vehicle')], (vehicles) =>

@@ -11,6 +11,7 @@ function markerOf({ lead, piles, things, x, y }, words) {
   const { icon, label, subtitle, title, tone } = describeThing(lead, words);
   const recordCount = piles.reduce((count, { records }) => count + records.length, 0);
   const others = things.length + recordCount - 1;
+  const holdsSelf = lead.kind === 'station' && things.some(({ isSelf }) => isSelf);
 
   return {
     id: lead.id,
@@ -20,7 +21,7 @@ function markerOf({ lead, piles, things, x, y }, words) {
     y,
     icon,
     tone,
-    label,
+    label: dotted([holdsSelf && t('map.you'), label]),
     // At a post the count is of its people, and its records show as their gravest class.
     more: (things.length || recordCount) - 1,
     // On an alert, a class would pass for that of its patient.
@@ -38,7 +39,9 @@ export function useMarkers({ alerts, records, stations, teams }, view, selectedI
   const piles = useMemo(() => pileRecords(records, pileScale), [pileScale, records]);
 
   return useMemo(() => {
-    const liveFirst = [...teams].sort((a, b) => isStale(a, words.now) - isStale(b, words.now));
+    const liveFirst = [...teams].sort(
+      (a, b) => isStale(a, words.now) - isStale(b, words.now) || Boolean(b.isSelf) - Boolean(a.isSelf),
+    );
     const groups = view ? groupCrowds([...alerts, ...stations, ...liveFirst], piles, view, scale) : [];
     const chosen = selectedId && groups.find((group) => membersOf(group).some(({ id }) => id === selectedId));
 

@@ -129,6 +129,29 @@ test('a coordinator sees the gravest class at a post, and each of its records on
   await expectText('377 · Élodie Marchand');
 });
 
+test('a coordinator sees how many are on shift at each station', async () => {
+  const { id: stationId, lat, lon } = race.stations.malga;
+  const shift = { id: crypto.randomUUID(), eventId: race.event.id, kind: 'in', at: race.event.startAt, accuracyM: 8 };
+
+  await race.luca.api.send([outboxItem('shift', 'create', { ...shift, stationId, lat, lon })]);
+  await openMap('elena');
+
+  expect(marker('PMA Malga').spokenLabel).toMatch(/1 on shift$/);
+  expect(marker('PMA Rifugio Alto').spokenLabel).toMatch(/nobody on shift$/);
+});
+
+test('a ringing alert leads to the map, centred on it', async () => {
+  await openHome('luca', { race, live: true });
+  await act(() => addAlert(north(3000)));
+  await screen.findByText('Seen');
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Map' }).at(-1));
+  await expectText('Nearest to the alert');
+
+  const { region } = map().props;
+
+  expect((region.north + region.south) / 2).toBeCloseTo(north(3000).lat, 5);
+});
+
 test('an operator gets no record pins, not even their own', async () => {
   await race.addRecord();
   await openMap();
@@ -169,6 +192,7 @@ test('finds the user, or says how to let it', async () => {
 
   phone.setGps('fix');
   await press('Show where I am');
+  await expectText('You · PMA Rifugio Alto');
   await expectText('Nearest to you');
   await press(/PMA Malga/);
   await expectText('13.1 km from you, to the north-east');

@@ -47,7 +47,9 @@ export const map = {
   noCrew: 'Nobody assigned',
   crewAndMore_one: '{{names}} and {{count}} other',
   crewAndMore_other: '{{names}} and {{count}} others',
-  openRecord: 'Open the record',
+  onShift: '{{total}} on shift',
+  uncovered: 'nobody on shift',
+  open: { alert: 'Open the alert', record: 'Open the record' },
 
   alert: 'Alert',
   alertEnded: 'Alert ended',

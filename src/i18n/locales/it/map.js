@@ -51,10 +51,12 @@ export const map = {
   noCrew: 'Nessuna persona assegnata',
   crewAndMore_one: '{{names}} e {{count}} altra persona',
   crewAndMore_other: '{{names}} e altre {{count}} persone',
-  openRecord: 'Apri la scheda',
+  onShift: '{{total}} in turno',
+  uncovered: 'nessuno in turno',
+  open: { alert: 'Apri l’allarme', record: 'Apri la scheda' },
 
   alert: 'Allarme',
-  alertEnded: 'Allarme concluso',
+  alertEnded: 'Allarme terminato',
   undelivered: 'non consegnato',
   doubt: {
     unlocated: 'L’allarme è senza posizione. Chiedila via radio.',
