@@ -1,3 +1,5 @@
+import { TABLES } from '#server/sync/tables.js';
+
 /** The event's participants. `has` names something of theirs that another person must not inherit. */
 export async function loadRoster(db, eventId) {
   const { rows } = await db.query(
@@ -15,13 +17,22 @@ export async function loadRoster(db, eventId) {
 /** Lets two participants exchange tags in different statements. */
 export const deferTagCheck = (db) => db.query('SET CONSTRAINTS one_participant_per_tag DEFERRED');
 
-/** Unlike an upsert, this leaves the bib alone, and so holds up no record that names the participant. */
-export async function updateParticipants(db, participants) {
+const participantsIn = (parameter) =>
+  `json_to_recordset(${parameter})
+   AS given (id uuid, "eventId" uuid, bib text, name text, "birthYear" integer, sex text, "nfcUid" text)`;
+
+/** Takes three lists as JSON. Unlike an upsert, the update leaves the bib alone, and so holds up no record. */
+export async function saveParticipants(db, { created, changed, histories }) {
   await db.query(
-    `UPDATE participants SET name = given.name, birth_year = "birthYear", sex = given.sex, nfc_uid = "nfcUid"
-     FROM json_to_recordset($1) AS given (id uuid, name text, "birthYear" integer, sex text, "nfcUid" text)
-     WHERE participants.id = given.id`,
-    [JSON.stringify(participants)],
+    `WITH created AS (
+       INSERT INTO participants (id, event_id, bib, name, birth_year, sex, nfc_uid, deleted)
+       SELECT given.*, false FROM ${participantsIn('$2')}
+     ), changed AS (
+       UPDATE participants SET name = given.name, birth_year = "birthYear", sex = given.sex, nfc_uid = "nfcUid"
+       FROM ${participantsIn('$3')} WHERE participants.id = given.id
+     )
+     ${TABLES.history.upsert}`,
+    [histories, created, changed],
   );
 }
 

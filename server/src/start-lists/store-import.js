@@ -4,10 +4,10 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { openBulkChanges } from '#server/sync/bulk-changes.js';
-import { loadRows, saveRows } from '#server/sync/row-queries.js';
+import { loadRows } from '#server/sync/row-queries.js';
 import { TABLES } from '#server/sync/tables.js';
 
-import { deferTagCheck, updateParticipants } from './queries.js';
+import { deferTagCheck, saveParticipants } from './queries.js';
 
 // Other requests are served between one part and the next.
 const PART_ROWS = 1000;
@@ -38,40 +38,43 @@ async function loadHistories(store, part) {
   return new Map((await loadRows(store, 'history', ids)).map((history) => [history.id, history]));
 }
 
-const sealChangedHistories = async ({ keyring }, part, known) =>
-  part
-    .filter(({ read }) => read.history)
-    .map(({ read, participant: { id, eventId } }) => ({ id, eventId, ...mergedHistory(read.history, known.get(id)) }))
-    .filter((history) => !isDeepStrictEqual(history, known.get(history.id)))
-    .map((history) => TABLES.history.toStored(history, keyring));
+/** Only what differs, so that a list imported again costs the phones no download. */
+async function writesOf(part, { eventId, keyring, known }) {
+  const [created, changed, histories] = [[], [], []];
 
-/** Writes only what differs, so that a list imported again costs the phones no download. */
-export async function storeImport(store, eventId, accepted) {
-  const feed = await openBulkChanges(store.db, eventId);
+  for (const { read, stored } of part) {
+    const participant = participantOf({ read, stored }, eventId);
+    const before = known.get(participant.id);
+    const history = read.history && { id: participant.id, eventId, ...mergedHistory(read.history, before) };
 
-  await deferTagCheck(store.db);
+    if (!stored) created.push(participant);
+    else if (DETAILS.some((field) => stored[field] !== participant[field])) changed.push(participant);
 
-  for (let start = 0; start < accepted.length; start += PART_ROWS) {
-    const part = accepted
-      .slice(start, start + PART_ROWS)
-      .map((match) => ({ ...match, participant: participantOf(match, eventId) }));
-    const those = (test) => part.filter(test).map(({ participant }) => participant);
-    const created = those(({ stored }) => !stored);
-    const changed = those(
-      ({ stored, participant }) => stored && DETAILS.some((key) => stored[key] !== participant[key]),
-    );
-    const known = await loadHistories(store, part);
-
-    // Sealing takes about as long as the insert, so it is done while PostgreSQL works.
-    const [, histories] = await Promise.all([
-      saveRows(store, 'participant', created),
-      sealChangedHistories(store, part, known),
-    ]);
-
-    await updateParticipants(store.db, changed);
-    await store.db.query(TABLES.history.upsert, [JSON.stringify(histories)]);
-    await feed.add([...created, ...changed].map((participant) => changeOf('participant', participant)));
+    if (history && !isDeepStrictEqual(history, before)) histories.push(TABLES.history.toStored(history, keyring));
   }
 
+  return {
+    rows: { created: JSON.stringify(created), changed: JSON.stringify(changed), histories: JSON.stringify(histories) },
+    changes: [...created, ...changed].map((participant) => changeOf('participant', participant)),
+  };
+}
+
+export async function storeImport({ db, keyring }, eventId, accepted) {
+  const feed = await openBulkChanges(db, eventId);
+  const save = (writes) => writes && saveParticipants(db, writes.rows);
+  let ready;
+
+  await deferTagCheck(db);
+
+  for (let start = 0; start < accepted.length; start += PART_ROWS) {
+    const part = accepted.slice(start, start + PART_ROWS);
+    const known = await loadHistories({ db, keyring }, part);
+
+    // Each part is sealed while PostgreSQL writes the one before it.
+    [, ready] = await Promise.all([save(ready), writesOf(part, { eventId, keyring, known })]);
+    await feed.add(ready.changes);
+  }
+
+  await save(ready);
   await feed.publish();
 }

@@ -9,7 +9,7 @@ import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 
 // Markers would bury the line on so small a map, so a waypoint is a ring of this part of the course's extent.
-const RING = 1 / 70;
+const RING = 1 / 36;
 
 export function CourseCard({ course: { geoJson, lengthKm, waypoints } }) {
   const { format, t } = useWords();
