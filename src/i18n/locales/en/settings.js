@@ -28,7 +28,8 @@ export const settings = {
     goesTitle: 'What is erased',
     goes: 'Your name, e-mail, profession, licence number, password, phones, last position and the coordinates of your shifts. You leave every team, and can no longer sign in.',
     staysTitle: 'What the law makes us keep',
-    stays: 'The records that you wrote and the entries in the logs. They no longer lead to your account.',
+    stays:
+      'Your records and alerts, each with its place; the times of your shifts; your checklists; and the entries in the logs. They no longer lead to your account.',
     sendFirst: 'Send everything before you request erasure. Afterwards, nothing can leave this phone in your name.',
     seeUnsent: 'See what is waiting',
     request: 'Request erasure',

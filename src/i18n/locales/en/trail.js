@@ -40,7 +40,7 @@ export const trail = {
       restore: 'Account restored',
       changeRole: 'Role changed',
       signOutPhone: 'Phone signed out',
-      erase: 'Account erased',
+      erase: 'Personal data erased',
     },
     erasureRequest: { open: 'Erasure requested', carryOut: 'Erasure carried out', refuse: 'Erasure refused' },
     intervention: {
@@ -51,6 +51,7 @@ export const trail = {
       settle: 'Conflict settled',
       read: 'Record read',
       conflict: 'Conflicting version stored',
+      exportPdf: 'Record exported as a PDF',
     },
     event: {
       put: 'Event saved',
@@ -58,6 +59,9 @@ export const trail = {
       importParticipants: 'Start list imported',
       setCourse: 'Course uploaded',
       deleteHistories: 'Medical histories deleted',
+      readReport: 'Race report read',
+      exportPdf: 'Race report exported as a PDF',
+      exportCsv: 'Encounters exported as a CSV',
     },
     station: { put: 'Station saved' },
     checklistTemplate: { put: 'Checklist saved' },

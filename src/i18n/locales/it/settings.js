@@ -29,7 +29,8 @@ export const settings = {
     goesTitle: 'Cosa viene cancellato',
     goes: 'Nome, e-mail, professione, numero di iscrizione, password, telefoni, ultima posizione e coordinate dei turni. Esci da ogni squadra e non puoi più accedere.',
     staysTitle: 'Cosa resta per legge',
-    stays: 'Le schede che hai compilato e le voci dei registri. Non saranno più collegate al tuo account.',
+    stays:
+      'Le tue schede e i tuoi allarmi, con il loro luogo; gli orari dei turni, le checklist e le voci dei registri. Non saranno più collegati al tuo account.',
     sendFirst:
       'Invia tutto prima di chiedere la cancellazione: dopo, da questo telefono non potrà partire più nulla a tuo nome.',
     seeUnsent: 'Vedi cosa è in attesa',

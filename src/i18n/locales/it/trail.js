@@ -39,7 +39,7 @@ export const trail = {
       restore: 'Account riattivato',
       changeRole: 'Ruolo cambiato',
       signOutPhone: 'Telefono disconnesso',
-      erase: 'Account cancellato',
+      erase: 'Dati personali cancellati',
     },
     erasureRequest: {
       open: 'Cancellazione richiesta',
@@ -54,6 +54,7 @@ export const trail = {
       settle: 'Conflitto risolto',
       read: 'Scheda consultata',
       conflict: 'Versione in conflitto salvata',
+      exportPdf: 'Scheda esportata in PDF',
     },
     event: {
       put: 'Gara salvata',
@@ -61,6 +62,9 @@ export const trail = {
       importParticipants: 'Elenco iscritti importato',
       setCourse: 'Percorso caricato',
       deleteHistories: 'Anamnesi eliminate',
+      readReport: 'Report di gara consultato',
+      exportPdf: 'Report di gara esportato in PDF',
+      exportCsv: 'Interventi esportati in CSV',
     },
     station: { put: 'Postazione salvata' },
     checklistTemplate: { put: 'Checklist salvata' },
