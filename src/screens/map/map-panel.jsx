@@ -46,7 +46,7 @@ export function MapPanel({ onClose, onList, onPick, onZoom, scene, words }) {
   return (
     <ScrollArea>
       {doubt ? <Notice message={doubt} tone="warning" /> : null}
-      {origin ? (
+      {nearest.length > 0 ? (
         nearestSection
       ) : (
         <ThingSection
@@ -56,6 +56,7 @@ export function MapPanel({ onClose, onList, onPick, onZoom, scene, words }) {
           onShowAll={() => onList('everything')}
         />
       )}
+      {things.stations.length === 0 ? <Notice message={t('map.emptyHint')} /> : null}
     </ScrollArea>
   );
 }

@@ -203,4 +203,8 @@ test('says what will appear in an event with nothing set up', async () => {
   await openMap('elena');
 
   await expectText('Nothing to show yet');
+
+  await press('Show where I am');
+  await expectText('Elena Moretti (you)');
+  await expectText(/^The course and the stations appear/);
 });
