@@ -12,6 +12,9 @@ async function readColumn(heading, cells, field) {
 
 describe('headings', () => {
   const LAYOUTS = [
+    '#,Runner Name,Gender,Age Group,Birth Yr\n7,Ada Neri,F,40-44,1984',
+    'Clt;Dos.;Nom de naissance;Prénom;Né en;Sx\n1;7;Neri;Ada;1984;F',
+    'Nome e cognome del partecipante,Numero di pettorale assegnato,Data di nascita gg/mm/aaaa,Sesso\nAda Neri,7,03/04/1984,Femmina',
     'N° Pett.;Cogn.;Nome;S;Anno\n7;Neri;Ada;F;84',
     'N.;Nome società;Cognome e nome;Luogo di nascita;Nato/a il;Sesso (M/F);Pettorale\n1;ASD;Ada Neri;Roma;3-4-84;F;7',
     'Num.;Atleta;Anno iscrizione;Età;M/F\n7;Ada Neri;2026;43 anni;F',

@@ -10,6 +10,8 @@ const WHO =
   '(?:atleta|athlete|runner|rider|racer|participante?|partecipante|concorrente|iscritto|corridore|competitor|entrant|' +
   'coureur|concurrent|teilnehmer(?:in)?|athlet(?:in)?|laufer(?:in)?|corredora?)';
 const BORN = '(?:nascita|nasc|nas|naissance|naiss|nais|nacimiento|nacim|nac|birth)';
+const GIVEN_OUT = '(?:assegnato|assigned|attribue|asignado)?';
+const DATE_PATTERN = /(?:gg|dd|jj|tt|mm){2}(?:aa|yy|jj){1,2}$|(?:aaaa|yyyy)mm(?:gg|dd|jj)$/;
 const AND = '(?:e|and|et|und|y)?';
 const BOTH_NAMES = [
   ['nome', 'cognome'],
@@ -25,7 +27,7 @@ const whole = (pattern) => new RegExp(`^${WHO}?(?:${pattern})(?:${OF}${WHO})?$`)
 /** A heading is of the first kind that it matches. Most must match whole: `Nome società` is nobody's name. */
 const KINDS = Object.entries({
   bib: whole(
-    `(?:${NUMBER}${OF})?(?:bibs?|pettoral[ei]|pettor|pett|pet|dossards?|doss|dos|dorsale?s?|dors)${NUMBER}?|` +
+    `(?:${NUMBER}${OF})?(?:bibs?|pettoral[ei]|pettor|pett|pet|dossards?|doss|dos|dorsale?s?|dors)${NUMBER}?${GIVEN_OUT}|` +
       `(?:race|start|st|runner)${NUMBER}|${NUMBER}${OF}gara`,
   ),
   number: whole(NUMBER),
@@ -36,15 +38,17 @@ const KINDS = Object.entries({
       'apellido[s1]?|(?:primer|1|1er)apellido',
   ),
   secondFamilyName: whole('apellido2|segundoapellido|2o?apellido'),
-  name: whole('name|nome|nom|nombres?'),
+  name: whole('name|nome|nom(?:denaissance|dusage)?|nombres?'),
   person: whole(WHO),
   birthDate: whole(
     `(?:data|dt|d|date|fecha|f|fec)?${OF}${BORN}|dob|ddn|birth(?:date|day)|born|nat[oa]a?il|nee?le|` +
       'geb(?:urts)?(?:datum|dat|tag)?|geboren(?:am)?',
   ),
-  birthYear: whole(`(?:anno|annee|an|ano|year)${OF}${BORN}|birthyear|yob|jahrgang|jahrg|jg|jhg|geb(?:urts)?jahr`),
+  birthYear: whole(
+    `(?:anno|annee|an|ano|year)${OF}${BORN}|birth(?:year|yr)|yob|nee?en|nat[oa]a?nel|jahrgang|jahrg|jg|jhg|geb(?:urts)?jahr`,
+  ),
   age: whole('age(?:onraceday|oneventday|atrace)?|raceage|eta|anni|alter|edad'),
-  year: whole('anno|annee|ano|year|jahr'),
+  year: whole('anno|annee|ano|year|jahr|classe'),
   sex: whole('(?:sex|sesso|sexe|sexo|gender|genere|genre|genero|geschlecht)(?:mf|hf|mw)?|sess|geschl|gen|mfx?|hf|mwd?'),
   sexLetter: /^(?:s|sx|g)$/,
   // A bare `Chip` or `Tag` is the timing transponder, which no phone reads.
@@ -62,8 +66,11 @@ const kindOfKey = (key) => KINDS.find(([, pattern]) => pattern.test(key))?.[0];
 
 /** `Pettorale / Startnummer` and `Name (last)` are of the kind of their most exact part. */
 export function kindOf(heading) {
-  const kinds = [heading, ...heading.split(/[/|\n()]/, 4)].map((part) => kindOfKey(keyOf(part)));
+  const kinds = [heading, ...heading.split(/[/|\n()]/, 4)].map((part) =>
+    kindOfKey(keyOf(part).replace(DATE_PATTERN, '')),
+  );
 
+  if (heading === '#') return 'number';
   if (kinds[0] && kinds[0] !== 'name') return kinds[0];
 
   return kinds.find((kind) => kind && !VAGUE.includes(kind)) ?? kinds.slice(0, 2).find((kind) => kind === 'name');
