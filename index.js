@@ -14,6 +14,7 @@ import { phoneDialler } from '#src/device/phone-dialler.js';
 import { phoneLocation } from '#src/device/phone-location.js';
 import { phoneNfc } from '#src/device/phone-nfc.js';
 import { phoneNotifications, registerNotificationTasks } from '#src/device/phone-notifications.js';
+import { createPhoneShare } from '#src/device/phone-share.js';
 import { preferredLanguages } from '#src/device/preferred-languages.js';
 import { secureRandomBytes } from '#src/device/secure-random.js';
 import { parseServerUrl } from '#src/device/server-url.js';
@@ -42,6 +43,7 @@ const App = createApp({
   dialler: phoneDialler,
   MapView: GoogleMap,
   files: documentPicker,
+  share: createPhoneShare(),
   DateTimePicker: Platform.select({ android: DateTimeDialog, ios: DateTimeSheet }),
 });
 

@@ -9,6 +9,7 @@ import { network } from './network.js';
 import { nfc } from './nfc.js';
 import { dialler, notifications } from './pager.js';
 import { secrets } from './secrets.js';
+import { share } from './share.js';
 import { openSocket } from './socket.js';
 import { storage } from './storage.js';
 import { transport } from './transport.js';
@@ -30,5 +31,6 @@ export const services = {
   dialler,
   MapView: DrawnMap,
   files,
+  share,
   DateTimePicker,
 };

@@ -7,6 +7,7 @@ export const LIMITS = {
   itemValues: 20_000,
   itemDepth: 8,
   recordEntries: 200,
+  starters: 1_000_000,
   bib: 20,
   name: 200,
   shortText: 1000,

@@ -19,6 +19,7 @@ import { interventionRoutes } from '#server/interventions/routes.js';
 import { careRoutes } from '#server/participants/care-routes.js';
 import { tagRoutes } from '#server/participants/tag-routes.js';
 import { deviceRoutes } from '#server/push/routes.js';
+import { reportRoutes } from '#server/reports/routes.js';
 import { startListRoutes } from '#server/start-lists/routes.js';
 import { syncRoutes } from '#server/sync/routes.js';
 import { coordinatorRoutes } from '#server/users/coordinator-routes.js';
@@ -50,6 +51,7 @@ export function createApp(context) {
   app.use(courseRoutes(context));
   app.use(startListRoutes(context));
   app.use(interventionRoutes(context));
+  app.use(reportRoutes(context));
   app.use(tagRoutes(context));
   app.use(careRoutes(context));
   app.use(accessLogRoutes(context));

@@ -7,10 +7,12 @@ import { checklistScreens } from '#src/screens/checklists/screens.js';
 import { editorScreens } from '#src/screens/editor/screens.js';
 import { eventScreens } from '#src/screens/events/screens.js';
 import { fileScreens } from '#src/screens/files/screens.js';
+import { handoverScreens } from '#src/screens/handover/screens.js';
 import { interventionScreens } from '#src/screens/interventions/screens.js';
 import { logScreens } from '#src/screens/logs/screens.js';
 import { mapScreens } from '#src/screens/map/screens.js';
 import { participantScreens } from '#src/screens/participants/screens.js';
+import { reportScreens } from '#src/screens/report/screens.js';
 import { reviewScreens } from '#src/screens/review/screens.js';
 import { settingsScreens } from '#src/screens/settings/screens.js';
 import { setupScreens } from '#src/screens/setup/screens.js';
@@ -29,13 +31,21 @@ const operator = {
   ...eventScreens,
   ...editorScreens,
   ...interventionScreens,
+  ...handoverScreens,
   ...mapScreens,
   ...shiftScreens,
   ...checklistScreens,
   ...participantScreens,
   ...alertScreens,
 };
-const coordinator = { ...operator, ...reviewScreens, ...coverageScreens, ...setupScreens, ...fileScreens };
+const coordinator = {
+  ...operator,
+  ...reviewScreens,
+  ...reportScreens,
+  ...coverageScreens,
+  ...setupScreens,
+  ...fileScreens,
+};
 const auditor = { ...everyone, ...consoleScreens, ...logScreens };
 const admin = { ...auditor, ...adminScreens };
 

@@ -20,6 +20,9 @@ export const ROUTES = {
   records: 'Records',
   /** `{ recordId }` */
   record: 'Record',
+  /** `{ recordId }`, and from the editor `typed`: the record as it stands there, saved or not. */
+  handover: 'Handover',
+  report: 'Report',
   reviews: 'Reviews',
   /** `{ reviewId }` */
   review: 'Review',

@@ -10,6 +10,7 @@ const face = (weight, fontSize, lineHeight) => ({ fontFamily: fonts[weight], fon
 export const typography = {
   display: face('bold', 38, 46),
   headline: face('bold', 24, 30),
+  readout: face('bold', 22, 28),
   title: face('bold', 19, 24),
   button: face('bold', 17, 22),
   input: face('semibold', 17, 22),

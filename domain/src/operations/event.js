@@ -25,7 +25,7 @@ export const event = setupEntity('event', {
     // A form may send back the 'suspended' that it was shown, which changes nothing.
     status: z.enum([...EVENT_PHASES, 'suspended']),
   },
-  optional: { emergencyPhone: text(30).regex(/^\+?[\d\s()./-]{3,}$/) },
+  optional: { emergencyPhone: text(30).regex(/^\+?[\d\s()./-]{3,}$/), starters: z.int().min(1).max(LIMITS.starters) },
 
   onPut: {
     check(row, { ledger }) {

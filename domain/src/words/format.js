@@ -107,11 +107,20 @@ function numberFormats({ decimal, group, west }) {
   // A decimal point in both languages: these get typed into maps and read out to rescuers.
   const degrees = (value, positive, negative) => `${Math.abs(value).toFixed(5)}° ${value < 0 ? negative : positive}`;
 
+  function minutesAndSeconds(value, positive, negative) {
+    const seconds = Math.round(Math.abs(value) * 3600);
+    const padded = (part) => String(Math.floor(part) % 60).padStart(2, '0');
+
+    return `${Math.floor(seconds / 3600)}°${padded(seconds / 60)}'${padded(seconds)}" ${value < 0 ? negative : positive}`;
+  }
+
   return {
     number,
     plain,
     distance,
     coordinates: ({ lat, lon }) => `${degrees(lat, 'N', 'S')}, ${degrees(lon, 'E', west)}`,
+    /** Degrees, minutes and seconds, which mountain rescue asks for. */
+    sexagesimal: ({ lat, lon }) => `${minutesAndSeconds(lat, 'N', 'S')}, ${minutesAndSeconds(lon, 'E', west)}`,
   };
 }
 

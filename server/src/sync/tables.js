@@ -35,7 +35,7 @@ export const TABLES = {
   person: table('users', 'fullName profession'),
   event: table(
     'events',
-    'name startAt endAt timeZone status emergencyPhone deleted suspensionId suspendedAt statusOnResume suspensionSeq',
+    'name startAt endAt timeZone status emergencyPhone starters deleted suspensionId suspendedAt statusOnResume suspensionSeq',
     { sealRest: true },
   ),
   course: table('courses', 'eventId geoJson lengthKm waypoints'),

@@ -1,5 +1,6 @@
+import { ageAt } from '@staffetta/domain/participants/age';
 import { dotted } from '@staffetta/domain/records/describe';
 
-/** "F · 41 anni". A start list has only the year of birth, so this is the age reached in the year of `at`. */
-export const describeSexAndAge = ({ birthYear, sex }, at, t) =>
-  dotted([sex, birthYear && t('rosterSearch.age', { count: new Date(at).getFullYear() - birthYear })]);
+/** "F · 41 anni" */
+export const describeSexAndAge = (participant, at, t) =>
+  dotted([participant.sex, participant.birthYear && t('record.age', { count: ageAt(participant, at) })]);

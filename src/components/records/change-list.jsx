@@ -18,7 +18,7 @@ export function ChangeList({ from, to }) {
   if (changes.length === 0) {
     return (
       <Text tone="secondary" variant="caption">
-        {t('interventions.change.none')}
+        {t('record.change.none')}
       </Text>
     );
   }
@@ -34,8 +34,8 @@ export function ChangeList({ from, to }) {
               {label}
             </Text>
             <Text tone="secondary" variant="label" weight="regular">
-              {t(`interventions.change.${change.type}`)} {before ? <Span struck>{before}</Span> : null}
-              {before && after ? ` ${t('interventions.change.to')} ` : null}
+              {t(`record.change.${change.type}`)} {before ? <Span struck>{before}</Span> : null}
+              {before && after ? ` ${t('record.change.to')} ` : null}
               {after ? (
                 <Span tone="text" weight="bold">
                   {after}

@@ -16,12 +16,12 @@ export function OriginCard({ record }) {
   const post = record.stationId && (rowOf('station', record.stationId)?.name ?? t('interventions.page.postRemoved'));
 
   return (
-    <Card gap={0.5} title={t('interventions.page.origin')}>
-      <ValueRow label={t('interventions.page.author')} value={nameOf(record.authorId)} />
+    <Card gap={0.5} title={t('record.origin')}>
+      <ValueRow label={t('record.author')} value={nameOf(record.authorId)} />
       {profession ? (
         <ValueRow label={t('interventions.page.profession')} value={t(`vocabulary.profession.${profession}`)} />
       ) : null}
-      <ValueRow label={t('record.field.stationId')} value={post ?? t('interventions.page.noPost')} />
+      <ValueRow label={t('record.field.stationId')} value={post ?? t('record.noPost')} />
       {['startedAt', 'closedAt']
         .filter((field) => record[field])
         .map((field) => (
@@ -31,7 +31,7 @@ export function OriginCard({ record }) {
         label={t('record.field.location')}
         value={
           record.locationMissing ? (
-            <Badge icon="map-marker-off-outline" label={t('interventions.page.noFix')} tone="danger" />
+            <Badge icon="map-marker-off-outline" label={t('record.noFix')} tone="danger" />
           ) : (
             format.coordinates(record)
           )

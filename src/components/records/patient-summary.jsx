@@ -26,7 +26,7 @@ export function PatientSummary({ footer, record }) {
   const details = DETAILS.filter((field) => record[field]);
   const about = dotted([
     participant && describeSexAndAge(participant, record.startedAt, t),
-    participant && bib && bib !== participant.bib && t('interventions.page.recordedBib', { bib }),
+    participant && bib && bib !== participant.bib && t('record.recordedBib', { bib }),
     participant && record.patientDescription,
     t(`vocabulary.tier.${record.tier}`),
   ]);

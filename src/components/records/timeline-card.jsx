@@ -34,7 +34,7 @@ function momentsOf(record, words) {
         at,
         icon: LIST_ICONS[list],
         text: unbroken(describeEntry(list, entry, words)),
-        detail: entry.atcCode && t('interventions.page.atc', { code: entry.atcCode }),
+        detail: entry.atcCode && t('record.atc', { code: entry.atcCode }),
       })),
       closedAt && {
         key: 'end',
@@ -56,7 +56,7 @@ export function TimelineCard({ record }) {
   const spansDays = days[0] !== days.at(-1);
 
   return (
-    <Card gap={2.5} title={t('interventions.page.timeline')}>
+    <Card gap={2.5} title={t('record.timeline')}>
       {moments.map(({ at, detail, icon, key, text }, index) => (
         <Fragment key={key}>
           {spansDays && days[index] !== days[index - 1] ? (

@@ -17,6 +17,6 @@ export function useRowLookup() {
   return {
     rowOf,
     participantOf: (id) => rowOf('participant', id),
-    nameOf: (userId) => personOf(userId)?.fullName ?? t('interventions.unknownPerson'),
+    nameOf: (userId) => personOf(userId)?.fullName ?? t('record.unknownPerson'),
   };
 }

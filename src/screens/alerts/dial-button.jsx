@@ -33,7 +33,7 @@ export function DialButton({ note, onDial, ...button }) {
   );
 }
 
-export function EmergencyCall() {
+export function EmergencyCall(props) {
   const { t } = useTranslation();
 
   return (
@@ -44,6 +44,7 @@ export function EmergencyCall() {
       title={t('alerts.fallback.call', { number: EMERGENCY_NUMBER })}
       variant="outline"
       onDial={(dialler) => dialler.call(EMERGENCY_NUMBER)}
+      {...props}
     />
   );
 }

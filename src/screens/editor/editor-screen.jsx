@@ -36,7 +36,7 @@ function Editor({ participant, recordId }) {
         </View>
       ) : null}
       <TapShield key={entry?.list} />
-      <EditorSheets place={place} onDiscard={endings.discard} />
+      <EditorSheets place={place} onDiscard={endings.discard} onHandOver={endings.handOver} />
       <AlertOffer />
     </EditorContext>
   );

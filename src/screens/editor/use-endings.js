@@ -6,13 +6,14 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { confirm, confirmDiscard } from '#src/confirm/confirm.js';
+import { ROUTES } from '#src/navigation/routes.js';
 import { isBlank, isSameContent } from '#src/records/content.js';
 import { selectRow } from '#src/store/view.js';
 import { dismissToast, toast } from '#src/toast/toast.js';
 
 const SCREEN_ORDER = ['reason', 'vitals', 'complaint', 'schwellnus', 'outcome'];
 
-/** The ways out of the editor: `save`, `close`, `discard`, and going back. `readingRef` is the new reading's form. */
+/** The ways out of the editor, going back included. `readingRef` is the new reading's form. */
 export function useEndings(editor, readingRef) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -78,6 +79,13 @@ export function useEndings(editor, readingRef) {
 
       Keyboard.dismiss();
       await form.handleSubmit(finish, (errors) => form.setFocus(SCREEN_ORDER.find((name) => errors[name])))();
+    },
+
+    /** The editor stays open underneath. The reading being typed is the one that the crew most needs. */
+    async handOver() {
+      if (!(await takeReading())) return;
+
+      navigation.navigate(ROUTES.handover, { recordId: record.id, typed: { ...record.place, ...editor.content() } });
     },
 
     async discard() {

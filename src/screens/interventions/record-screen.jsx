@@ -1,10 +1,13 @@
 import { OPERATIONS } from '@staffetta/domain/operations/index';
 import { dotted } from '@staffetta/domain/records/describe';
 import { isClosed } from '@staffetta/domain/records/revision';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
+import { Row } from '#src/components/layout/row.jsx';
 import { OnceDownloaded } from '#src/components/records/pull-state.jsx';
 import { useRecordStrip } from '#src/components/records/use-record-strip.js';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
@@ -14,6 +17,7 @@ import { StatusStrip } from '#src/components/status-strip.jsx';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
+import { RecordPdfSheet } from '#src/screens/report/record-pdf-sheet.jsx';
 import { selectUser } from '#src/store/account-slice.js';
 import { selectWorkingCopy } from '#src/store/outbox-selectors.js';
 import { selectLedger, selectRow } from '#src/store/view.js';
@@ -39,17 +43,27 @@ function RecordPage({ navigation, record }) {
   const strip = useRecordStrip(record, now);
   const { participantOf, rowOf } = useRowLookup();
   const edit = useSelector((state) => selectEdit(state, record));
+  const [isExporting, setIsExporting] = useState(false);
 
   return (
     <Screen
+      actions={[{ icon: 'file-pdf-box', label: t('sharing.recordPdf'), onPress: () => setIsExporting(true) }]}
       footer={
-        edit ? (
+        <Row align="stretch" gap={2.5}>
+          {edit ? (
+            <Button
+              style={styles.secondary}
+              title={t(`interventions.page.edit.${edit}`)}
+              variant="outline"
+              onPress={() => navigation.navigate(ROUTES.editor, { recordId: record.id })}
+            />
+          ) : null}
           <Button
-            icon={edit === 'takeOver' ? 'check' : 'file-edit-outline'}
-            title={t(`interventions.page.edit.${edit}`)}
-            onPress={() => navigation.navigate(ROUTES.editor, { recordId: record.id })}
+            grow
+            title={t('handover.title')}
+            onPress={() => navigation.navigate(ROUTES.handover, { recordId: record.id })}
           />
-        ) : null
+        </Row>
       }
       subtitle={dotted([
         rowOf('station', record.stationId)?.name,
@@ -60,6 +74,7 @@ function RecordPage({ navigation, record }) {
       <RecordNotices recordId={record.id} />
       <WholeRecord record={record} strip={<StatusStrip {...strip} />} />
       <VersionsCard record={record} />
+      {isExporting ? <RecordPdfSheet recordId={record.id} onClose={() => setIsExporting(false)} /> : null}
     </Screen>
   );
 }
@@ -86,3 +101,5 @@ export function RecordScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ secondary: { maxWidth: '54%' } });

@@ -1,6 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import { dotted } from '@staffetta/domain/records/describe';
-import { isClosed } from '@staffetta/domain/records/revision';
+import { describeRevision } from '@staffetta/domain/records/standing';
 import { View } from 'react-native';
 
 import { Badge } from '#src/components/badge.jsx';
@@ -20,14 +20,6 @@ const BADGES = {
   settled: { icon: 'call-merge', tone: 'neutral' },
 };
 
-function titleOf(revision, t) {
-  if (revision.conflict) return t('interventions.versions.rival');
-
-  return isClosed(revision) && revision.version && revision.held !== 'refused'
-    ? t('interventions.versions.numbered', { version: revision.version })
-    : t(`vocabulary.recordStatus.${revision.status}`);
-}
-
 /** One revision in a record's history. Given its `base`, it shows what changed. */
 export function VersionStep({ base, now, revision, standing }) {
   const { t, format } = useWords();
@@ -39,8 +31,8 @@ export function VersionStep({ base, now, revision, standing }) {
   return (
     <Column gap={1}>
       <Row wrap gap={2} justify="space-between">
-        <Text variant="heading">{titleOf(revision, t)}</Text>
-        {standing ? <Badge label={t(`interventions.versions.standing.${standing}`)} {...BADGES[standing]} /> : null}
+        <Text variant="heading">{describeRevision(revision, t)}</Text>
+        {standing ? <Badge label={t(`record.versions.standing.${standing}`)} {...BADGES[standing]} /> : null}
       </Row>
       <Text tone="secondary" variant="caption">
         {dotted([

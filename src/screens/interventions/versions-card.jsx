@@ -26,7 +26,7 @@ export function VersionsCard({ record }) {
     : { icon: 'cloud-off-outline', message: t('interventions.versions.needSignal') };
 
   return (
-    <Card gap={3} title={t('interventions.versions.title')}>
+    <Card gap={3} title={t('record.versions.title')}>
       <Divided>
         {shown.map(({ base, revision, standing }) => (
           <VersionStep

@@ -27,7 +27,7 @@ function Member({ member: { isOnShift, shift, userId }, now }) {
     <Row align="flex-start" gap={2.5}>
       <Icon name={isOnShift ? 'check-circle' : 'circle-outline'} size={20} tone={isOnShift ? 'success' : 'border'} />
       <Column grow gap={0.5}>
-        <Text weight="semibold">{person?.fullName ?? t('interventions.unknownPerson')}</Text>
+        <Text weight="semibold">{person?.fullName ?? t('record.unknownPerson')}</Text>
         <Caption>{dotted([person?.profession && t(`vocabulary.profession.${person.profession}`), standing])}</Caption>
         {isOnShift && shift.outOfZone ? (
           <Badge icon="map-marker-alert-outline" label={t('shifts.review.outOfZone.in')} tone="warning" />

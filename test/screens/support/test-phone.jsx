@@ -39,6 +39,7 @@ export function createTestPhone(server, { locale, gps = 'fix', live = false, ser
     ...createPretendPager({ get: () => conditions, set: (changes) => void Object.assign(conditions, changes) }),
     nfc: reader.nfc,
     MapView: PlainMap,
+    share: { text: jest.fn(async () => {}), file: jest.fn(async () => {}) },
     DateTimePicker,
     ...overrides,
   });

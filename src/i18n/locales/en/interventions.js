@@ -13,7 +13,6 @@ export const interventions = {
     unfinished: { amend: 'amendment unfinished', takeover: 'closing unfinished' },
   },
 
-  unknownPerson: 'Name unavailable',
   quoted: '“{{text}}”',
 
   pull: {
@@ -40,17 +39,10 @@ export const interventions = {
 
   page: {
     title: 'Intervention',
-    recordedBib: 'recorded as bib {{bib}}',
     trendSign: 'Sign in the chart',
-    timeline: 'Timeline',
     careBegan: 'Care began',
-    atc: 'ATC {{code}}',
-    origin: 'Who, where and when',
-    author: 'Recorded by',
     profession: 'Profession',
-    noPost: 'None assigned',
     postRemoved: 'No longer listed',
-    noFix: 'Not captured',
     accuracy: 'Accuracy',
     edit: {
       amend: 'Amend',
@@ -64,18 +56,8 @@ export const interventions = {
   },
 
   versions: {
-    title: 'Versions',
-    numbered: 'Version {{version}}',
-    rival: 'Parallel version',
     received: 'received {{time}}',
     settles: 'Settles the conflict: “{{text}}”',
-    standing: {
-      current: 'Current',
-      waiting: 'To send',
-      refused: 'Refused',
-      conflict: 'In conflict',
-      settled: 'Conflict settled',
-    },
     showDrafts_one: 'Show {{count}} draft save',
     showDrafts_other: 'Show {{count}} draft saves',
     hideDrafts: 'Hide the draft saves',
@@ -83,8 +65,6 @@ export const interventions = {
     needSignal: 'These are only the versions this phone knows. Earlier ones need signal.',
     failed: 'Earlier versions did not load',
   },
-
-  change: { changed: 'from', to: 'to', added: 'added:', removed: 'removed:', none: 'Content unchanged' },
 
   fate: {
     pending: { conflict: 'Your version is in conflict', refused: 'What you sent was refused' },

@@ -7,6 +7,4 @@ export const rosterSearch = {
   more: 'There are more. Keep typing to narrow the list.',
   unlisted: 'Use bib {{bib}}',
   unlistedHint: 'It is not on this phone’s start list',
-  age_one: '{{count}} year',
-  age_other: '{{count}} years',
 };

@@ -13,7 +13,6 @@ export const interventions = {
     unfinished: { amend: 'rettifica da completare', takeover: 'chiusura da completare' },
   },
 
-  unknownPerson: 'Nome non disponibile',
   quoted: '«{{text}}»',
 
   pull: {
@@ -40,17 +39,10 @@ export const interventions = {
 
   page: {
     title: 'Intervento',
-    recordedBib: 'pettorale in scheda {{bib}}',
     trendSign: 'Parametro nel grafico',
-    timeline: 'Cronologia',
     careBegan: 'Presa in carico',
-    atc: 'ATC {{code}}',
-    origin: 'Operatore, luogo e orari',
-    author: 'Compilata da',
     profession: 'Qualifica',
-    noPost: 'Nessuna assegnata',
     postRemoved: 'Non più in elenco',
-    noFix: 'Non rilevata',
     accuracy: 'Precisione',
     edit: {
       amend: 'Rettifica',
@@ -64,18 +56,8 @@ export const interventions = {
   },
 
   versions: {
-    title: 'Versioni',
-    numbered: 'Versione {{version}}',
-    rival: 'Versione parallela',
     received: 'ricevuta {{time}}',
     settles: 'Risolve il conflitto: «{{text}}»',
-    standing: {
-      current: 'In vigore',
-      waiting: 'Da inviare',
-      refused: 'Invio rifiutato',
-      conflict: 'In conflitto',
-      settled: 'Conflitto risolto',
-    },
     showDrafts_one: 'Mostra {{count}} salvataggio in bozza',
     showDrafts_other: 'Mostra {{count}} salvataggi in bozza',
     hideDrafts: 'Nascondi i salvataggi in bozza',
@@ -83,8 +65,6 @@ export const interventions = {
     needSignal: 'Qui vedi solo le versioni note a questo telefono. Per le precedenti serve la rete.',
     failed: 'Versioni precedenti non caricate',
   },
-
-  change: { changed: 'da', to: 'a', added: 'voce aggiunta:', removed: 'voce rimossa:', none: 'Contenuto invariato' },
 
   fate: {
     pending: { conflict: 'La tua versione è in conflitto', refused: 'Il tuo invio è stato rifiutato' },

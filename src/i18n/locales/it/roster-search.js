@@ -7,6 +7,4 @@ export const rosterSearch = {
   more: 'Ci sono altri risultati. Continua a scrivere per restringerli.',
   unlisted: 'Usa il pettorale {{bib}}',
   unlistedHint: 'Non è tra gli iscritti su questo telefono',
-  age_one: '{{count}} anno',
-  age_other: '{{count}} anni',
 };

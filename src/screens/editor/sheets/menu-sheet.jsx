@@ -8,7 +8,7 @@ import { ROUTES } from '#src/navigation/routes.js';
 
 import { useEditor } from '../editor-context.js';
 
-export function MenuSheet({ onClose, onDiscard }) {
+export function MenuSheet({ onClose, onDiscard, onHandOver }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { record, showSheet } = useEditor();
@@ -21,6 +21,7 @@ export function MenuSheet({ onClose, onDiscard }) {
   return (
     <Sheet title={t('editor.menu.title')} onClose={onClose}>
       <ListGroup>
+        <ListRow icon="ambulance" title={t('handover.title')} onPress={closingFirst(onHandOver)} />
         <ListRow icon="clock-edit-outline" title={t('editor.place.title')} onPress={() => showSheet('place')} />
         <ListRow icon="text-box-plus-outline" title={t('editor.details.title')} onPress={() => showSheet('details')} />
         <ListRow icon="information-outline" title={t('editor.classes.title')} onPress={() => showSheet('classes')} />

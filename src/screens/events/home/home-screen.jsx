@@ -11,6 +11,7 @@ import { RingRow } from '#src/screens/alerts/ring-row.jsx';
 import { ChecklistTile } from '#src/screens/checklists/checklist-tile.jsx';
 import { MapTile } from '#src/screens/map/map-tile.jsx';
 import { ScanTile } from '#src/screens/participants/scan/scan-tile.jsx';
+import { ReportTile } from '#src/screens/report/report-tile.jsx';
 import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
 import { SetupTile } from '#src/screens/setup/setup-tile.jsx';
 import { CoverageTile } from '#src/screens/shifts/coverage-tile.jsx';
@@ -70,6 +71,7 @@ export function HomeScreen({ navigation }) {
         {isCoordinator ? <ReviewsTile /> : null}
         {isCoordinator ? <CoverageTile /> : null}
         {isCoordinator ? <SetupTile status={event.status} /> : null}
+        {isCoordinator ? <ReportTile /> : null}
         <SyncTile />
       </TileGrid>
       <DownloadCard />

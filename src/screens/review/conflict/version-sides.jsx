@@ -20,7 +20,7 @@ function Side({ standing, tone, version }) {
   const [reading, setReading] = useState(false);
 
   const name = nameOf(version.savedBy);
-  const label = t(`interventions.versions.standing.${standing}`);
+  const label = t(`record.versions.standing.${standing}`);
   const byline = dotted([t(`vocabulary.recordStatus.${version.status}`), format.when(version.savedAt, now)]);
 
   return (

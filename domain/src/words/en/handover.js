@@ -1,0 +1,23 @@
+export const handover = {
+  title: 'Handover',
+  part: { situation: 'Situation', background: 'Background', assessment: 'Assessment', request: 'Request' },
+  caller: 'Caller',
+  race: 'Race and station',
+  coordinates: 'Coordinates (WGS84)',
+  postCoordinates: 'The station’s coordinates (WGS84)',
+  whereOpened: 'Where the record was opened',
+  problem: 'Main problem',
+  age: 'Age',
+  sex: 'Sex',
+  bibAndName: 'Bib and name',
+  careBegan: 'In our care since',
+  mechanism: 'Mechanism or circumstances',
+  direction: { up: 'rising', down: 'falling', steady: 'unchanged' },
+  prompt: {
+    caller: 'Give a number to call you back on.',
+    place: 'Give the municipality, place, course km and altitude.',
+    problem: 'Say how many patients, and whether conscious and breathing.',
+    onset: 'Give the time of injury or onset, if known.',
+    help: 'Say what help you need and where to meet. For a helicopter, report visibility and cables.',
+  },
+};

@@ -1,0 +1,23 @@
+export const handover = {
+  title: 'Consegne',
+  part: { situation: 'Situazione', background: 'Paziente ed evento', assessment: 'Valutazione', request: 'Richiesta' },
+  caller: 'Chi chiama',
+  race: 'Gara e postazione',
+  coordinates: 'Coordinate (WGS84)',
+  postCoordinates: 'Coordinate della postazione (WGS84)',
+  whereOpened: 'Punto di apertura della scheda',
+  problem: 'Problema principale',
+  age: 'Età',
+  sex: 'Sesso',
+  bibAndName: 'Pettorale e nome',
+  careBegan: 'Ora della presa in carico',
+  mechanism: 'Dinamica o circostanze',
+  direction: { up: 'in aumento', down: 'in calo', steady: 'senza variazioni' },
+  prompt: {
+    caller: 'Lascia un numero da richiamare.',
+    place: 'Indica comune, località, km di gara e quota.',
+    problem: 'Riferisci numero di pazienti, coscienza e respiro.',
+    onset: 'Indica l’ora dell’evento o di esordio, se nota.',
+    help: 'Indica il mezzo richiesto e il punto di rendez-vous. Per l’elicottero, segnala visibilità e cavi.',
+  },
+};

@@ -1,0 +1,65 @@
+import { encounterReader } from '@staffetta/domain/reports/encounters';
+
+import { loadRows, loadRowsWhere } from '#server/sync/row-queries.js';
+
+// Opening this many takes a few milliseconds, and other requests are served between two pages.
+const RECORDS_IN_A_PAGE = 250;
+
+async function findRoster(db, eventId) {
+  const { rows } = await db.query(
+    'SELECT id, bib, birth_year AS "birthYear", sex, deleted FROM participants WHERE event_id = $1',
+    [eventId],
+  );
+
+  return rows;
+}
+
+async function findRecordIds(db, eventId) {
+  const { rows } = await db.query(
+    "SELECT id FROM interventions WHERE event_id = $1 AND status <> 'discarded' ORDER BY id",
+    [eventId],
+  );
+
+  return rows.map(({ id }) => id);
+}
+
+/** What the report and the export are made from. */
+export async function loadRace(store, eventId) {
+  const [event] = await loadRows(store, 'event', [eventId]);
+  const stations = await loadRowsWhere(store, 'station', eventId, 'eventId', [eventId]);
+  const ids = await findRecordIds(store.db, eventId);
+  const roster = await findRoster(store.db, eventId);
+  const encounterOf = encounterReader(event, roster);
+  const encounters = [];
+
+  for (let first = 0; first < ids.length; first += RECORDS_IN_A_PAGE) {
+    const records = await loadRows(store, 'intervention', ids.slice(first, first + RECORDS_IN_A_PAGE));
+
+    encounters.push(...records.map(encounterOf));
+  }
+
+  return { event, stations, entrants: roster.filter(({ deleted }) => !deleted).length, encounters };
+}
+
+async function findAuthors(db, ids) {
+  const { rows } = await db.query(
+    'SELECT id, full_name AS "fullName", profession, licence_no AS "licenceNo" FROM users WHERE id = ANY($1)',
+    [ids],
+  );
+
+  return rows;
+}
+
+/** The rows that a record's revisions refer to, so that each can be printed by name. */
+export async function loadReferences(store, record, revisions) {
+  const idsIn = (...fields) => revisions.flatMap((revision) => fields.flatMap((field) => revision[field] ?? []));
+  const [event] = await loadRows(store, 'event', [record.eventId]);
+  const [station] = await loadRows(store, 'station', [record.stationId]);
+
+  return {
+    event,
+    station,
+    participants: await loadRows(store, 'participant', idsIn('participantId')),
+    authors: await findAuthors(store.db, idsIn('authorId', 'savedBy')),
+  };
+}

@@ -1,0 +1,52 @@
+import { handoverOf, handoverText } from '@staffetta/domain/handover/handover';
+import { describePatient } from '@staffetta/domain/records/describe';
+import { createFormat } from '@staffetta/domain/words/format';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '#src/components/button.jsx';
+import { LanguageChoice } from '#src/components/language-choice.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Screen } from '#src/components/screen.jsx';
+import { EmergencyCall } from '#src/screens/alerts/dial-button.jsx';
+import { useServices } from '#src/services/services-context.js';
+import { toast } from '#src/toast/toast.js';
+
+import { PartCard } from './part-card.jsx';
+import { useScene } from './use-scene.js';
+
+export function HandoverScreen({ route }) {
+  const { i18n, t } = useTranslation();
+  const { share } = useServices();
+  const scene = useScene(route.params);
+  const [locale, setLocale] = useState(i18n.language);
+
+  // Only what is read out changes language: the buttons stay in that of whoever holds the phone.
+  const words = { format: createFormat(locale), t: i18n.getFixedT(locale) };
+
+  const shareText = () =>
+    share
+      .text({ message: handoverText(scene, words), title: words.t('handover.title') })
+      .catch(() => toast(t('sharing.failed'), { tone: 'danger' }));
+
+  return (
+    <Screen
+      footer={
+        <Row align="flex-start" gap={2.5}>
+          <Button title={t('sharing.share')} variant="outline" onPress={shareText} />
+          <Column grow>
+            <EmergencyCall note={null} size="regular" variant="primary" />
+          </Column>
+        </Row>
+      }
+      subtitle={describePatient(scene.record, scene.participant, { t })}
+      title={t('handover.title')}
+    >
+      <LanguageChoice label={t('sharing.handoverLanguage')} value={locale} onChange={setLocale} />
+      {handoverOf(scene, words).map((part) => (
+        <PartCard key={part.key} part={part} participant={scene.participant} words={words} />
+      ))}
+    </Screen>
+  );
+}

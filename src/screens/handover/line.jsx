@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
+
+/** A label over its values, large enough to read at arm's length. With no values it shows the words of `gap`. */
+export function Line({ gap, label, note, tone, values }) {
+  return (
+    <Column accessible gap={1}>
+      <Text tone="secondary">{label}</Text>
+      {values.map(({ text, time }, index) => (
+        <Row key={index} align="baseline" gap={3}>
+          {time ? (
+            <Text style={styles.time} tone="primary" variant="title">
+              {time}
+            </Text>
+          ) : null}
+          <Text grow tone={tone} variant="readout">
+            {text}
+          </Text>
+        </Row>
+      ))}
+      {values.length === 0 ? (
+        <Text tone="secondary" variant="title" weight="regular">
+          {gap}
+        </Text>
+      ) : null}
+      <Caption>{note}</Caption>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ time: { fontVariant: ['tabular-nums'], maxWidth: '32%' } });

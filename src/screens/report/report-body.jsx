@@ -1,0 +1,75 @@
+import { describeReport } from '@staffetta/domain/reports/describe-report';
+import { createFormat } from '@staffetta/domain/words/format';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Card } from '#src/components/card.jsx';
+import { CountTile } from '#src/components/count-tile.jsx';
+import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
+import { Section } from '#src/components/section.jsx';
+import { Summary } from '#src/components/summary.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
+
+import { BarChart } from './bar-chart.jsx';
+import { HourChart } from './hour-chart.jsx';
+import { RatesCard } from './rates-card.jsx';
+
+const FIGURE_WIDTH = 96;
+
+function CountsCard({ empty, rows, title }) {
+  return (
+    <Card gap={2.5} title={title}>
+      {rows.map(({ detail, label, value }) => (
+        <Row key={label + detail} accessible align="flex-start" gap={3}>
+          <Column grow>
+            <Text>{label}</Text>
+            <Caption>{detail}</Caption>
+          </Column>
+          <Text weight="bold">{value}</Text>
+        </Row>
+      ))}
+      {rows.length === 0 ? <Text tone="secondary">{empty}</Text> : null}
+    </Card>
+  );
+}
+
+export function ReportBody({ onEditStarters, report }) {
+  const { i18n, t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { apart, charts, drugs, figures, hours, method, rates } = useMemo(
+    () => describeReport(report, { format: createFormat(i18n.language, { timeZone: report.event.timeZone }), t }),
+    [i18n.language, report, t],
+  );
+
+  return (
+    <>
+      <Row wrap align="stretch" gap={2}>
+        {figures.map(({ key, ...figure }) => (
+          <CountTile key={key} style={{ flexBasis: FIGURE_WIDTH * fontScale }} {...figure} />
+        ))}
+      </Row>
+      <RatesCard hasStarters={report.denominator.kind === 'starters'} rates={rates} onEdit={onEditStarters} />
+      {report.records > 0 ? (
+        <>
+          {charts.map(({ key, ...chart }) => (
+            <BarChart key={key} {...chart} />
+          ))}
+          <HourChart strips={hours} />
+          <CountsCard empty={t('report.noDrugs')} rows={drugs} title={t('report.drugs')} />
+        </>
+      ) : (
+        <Card>
+          <Summary icon="chart-bar" message={t('report.emptyHint')} title={t('report.empty')} tone="neutral" />
+        </Card>
+      )}
+      <CountsCard rows={apart} title={t('report.apart.title')} />
+      <Section title={t('report.method.title')}>
+        {method.map((sentence) => (
+          <Caption key={sentence}>{sentence}</Caption>
+        ))}
+      </Section>
+    </>
+  );
+}
