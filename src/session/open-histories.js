@@ -11,7 +11,8 @@ const JITTER_MS = 2000;
 
 /**
  * The medical histories that this user has broken the glass for. They stay out of the store, so that nothing can
- * persist one. `state` holds `{ history, notCollected, leftMs }` by participant.
+ * persist one. `state` holds `{ history, notCollected, leftMs, isVeiled }` by participant. A history is veiled while
+ * the app is not in front, because the system keeps a picture of the last screen.
  */
 export function createOpenHistories({ http, services: { clock, lifecycle }, store }) {
   const state = createSharedState({});
@@ -47,7 +48,11 @@ export function createOpenHistories({ http, services: { clock, lifecycle }, stor
   }
 
   function watch(participantId, opened, { accessLog, history, notCollected = [] }) {
-    const unsubscribe = lifecycle.subscribe(tick);
+    const unsubscribe = lifecycle.subscribe((isInFront) => {
+      isVeiled = !isInFront;
+      tick();
+    });
+    let isVeiled = false;
     let cancel = () => {};
 
     function tick() {
@@ -57,7 +62,7 @@ export function createOpenHistories({ http, services: { clock, lifecycle }, stor
       if (leftMs <= 0) return close(participantId);
 
       cancel = clock.after(Math.min(TICK_MS, leftMs), tick);
-      state.set({ ...state.get(), [participantId]: { history, leftMs, notCollected } });
+      state.set({ ...state.get(), [participantId]: { history, isVeiled, leftMs, notCollected } });
     }
 
     watches.get(participantId)?.();

@@ -4,16 +4,18 @@ import { useEffect, useRef } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { Banner } from '#src/components/banner.jsx';
+import { describeError } from '#src/errors/describe-error.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
+import { commitIfPossible } from '#src/pager/follow-store.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectEventId, selectIsCoordinator } from '#src/store/account-slice.js';
+import { reviewsNoticed } from '#src/store/checklists-slice.js';
 import { selectEvents, selectRow, selectRows } from '#src/store/view.js';
 import { toast } from '#src/toast/toast.js';
 
 import { checklistIncomplete } from './incomplete-review.jsx';
-import { useNoticing } from './use-noticing.js';
 
 /** Of every event that is not over, latest first. */
 const selectUnnoticed = (state) =>
@@ -40,9 +42,9 @@ function useUnnoticed() {
 }
 
 function UnnoticedBanner() {
+  const { t } = useWords();
   const workspace = useWorkspace();
   const navigation = useNavigation();
-  const notice = useNoticing();
   const openEventId = useSelector(selectEventId);
   const { reviews, subject, title } = useUnnoticed();
 
@@ -54,13 +56,20 @@ function UnnoticedBanner() {
     const { eventId } = reviews[0];
     const ids = reviews.filter((review) => review.eventId === eventId).map(({ id }) => id);
     const target = ids.length > 1 ? { name: ROUTES.reviews } : { name: ROUTES.review, params: { reviewId: ids[0] } };
-    const isInside = eventId === openEventId && navigation.getState().routes.some(({ name }) => name === ROUTES.home);
+    const isInside = navigation.getState().routes.some(({ name }) => name === ROUTES.home);
 
-    notice(ids);
-    if (isInside) return navigation.navigate(target.name, target.params);
+    // The event must not change under an open form, so the way to another one is through the picker.
+    if (isInside && eventId !== openEventId) return navigation.popToTop();
 
-    workspace.openEvent(eventId);
-    navigation.reset({ routes: [{ name: ROUTES.events }, { name: ROUTES.home }, target] });
+    try {
+      if (!isInside) workspace.openEvent(eventId);
+    } catch (error) {
+      return toast(describeError(t, error), { tone: 'danger' });
+    }
+
+    commitIfPossible(workspace, reviewsNoticed(ids));
+    if (!isInside) navigation.navigate(ROUTES.home);
+    navigation.navigate(target.name, target.params);
   }
 
   return <Banner icon={checklistIncomplete.icon} message={subject} title={title} onPress={open} />;
@@ -79,7 +88,7 @@ function UnnoticedToast() {
 }
 
 // A banner would move these forms' choices under a finger. It is there as soon as they are left.
-const FORMS = [ROUTES.editor, ROUTES.review, ROUTES.checklistRun];
+const FORMS = [ROUTES.editor, ROUTES.review, ROUTES.checklistRun, ROUTES.history];
 
 /** Tells a coordinator, on any screen, of incomplete checklists that they have not opened yet. */
 export function IncompleteBanner() {

@@ -8,19 +8,21 @@ import { Notice } from '#src/components/notice.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+import { commitIfPossible } from '#src/pager/follow-store.js';
 import { markAsSeen } from '#src/screens/review/mark-as-seen.js';
 import { selectLatestRuns } from '#src/screens/shifts/coverage-selectors.js';
+import { useWorkspace } from '#src/session/session-context.js';
+import { reviewsNoticed } from '#src/store/checklists-slice.js';
 
 import { labelOf, RunResults } from './run-results.jsx';
-import { useNoticing } from './use-noticing.js';
 
 function Body({ review }) {
   const { t, format } = useWords();
   const { nameOf, rowOf } = useRowLookup();
   const latestRuns = useSelector(selectLatestRuns);
-  const notice = useNoticing();
+  const workspace = useWorkspace();
 
-  useEffect(() => notice([review.id]), [notice, review.id]);
+  useEffect(() => commitIfPossible(workspace, reviewsNoticed([review.id])), [review.id, workspace]);
 
   const run = rowOf('checklistRun', review.entityId);
   const latest = latestRuns.get(run?.stationId);

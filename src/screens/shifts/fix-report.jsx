@@ -27,7 +27,7 @@ function Verdict({ fix, station, zone }) {
   if (isApproximate(fix)) {
     return (
       <Notice
-        action={{ onPress: location.openSettings, title: t('editor.place.openSettings') }}
+        action={{ onPress: location.openSettings, title: t('shifts.openSettings') }}
         icon="map-marker-radius-outline"
         message={t('shifts.zone.approximateHint')}
         title={t('shifts.zone.approximate')}

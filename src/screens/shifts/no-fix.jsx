@@ -11,7 +11,7 @@ export function NoFix({ cause, kind }) {
   const { t } = useTranslation();
   const { location } = useServices();
 
-  const settings = { icon: 'cog-outline', onPress: location.openSettings, title: t('editor.place.openSettings') };
+  const settings = { icon: 'cog-outline', onPress: location.openSettings, title: t('shifts.openSettings') };
 
   return (
     <>

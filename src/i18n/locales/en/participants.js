@@ -1,5 +1,6 @@
 export const scan = {
   title: 'Scan wristband',
+  tile: 'Scan NFC',
   tileHint: 'or search by bib',
   search: 'Search by bib',
   searchTitle: 'Find a participant',
@@ -59,7 +60,7 @@ export const care = {
 export const history = {
   restricted: 'Medical history (restricted)',
   title: 'Medical history',
-  locked: 'Opens with an emergency access',
+  locked: 'Needs a justification',
   openFor: 'Open for another {{left}}',
   check: 'Medical history not opened',
   declared: 'Allergies in the medical history',
@@ -69,6 +70,12 @@ export const history = {
     terms:
       'The history stays visible for 15 minutes. Your name, the time and your justification are logged permanently.',
     reason: 'Reason for access',
+    reasons: {
+      unconscious: 'Unconscious patient',
+      allergy_check: 'Allergy check',
+      ongoing_treatment: 'Ongoing treatment',
+      other: 'Other',
+    },
     justification: 'Clinical justification',
     prompt: 'The clinical picture, and why you need the history',
     toGo_one: '{{count}} more character',

@@ -7,6 +7,7 @@ export const shifts = {
   blockedHint: 'The event is suspended. You can still record interventions and send alerts.',
   searching: 'Finding your location…',
   refresh: 'Refresh',
+  openSettings: 'Open settings',
   notePrompt: 'Where you are, and why',
   noteRequired: 'Say why you are away from the station.',
 

@@ -1,5 +1,6 @@
 export const scan = {
   title: 'Leggi braccialetto',
+  tile: 'Leggi NFC',
   tileHint: 'o cerca il pettorale',
   search: 'Cerca per pettorale',
   searchTitle: 'Cerca atleta',
@@ -59,7 +60,7 @@ export const care = {
 export const history = {
   restricted: 'Anamnesi (riservata)',
   title: 'Anamnesi',
-  locked: 'Si apre con un accesso d’emergenza',
+  locked: 'Serve una motivazione',
   openFor: 'Aperta ancora per {{left}}',
   check: 'Anamnesi non consultata',
   declared: 'Allergie in anamnesi',
@@ -69,6 +70,12 @@ export const history = {
     terms:
       'L’anamnesi resta visibile per 15 minuti. Il tuo nome, l’ora e la motivazione vengono registrati in modo permanente.',
     reason: 'Motivo dell’accesso',
+    reasons: {
+      unconscious: 'Paziente incosciente',
+      allergy_check: 'Verifica allergie',
+      ongoing_treatment: 'Trattamento in corso',
+      other: 'Altro',
+    },
     justification: 'Motivazione clinica',
     prompt: 'Quadro clinico e perché serve l’anamnesi',
     toGo_one: 'Ancora {{count}} carattere',

@@ -7,6 +7,7 @@ export const shifts = {
   blockedHint: 'La gara è sospesa. Puoi comunque registrare interventi e inviare allarmi.',
   searching: 'Ricerca della posizione…',
   refresh: 'Aggiorna',
+  openSettings: 'Apri impostazioni',
   notePrompt: 'Dove sei e perché',
   noteRequired: 'Scrivi perché sei fuori postazione.',
 
@@ -64,8 +65,8 @@ export const shifts = {
   },
 
   review: {
-    outOfZone: { in: 'Inizio turno fuori postazione', out: 'Fine turno fuori postazione' },
-    unlocated: 'Fine turno senza posizione',
+    outOfZone: { in: 'Inizio fuori postazione', out: 'Fine fuori postazione' },
+    unlocated: 'Fine senza posizione',
     unlocatedHint: 'Il telefono non ha rilevato la posizione. La fine del turno è valida lo stesso.',
     erased: 'Cancellata con l’account',
     noteHint: 'Se hai chiarito la situazione, scrivilo nella nota.',

@@ -51,7 +51,7 @@ export function PostCard({ now, status }) {
       </Row>
       <Row gap={3}>
         <Column grow gap={0.5}>
-          <Text variant="title">{title}</Text>
+          <Text variant={post?.station || post?.vehicle ? 'title' : 'heading'}>{title}</Text>
           <Caption>{detail}</Caption>
         </Column>
         {canClock ? (

@@ -86,7 +86,7 @@ export function AccessPage({ hasExpired, participant, reasonCategory = null }) {
         control={form.control}
         label={t('history.access.reason')}
         name="reasonCategory"
-        options={ACCESS_REASONS.map((value) => ({ label: t(`vocabulary.accessReason.${value}`), value }))}
+        options={ACCESS_REASONS.map((value) => ({ label: t(`history.access.reasons.${value}`), value }))}
       />
       <JustificationField control={form.control} />
     </Screen>

@@ -12,7 +12,7 @@ export function ScanTile() {
     <Tile
       icon="cellphone-nfc"
       subtitle={t('scan.tileHint')}
-      title={t('scan.title')}
+      title={t('scan.tile')}
       onPress={() => navigation.navigate(ROUTES.scan)}
     />
   );
