@@ -1,10 +1,11 @@
-import { pick } from '@react-native-documents/picker';
+import { pick, releaseSecureAccess } from '@react-native-documents/picker';
 
 import { documentPicker } from '#src/device/document-picker.js';
 
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   pick: jest.fn(),
+  releaseSecureAccess: jest.fn(),
 }));
 
 test('gives a form part with a name and a type, even when the system knows neither', async () => {
@@ -16,6 +17,15 @@ test('gives a form part with a name and a type, even when the system knows neith
     type: 'application/octet-stream',
     size: 900,
   });
+});
+
+test('makes no copy of a file, and lets go of it when the next is chosen', async () => {
+  pick.mockResolvedValueOnce([{ uri: 'file:///a.csv' }]).mockResolvedValueOnce([{ uri: 'file:///b.csv' }]);
+  await documentPicker.pick();
+  await documentPicker.pick();
+
+  expect(pick).toHaveBeenLastCalledWith({ mode: 'open' });
+  expect(releaseSecureAccess).toHaveBeenLastCalledWith(['file:///a.csv']);
 });
 
 test('tells a cancelled choice from a failed one', async () => {
