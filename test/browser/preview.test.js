@@ -8,7 +8,8 @@ test('a phone keeps its user, its race and airplane mode over a reload', async (
 
   await expect(raceName(phone, race)).toBeVisible();
   await phone.setAirplaneMode(true);
-  phone.on('request', (request) => requests.push(request.url()));
+  // The old page may still have a pull on its way out.
+  phone.once('framenavigated', () => phone.on('request', (request) => requests.push(request.url())));
   await phone.reload();
 
   await expect(raceName(phone, race)).toBeVisible();
