@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
+import { outboxItem } from '../../dev/race-client.js';
 import { answerTo, emergency, ending, resumption, suspension } from '../support/alert-items.js';
 import { amend, decide } from '../support/bare-race.js';
 import { raceForEachTest } from '../support/race-tests.js';
@@ -42,6 +43,8 @@ function soundItems() {
   });
   const alarm = emergency(race.eventId, { message: 'Aiuto', lat: 46, lon: 12, accuracyM: 5, fixAt: at });
   const halt = suspension(race.eventId, { id: race.malga });
+  const duty = (entity, fields) =>
+    outboxItem(entity, 'create', { id: randomUUID(), eventId: race.eventId, stationId: race.malga, at, ...fields });
 
   return [
     closing,
@@ -51,6 +54,15 @@ function soundItems() {
     race.put('station', { name: 'Base', type: 'base', lat: 46, lon: 12, radiusM: 50, active: true }),
     race.put('vehicle', { callSign: 'Alfa 2', type: 'quad' }),
     race.runner({ birthYear: 1980, sex: 'F', nfcUid: randomUUID(), history: { allergies: ['Lattice'] } }),
+    duty('shift', {
+      kind: 'in',
+      lat: 46,
+      lon: 12,
+      accuracyM: 5,
+      note: 'In cammino',
+      knownZone: { lat: 46, lon: 12, radiusM: 9 },
+    }),
+    duty('checklistRun', { templateId: race.rifugio, results: [{ itemId: race.malga, ok: false, note: 'Manca' }] }),
     race.assign(race.luca, race.malga),
     race.remove('station', race.malga),
     decide('accept', { id: randomUUID(), eventId: race.eventId, entityId: null }, 'Visto'),
@@ -76,6 +88,9 @@ const anyIndex = fc.noBias(fc.nat(9999));
 it('gives any item a verdict of its own, the same one twice, and stores its neighbours', async () => {
   const damages = fc.array(fc.tuple(anyIndex, anyIndex, anyJson), { minLength: 15, maxLength: 25 });
   const neighbours = [];
+  const checklist = { id: race.rifugio, stationType: 'base', items: [{ id: race.malga, label: 'Radio' }] };
+
+  await race.marco.post('/sync', { items: [race.put('checklistTemplate', checklist)] });
 
   async function isHarmless(person, wanted) {
     const suspects = wanted.map(([index, slot, json]) => {

@@ -1,0 +1,141 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+
+import { interceptable, signIn } from '../shell/steps.js';
+import { stageFakeRace } from '../support/render-app.jsx';
+import {
+  choose,
+  expectNoText,
+  expectText,
+  leaveApp,
+  MINUTE_MS,
+  openHome,
+  press,
+  returnToApp,
+  scan,
+  type,
+} from './steps.js';
+
+const JUSTIFICATION = 'Confused and vomiting, needs an antiemetic';
+const SECRETS = /Amoxicillina|Lattice|Ipertensione|Ramipril|Confused and vomiting/;
+
+async function justify() {
+  await type('Clinical justification', JUSTIFICATION);
+  await press('Open history');
+}
+
+async function breakGlass(bib = 1284, options) {
+  const home = await openHome('giulia', options);
+
+  await scan(home.phone, bib);
+  await press(/^Medical history/);
+  await choose('Other');
+  await justify();
+
+  return { ...home, clock: home.race.server.clock };
+}
+
+test('a history opened from the drug screen keeps the draft, and none of it is persisted', async () => {
+  const { phone } = await openHome();
+  const { disks, keychain } = phone.services;
+
+  await press('New intervention');
+  await type('Bib', '1284');
+  await choose(/^3 · /);
+  await press('Add drug');
+  await choose(/Paracetamol/);
+  await type('Dose', '500');
+  await press('Medical history not opened');
+  await justify();
+  await expectText('Ramipril 2,5 mg');
+  await press('Done');
+  await expectText('Amoxicillina · Lattice');
+  expect(screen.getByLabelText('Dose')).toHaveDisplayValue('500');
+  await type('Dose', '750');
+  await phone.advance(31_000);
+
+  const persisted = JSON.stringify([[...keychain], [...disks.values()].map(({ values }) => [...values])]);
+
+  expect(persisted).toMatch(/Marco Bellini/);
+  expect(persisted).toMatch(/dose\\":\\"750/);
+  expect(persisted).not.toMatch(SECRETS);
+});
+
+test('a history reopens offline, counts down, and is gone at 15 minutes', async () => {
+  const { phone } = await breakGlass();
+
+  await press('Done');
+  await phone.setAirplaneMode(true);
+  await phone.advance(15 * MINUTE_MS - 1000);
+  await press(/^Medical history/);
+  await expectText('0:01');
+  await expectText('Lattice');
+  await phone.advance(1000);
+
+  await expectText(/The access has expired/);
+  expectNoText(SECRETS);
+});
+
+test.each([
+  ['the app slept through its 15 minutes', 15 * MINUTE_MS],
+  ['the clock was set back', -5 * MINUTE_MS],
+])('a history is veiled in the background, and gone if %s', async (_, jumpMs) => {
+  const { clock, phone } = await breakGlass();
+
+  await leaveApp(phone);
+  expectNoText(SECRETS);
+  await returnToApp(phone);
+  await expectText('Lattice');
+
+  await leaveApp(phone);
+  clock.set(clock.now() + jumpMs);
+  await returnToApp(phone);
+  await expectText(/The access has expired/);
+  expectNoText(SECRETS);
+});
+
+test('a history does not outlive a sign-out, even for the same user', async () => {
+  const { phone, race } = await breakGlass();
+
+  await press('Done');
+  await press('Back');
+  await press('Settings');
+  await press('Sign out');
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await signIn(race.giulia);
+  await press(new RegExp(race.event.name));
+  await scan(phone, 1284);
+
+  await expectText('Needs a justification');
+});
+
+test('an empty history reads "nothing declared", and one never supplied "not collected"', async () => {
+  const { phone } = await breakGlass(902);
+
+  expect(await screen.findAllByText('Nothing declared')).toHaveLength(3);
+  await press('Close history');
+  await expectText('Needs a justification');
+
+  await press('Back');
+  await scan(phone, 58);
+  await press(/^Medical history/);
+  await choose('Other');
+  await justify();
+  await expectText('No history was collected');
+});
+
+test('neither a captive portal nor a dead link passes for an empty history, and the justification stays', async () => {
+  const race = await stageFakeRace();
+  const link = interceptable(race.server);
+
+  link.answer = ({ url }) => url === '/access-logs' && { status: 200, data: '<html>Welcome</html>' };
+
+  const { phone } = await breakGlass(1284, { race, services: { transport: link.transport } });
+
+  await expectText(phone.t('errors.unexpected_answer'));
+
+  link.answer = (config) => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+  await press('Open history');
+  await expectText(/opens only with a connection/);
+  expect(screen.getByLabelText('Clinical justification')).toHaveDisplayValue(JUSTIFICATION);
+});
