@@ -1,5 +1,4 @@
 import { LIMITS } from '@staffetta/domain/limits';
-import { dotted } from '@staffetta/domain/records/describe';
 import { madeAt } from '@staffetta/domain/shifts/duty';
 import { placeInZone } from '@staffetta/domain/shifts/zone';
 import { useState } from 'react';
@@ -77,7 +76,8 @@ function ClockForm({ kind, shift, station }) {
       {shift ? (
         <Notice
           icon="clock-outline"
-          title={dotted([describeShift(shift, now, { format, t }), format.duration(now - Date.parse(madeAt(shift)))])}
+          message={t('shifts.lasted', { duration: format.duration(now - Date.parse(madeAt(shift))) })}
+          title={describeShift(shift, now, { format, t })}
         />
       ) : null}
       {searching ? <LoadingState message={t('shifts.searching')} /> : null}

@@ -50,6 +50,7 @@ export const care = {
     title: 'Already given in this race',
     none: 'No earlier drug on record',
     unknown: 'Earlier drugs: not checked',
+    partial: 'Already given (partial list)',
     unidentified: 'This record only: the patient is not linked to a participant.',
     more: '+{{more}}',
     nsaid: 'Has already had an NSAID',

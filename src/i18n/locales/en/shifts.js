@@ -1,6 +1,7 @@
 export const shifts = {
   since: 'On shift since {{time}}',
   ended: 'Shift ended at {{time}}',
+  lasted: '{{duration}} so far',
   onDay: '{{time}} on {{date}}',
   off: 'Off shift',
   blocked: 'Clock-in is blocked until the event resumes',

@@ -50,6 +50,7 @@ export const care = {
     title: 'Già somministrato in gara',
     none: 'Non risultano farmaci già dati',
     unknown: 'Farmaci già dati: da verificare',
+    partial: 'Già dato (elenco parziale)',
     unidentified: 'Solo questa scheda: il paziente non è collegato a un iscritto.',
     more: '+{{more}}',
     nsaid: 'Ha già ricevuto un FANS',

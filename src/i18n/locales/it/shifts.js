@@ -1,6 +1,7 @@
 export const shifts = {
   since: 'In servizio dalle {{time}}',
   ended: 'Turno finito alle {{time}}',
+  lasted: 'Durata del turno: {{duration}}',
   onDay: '{{time}} del {{date}}',
   off: 'Fuori servizio',
   blocked: 'Inizio turno bloccato fino alla ripresa',

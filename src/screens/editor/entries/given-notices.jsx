@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { Text } from '#src/components/text.jsx';
+import { Caption, Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { radius, space } from '#src/theme/metrics.js';
 import { typography } from '#src/theme/typography.js';
@@ -16,13 +16,28 @@ import { typography } from '#src/theme/typography.js';
 const LINES = 2;
 const TEXT_HEIGHT = typography.heading.lineHeight + LINES * typography.caption.lineHeight;
 
-const inFull = ({ ago, what, where }) => dotted([what, ago, where]);
+function DoseList({ doses, tone }) {
+  return doses.map(({ ago, key, what, where }) => (
+    <View key={key}>
+      <Text tone={tone} variant="caption" weight="bold">
+        {what}
+      </Text>
+      <Caption tone={tone}>{dotted([ago, where])}</Caption>
+    </View>
+  ));
+}
 
-function linesOf({ caveat, doses }, isOpen) {
-  if (isOpen || doses.length === 0) return [...doses.map(inFull), caveat];
-  if (doses.length === 1) return [doses[0].what, dotted([doses[0].ago, doses[0].where])];
+function Digest({ caveat, doses, tone }) {
+  const [first, second] = doses;
+  const inBrief = ({ ago, what }) => dotted([ago, what]);
 
-  return doses.slice(0, LINES).map(({ ago, what }) => dotted([ago, what]));
+  if (!first) return <Caption numberOfLines={LINES}>{caveat}</Caption>;
+
+  return (second ? [first, second].map(inBrief) : [first.what, dotted([first.ago, first.where])]).map((line, index) => (
+    <Caption key={index} numberOfLines={1} tone={tone}>
+      {line}
+    </Caption>
+  ));
 }
 
 /** One height until it is pressed: the server's answer must not move the list of drugs under a finger. */
@@ -41,7 +56,8 @@ export function GivenSummary({ given }) {
   const isPartial = reach === 'phone' || reach === 'stale';
   const tone = hasDoses ? 'warning' : 'secondary';
   const none = reach === 'server' ? 'care.given.none' : 'care.given.unknown';
-  const lines = linesOf({ caveat: isIdentified ? given.caveat : t('care.given.unidentified'), doses }, isOpen);
+  const some = isPartial ? 'care.given.partial' : 'care.given.title';
+  const caveat = isIdentified ? given.caveat : t('care.given.unidentified');
 
   return (
     <Surface
@@ -49,15 +65,18 @@ export function GivenSummary({ given }) {
       {...(hasDoses && { 'aria-expanded': isOpen, onPress: () => setIsOpen(!isOpen) })}
     >
       <Icon name={isPartial ? 'cloud-off-outline' : 'history'} tone={tone} />
-      <Column grow justify="center" style={{ minHeight: TEXT_HEIGHT * fontScale }}>
+      <Column grow gap={isOpen ? 1.5 : 0} justify="center" style={{ minHeight: TEXT_HEIGHT * fontScale }}>
         <Text numberOfLines={1} tone={hasDoses ? tone : 'text'} variant="heading">
-          {t(hasDoses ? 'care.given.title' : none)}
+          {t(hasDoses ? some : none)}
         </Text>
-        {lines.map((line, index) => (
-          <Text key={index} numberOfLines={isOpen ? undefined : LINES / lines.length} tone={tone} variant="caption">
-            {line}
-          </Text>
-        ))}
+        {isOpen && hasDoses ? (
+          <>
+            <DoseList doses={doses} tone={tone} />
+            <Text variant="caption">{caveat}</Text>
+          </>
+        ) : (
+          <Digest caveat={caveat} doses={doses} tone={tone} />
+        )}
       </Column>
       {hasDoses ? (
         <Column align="center">
@@ -87,11 +106,7 @@ export function DrugCautions({ atcCode, doses, formularyId }) {
 
   return (
     <Notice title={t(isCautioned ? 'care.given.nsaid' : 'care.given.same')} tone={tone}>
-      {repeated.map((dose) => (
-        <Text key={dose.key} tone={tone} variant="caption" weight="semibold">
-          {inFull(dose)}
-        </Text>
-      ))}
+      <DoseList doses={repeated} tone={tone} />
       {isCautioned ? <Text variant="caption">{t('editor.medications.nsaid')}</Text> : null}
     </Notice>
   );

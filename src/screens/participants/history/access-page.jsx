@@ -9,12 +9,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { isNoSignal } from '#src/errors/no-signal.js';
 import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
-import { FailureNotice } from '#src/forms/server-submit.jsx';
+import { FailureNotice, ServerSubmit } from '#src/forms/server-submit.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useServerForm } from '#src/forms/use-server-form.js';
 import { useWorkspace } from '#src/session/session-context.js';
@@ -65,20 +64,18 @@ export function AccessPage({ hasExpired, participant, reasonCategory = null }) {
 
   useDiscardGuard(form.dirty);
 
-  const failure = form.failure ?? (obstacle && { code: obstacle });
+  const needsSignal = t('history.access.needsSignal');
 
   return (
     <Screen
       footer={
-        <>
-          {failure ? <FailureNotice failure={failure} needsSignal={t('history.access.needsSignal')} /> : null}
-          <Button busy={form.busy} icon="lock-open-outline" title={t('history.access.open')} onPress={form.submit} />
-        </>
+        <ServerSubmit form={form} icon="lock-open-outline" needsSignal={needsSignal} title={t('history.access.open')} />
       }
       subtitle={t('history.restricted')}
       title={t('history.access.title')}
     >
       <IdentityCard participant={participant} />
+      {obstacle && !form.failure ? <FailureNotice failure={{ code: obstacle }} needsSignal={needsSignal} /> : null}
       {hasExpired ? <Notice icon="timer-lock-outline" message={t('history.expired')} tone="warning" /> : null}
       <Notice icon="shield-lock-outline" message={t('history.access.terms')} />
       <FormChoice
