@@ -2,7 +2,7 @@ import { parseTypedNumber } from '@staffetta/domain/clinical/typed-number';
 import { validate } from '@staffetta/domain/fields';
 import { OPERATIONS } from '@staffetta/domain/operations/index';
 import { changedFields } from '@staffetta/domain/setup/changed-fields';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { z } from 'zod';
 
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
@@ -37,7 +37,16 @@ export function useSetupForm(entity, { extend = (schema) => schema, onDone, row,
   const form = useServerForm({ defaultValues: values, schema, send });
   const allowLeaving = useDiscardGuard(form.dirty);
 
+  // A slow answer must not close whichever screen the user has moved on to.
+  useEffect(() => {
+    isOver.current = false;
+
+    return () => void (isOver.current = true);
+  }, []);
+
   function leave() {
+    if (isOver.current) return;
+
     isOver.current = true;
     allowLeaving();
     onDone(ids.id);

@@ -46,7 +46,7 @@ export const setup = {
 
   close: {
     action: 'Close the event',
-    hint: 'When the last runner is in',
+    hint: 'When it is over, or called off',
     question: 'Close the event?',
     message: 'Medical histories can no longer be opened. Records stay, and can still be finished and amended.',
     confirm: 'Close event',
@@ -218,7 +218,7 @@ export const setup = {
     usualTypes: 'Usual vehicles',
     kind: {
       ambulance: 'Ambulance',
-      car: 'Response car',
+      car: 'Car',
       offRoad: '4x4',
       quad: 'Quad',
       motorbike: 'Motorbike',
@@ -227,8 +227,8 @@ export const setup = {
     counted: {
       ambulance_one: '{{count}} ambulance',
       ambulance_other: '{{count}} ambulances',
-      car_one: '{{count}} response car',
-      car_other: '{{count}} response cars',
+      car_one: '{{count}} car',
+      car_other: '{{count}} cars',
       offRoad_one: '{{count}} off-roader',
       offRoad_other: '{{count}} off-roaders',
       quad_one: '{{count}} quad',

@@ -46,7 +46,7 @@ export const setup = {
 
   close: {
     action: 'Concludi la gara',
-    hint: 'Quando è arrivato l’ultimo atleta',
+    hint: 'Quando è finita o annullata',
     question: 'Concludere la gara?',
     message: 'Le anamnesi non si potranno più aprire. Le schede restano e si possono ancora completare e rettificare.',
     confirm: 'Concludi',
@@ -135,7 +135,7 @@ export const setup = {
     timeZoneHint: 'Vale per gli orari qui sopra e per i report.',
     timeZoneSearch: 'Cerca una città',
     phone: 'Numero di emergenza (facoltativo)',
-    phoneHint: 'Il cellulare della base: riceve un SMS quando un allarme non parte.',
+    phoneHint: 'Il cellulare della base, a cui il personale manda un SMS se un allarme non parte.',
     phoneInvalid: 'Inserisci un numero di telefono, ad esempio +39 333 123 4567.',
     course: 'Percorso',
     addCourse: 'Carica il percorso',

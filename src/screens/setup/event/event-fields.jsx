@@ -3,10 +3,11 @@ import moment from 'moment/moment.js';
 import { useMemo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FieldError } from '#src/components/field.jsx';
 import { Column } from '#src/components/layout/column.jsx';
-import { Grid } from '#src/components/layout/grid.jsx';
+import { Row } from '#src/components/layout/row.jsx';
 import { FormDate, FormOption, FormText, FormTime } from '#src/forms/form-fields.jsx';
 
 import { timeZoneOptions } from './time-zones.js';
@@ -32,15 +33,28 @@ export function EventFields({ autoFocus, control }) {
         maxLength={LIMITS.name}
         name="name"
       />
-      <Grid>
-        <FormDate control={control} label={t('setup.event.startDay')} name="startAt" onChange={moveEndWith} />
-        <FormTime keepDay control={control} label={t('setup.event.startTime')} name="startAt" />
-      </Grid>
+      <Row align="flex-end" gap={2}>
+        <FormDate
+          control={control}
+          label={t('setup.event.startDay')}
+          name="startAt"
+          style={styles.day}
+          onChange={moveEndWith}
+        />
+        <FormTime keepDay control={control} label={t('setup.event.startTime')} name="startAt" style={styles.time} />
+      </Row>
       <Column gap={1}>
-        <Grid>
-          <FormDate control={control} error={null} label={t('setup.event.endDay')} name="endAt" />
-          <FormTime keepDay control={control} error={null} label={t('setup.event.endTime')} name="endAt" />
-        </Grid>
+        <Row align="flex-end" gap={2}>
+          <FormDate control={control} error={null} label={t('setup.event.endDay')} name="endAt" style={styles.day} />
+          <FormTime
+            keepDay
+            control={control}
+            error={null}
+            label={t('setup.event.endTime')}
+            name="endAt"
+            style={styles.time}
+          />
+        </Row>
         <FieldError message={end.fieldState.error ? t('setup.event.endsFirst') : null} />
       </Column>
       <FormOption
@@ -62,3 +76,5 @@ export function EventFields({ autoFocus, control }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ day: { flex: 3 }, time: { flex: 2 } });

@@ -1,36 +1,54 @@
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Caption } from '#src/components/text.jsx';
+import { useSinglePress } from '#src/hooks/use-single-press.js';
 import { selectRows } from '#src/store/view.js';
+import { useColors } from '#src/theme/use-colors.js';
+
+function Ending({ icon, name, onPress, tone = 'neutral' }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [press, running] = useSinglePress(onPress);
+
+  return (
+    <ListRow
+      aria-busy={running}
+      icon={icon}
+      subtitle={t(`setup.${name}.hint`)}
+      title={t(`setup.${name}.action`)}
+      tone={tone}
+      trailing={running ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}
+      onPress={press}
+    />
+  );
+}
 
 export function EventEndings({ actions, event, phase }) {
   const { t } = useTranslation();
   const hasRecords = useSelector((state) => selectRows(state, 'intervention').length > 0);
 
   const isClosed = phase === 'closed';
-  const row = (key, icon, onPress, tone) => (
-    <ListRow
-      icon={icon}
-      subtitle={t(`setup.${key}.hint`)}
-      title={t(`setup.${key}.action`)}
-      tone={tone}
-      onPress={onPress}
-    />
-  );
 
   return (
     <>
       {event.status === 'suspended' ? <Notice message={t('setup.hub.suspended')} tone="warning" /> : null}
       <ListGroup>
-        {isClosed ? row('delete.histories', 'lock-remove-outline', actions.removeHistories, 'danger') : null}
-        {isClosed
-          ? row('reopen', 'restore', actions.reopen, 'neutral')
-          : row('close', 'flag-checkered', actions.close, 'neutral')}
-        {hasRecords ? null : row('delete.event', 'trash-can-outline', actions.remove, 'danger')}
+        {isClosed ? (
+          <Ending icon="lock-remove-outline" name="delete.histories" tone="danger" onPress={actions.removeHistories} />
+        ) : null}
+        {isClosed ? (
+          <Ending icon="restore" name="reopen" onPress={actions.reopen} />
+        ) : (
+          <Ending icon="flag-checkered" name="close" onPress={actions.close} />
+        )}
+        {hasRecords ? null : (
+          <Ending icon="trash-can-outline" name="delete.event" tone="danger" onPress={actions.remove} />
+        )}
       </ListGroup>
       {hasRecords && !isClosed ? <Caption align="center">{t('errors.event_has_records')}</Caption> : null}
     </>

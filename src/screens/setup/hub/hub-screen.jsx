@@ -2,14 +2,12 @@ import { dotted } from '@staffetta/domain/records/describe';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
-import { Card } from '#src/components/card.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
-import { ProgressBar } from '#src/components/progress-bar.jsx';
 import { Screen } from '#src/components/screen.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
+import { ProgressCard } from '../progress-card.jsx';
 import { selectReadiness, stepsIn } from '../setup-selectors.js';
 import { useDirectoryRefresh } from '../staff/use-directory-refresh.js';
 import { EventEndings } from './event-endings.jsx';
@@ -28,7 +26,6 @@ export function HubScreen({ event, navigation }) {
   const phase = event.statusOnResume ?? event.status;
   const done = stepsIn(readiness, 'done').length;
   const missing = stepsIn(readiness, 'missing').map((step) => t(`setup.${step}.title`));
-  const total = done + missing.length;
 
   return (
     <Screen
@@ -43,21 +40,7 @@ export function HubScreen({ event, navigation }) {
       {phase === 'closed' ? (
         <EventEndings actions={actions} event={event} phase={phase} />
       ) : (
-        <Card
-          title={t('setup.hub.preparation')}
-          trailing={
-            <Text tone="secondary" variant="label">
-              {t('setup.progress', { done, total })}
-            </Text>
-          }
-        >
-          <ProgressBar
-            label={t('setup.hub.preparation')}
-            max={total}
-            tone={done === total ? 'success' : 'primary'}
-            value={done}
-          />
-        </Card>
+        <ProgressCard done={done} title={t('setup.hub.preparation')} total={done + missing.length} />
       )}
       <ListGroup>
         {Object.entries(STEPS).map(([step, { describe, icon, route }]) => (

@@ -1,4 +1,5 @@
 import { dotted } from '@staffetta/domain/records/describe';
+import { toPhoneClock } from '@staffetta/domain/setup/race-clock';
 
 import { ROUTES } from '#src/navigation/routes.js';
 
@@ -15,11 +16,13 @@ export const STEPS = {
   event: {
     icon: 'calendar-outline',
     route: ROUTES.setupEvent,
-    describe: ({ lengthKm }, { format, t }, { endAt, startAt }) =>
-      dotted([
-        lengthKm == null ? t('setup.hub.noCourse') : format.distance(lengthKm * 1000),
-        format.dateRange(startAt, endAt),
-      ]),
+    describe({ lengthKm }, { format, t }, { endAt, startAt, timeZone }) {
+      if (lengthKm == null) return t('setup.hub.noCourse');
+
+      const days = format.dateRange(toPhoneClock(startAt, timeZone), toPhoneClock(endAt, timeZone));
+
+      return dotted([format.distance(lengthKm * 1000), days]);
+    },
   },
   stations: {
     icon: 'tent',

@@ -1,6 +1,7 @@
 import { dotted } from '@staffetta/domain/records/describe';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BibPlate } from '#src/components/bib-plate.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -14,7 +15,11 @@ export const ParticipantRow = memo(function ParticipantRow({ onOpen, participant
   return (
     <Card padding={0}>
       <ListRow
-        leading={<BibPlate bib={bib} />}
+        leading={
+          <View style={styles.plate}>
+            <BibPlate bib={bib} />
+          </View>
+        }
         subtitle={dotted([sex, birthYear, nfcUid && t('setup.participants.tagged')])}
         title={name}
         onPress={onOpen ? () => onOpen(id) : undefined}
@@ -22,3 +27,6 @@ export const ParticipantRow = memo(function ParticipantRow({ onOpen, participant
     </Card>
   );
 });
+
+// Wide enough for four digits, so that the names line up.
+const styles = StyleSheet.create({ plate: { minWidth: 68 } });

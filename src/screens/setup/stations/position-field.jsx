@@ -81,12 +81,6 @@ export function PositionField({ control, onWaypoint }) {
         onBlur={field.onBlur}
         onChangeText={goTo}
       />
-      <PositionMap
-        ref={mapRef}
-        control={control}
-        place={readPastedPlace(field.value).place}
-        onPress={(place) => change(format.coordinates(place))}
-      />
       <Grid columns={waypoints.length > 0 ? 2 : 1}>
         <Button
           icon="crosshairs-gps"
@@ -113,6 +107,12 @@ export function PositionField({ control, onWaypoint }) {
           tone="warning"
         />
       ) : null}
+      <PositionMap
+        ref={mapRef}
+        control={control}
+        place={readPastedPlace(field.value).place}
+        onPress={(place) => change(format.coordinates(place))}
+      />
       <OptionSheet
         options={waypoints.map((point) => ({
           value: point.index,

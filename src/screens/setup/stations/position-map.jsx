@@ -13,7 +13,7 @@ import { useServices } from '#src/services/services-context.js';
 import { selectCourse, selectStations } from '../setup-selectors.js';
 import { numberField } from '../use-setup-form.js';
 
-const MARGIN_M = 600;
+const MARGIN_M = 250;
 const EUROPE = { south: 36, west: -6, north: 55, east: 24 };
 
 /** The station being edited, with its radius, among the others. Its `ref` has `centreOn(place)`. */

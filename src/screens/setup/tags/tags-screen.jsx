@@ -4,14 +4,11 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
-import { Card } from '#src/components/card.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Notice } from '#src/components/notice.jsx';
-import { ProgressBar } from '#src/components/progress-bar.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { TextField } from '#src/components/text-field.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
@@ -19,6 +16,7 @@ import { useServices } from '#src/services/services-context.js';
 import { selectRows } from '#src/store/view.js';
 
 import { ParticipantRow } from '../participants/participant-row.jsx';
+import { ProgressCard } from '../progress-card.jsx';
 import { TypedTag } from './typed-tag.jsx';
 import { useBinding, whoIs } from './use-binding.js';
 import { useTagStream } from './use-tag-stream.js';
@@ -55,7 +53,7 @@ function Reader({ stream: { isOn, problem, toggle } }) {
 }
 
 function Binding({ roster, ...header }) {
-  const { format, t } = useWords();
+  const { t } = useWords();
   const { bib, bind, chooseBib, last, participant, skip, undo } = useBinding(roster);
   const prompt = participant ? t('setup.tags.prompt', { who: whoIs(participant) }) : t('setup.tags.bibFirst');
   const stream = useTagStream({ onTag: bind, prompt });
@@ -68,21 +66,11 @@ function Binding({ roster, ...header }) {
 
   return (
     <Screen footer={<Reader stream={stream} />} {...header}>
-      <Card
+      <ProgressCard
+        done={tagged}
         title={t(isComplete ? 'setup.hub.allTagged' : 'setup.tags.progress')}
-        trailing={
-          <Text tone="secondary" variant="label">
-            {t('setup.progress', { done: format.number(tagged), total: format.number(roster.length) })}
-          </Text>
-        }
-      >
-        <ProgressBar
-          label={t('setup.tags.progress')}
-          max={roster.length}
-          tone={isComplete ? 'success' : 'primary'}
-          value={tagged}
-        />
-      </Card>
+        total={roster.length}
+      />
       <TextField
         selectTextOnFocus
         autoCapitalize="characters"
