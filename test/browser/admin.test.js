@@ -80,6 +80,21 @@ test('an admin signs out a phone, suspends a coordinator, appoints another and r
   await expect(card(admin, race.elena.fullName)).toContainText('Active');
 });
 
+test('an admin corrects a name, and a blank one is refused', async ({ race, openPhone }) => {
+  const admin = await openPhone(await race.enrol({ role: 'admin' }));
+
+  await openAccount(admin, race.giulia);
+  await press(admin, 'Correct the name');
+  await fill(admin, { 'Full name': '  ' });
+  await press(admin, 'Save');
+  await expect(shown(admin, 'Enter a name and surname.')).toBeVisible();
+  await fill(admin, { 'Full name': " Giulia Dell'Oro " });
+  await press(admin, 'Save');
+
+  await expect(card(admin, "Giulia Dell'Oro")).toBeVisible();
+  expect((await race.giulia.api.get('/me')).user.fullName).toBe("Giulia Dell'Oro");
+});
+
 test('an admin who takes a field role leaves the console at once', async ({ race, openPhone }) => {
   const marta = await race.enrol({ role: 'admin' });
   const admin = await openPhone(marta);
@@ -99,7 +114,7 @@ test('an erasure is refused with a reason, asked again and carried out; the reco
 }) => {
   const record = await race.addRecord();
 
-  await race.giulia.api.request('PATCH', '/me', { fullName: 'Giulia Zanella' });
+  await race.admin.post(`/users/${race.giulia.id}/rename`, { fullName: 'Giulia Zanella' });
 
   const phone = await openPhone(race.giulia);
 

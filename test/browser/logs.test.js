@@ -16,7 +16,8 @@ test('an auditor only reads: the trail by person, action, subject and dates, and
   const justification = "Incosciente al ristoro, <b>nessun</b> accompagnatore dell'atleta";
   const participantId = race.participants.find(({ bib }) => bib === '1284').id;
 
-  await race.paolo.api.request('PATCH', '/me', { fullName: 'Paolo De Nardi' });
+  await race.admin.post(`/users/${race.paolo.id}/rename`, { fullName: 'Paolo De Nardi' });
+  await race.paolo.api.request('PATCH', '/me', { locale: 'en' });
   await race.paolo.api.post('/access-logs', { participantId, reasonCategory: 'unconscious', justification });
 
   const phone = await openPhone(await race.enrol({ role: 'auditor' }));
@@ -33,7 +34,7 @@ test('an auditor only reads: the trail by person, action, subject and dates, and
   await filterBy(phone, 'Person', 'nardi');
   await expect(entries(phone)).toHaveText([
     /Medical history opened.*Bib 1284/,
-    /Name or language changed/,
+    /Language changed/,
     /Signed in/,
     /Account requested/,
   ]);
@@ -75,7 +76,8 @@ test('the trail says when it has no signal, and keeps its page when an older one
   race,
   openPhone,
 }) => {
-  for (let edit = 0; edit < 50; edit += 1) await race.luca.api.request('PATCH', '/me', { fullName: 'Luca Tormen' });
+  await race.admin.post(`/users/${race.luca.id}/rename`, { fullName: 'Luca Tormen' });
+  for (let edit = 0; edit < 50; edit += 1) await race.luca.api.request('PATCH', '/me', { locale: 'en' });
 
   const phone = await openPhone(await race.enrol({ role: 'auditor' }));
 

@@ -108,19 +108,26 @@ describe("an admin's changes", () => {
 });
 
 describe('a profile', () => {
-  it('changes its name and language and nothing else, and the team pulls the new name', async () => {
+  it('lets its owner change the language, and nothing that records and logs know them by', async () => {
+    const medic = await server.signedIn('operator');
+    const { user } = (await medic.get('/me')).body;
+
+    await medic.send('PATCH', '/me', { locale: 'it', fullName: 'Anna Neri', role: 'admin', profession: 'doctor' });
+
+    assert.deepEqual((await medic.get('/me')).body.user, { ...user, locale: 'it' });
+  });
+
+  it('has its name corrected by an admin, which the trail shows and the team pulls', async () => {
     const { operator, coordinator, pull } = await stageEvent(server);
     const { cursor } = await pull(coordinator);
+    const rename = async (fullName) => outcomeOf(await admin.post(`/users/${operator.id}/rename`, { fullName }));
 
-    await operator.send('PATCH', '/me', { locale: 'it', role: 'admin', profession: 'doctor' });
-    await operator.send('PATCH', '/me', { fullName: ' Anna Neri ' });
-    const { user } = (await operator.get('/me')).body;
+    assert.equal(await rename('  '), '422 invalid fullName:required');
+    assert.equal(await rename(' Anna Neri '), '200');
+    const [entry] = (await admin.get('/audit')).body.entries;
     const { changes } = await pull(coordinator, cursor);
 
-    assert.deepEqual(
-      [user.fullName, user.locale, user.role, user.profession],
-      ['Anna Neri', 'it', 'operator', 'responder'],
-    );
+    assert.deepEqual([entry.action, entry.actorId, entry.subjectName], ['user.rename', admin.id, 'Anna Neri']);
     assert.deepEqual(
       changes.map(({ entity, data }) => [entity, data.fullName]),
       [['person', 'Anna Neri']],

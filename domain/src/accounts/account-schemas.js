@@ -50,8 +50,10 @@ export const passwordResetSchema = z.object({
   newPassword,
 });
 
-/** Profession and licence are what an admin approved, so their owner cannot change them. */
-export const profileSchema = z.object({ fullName, locale }).partial();
+/** No name: records and logs show the current one, so its owner could sign their past with a colleague's. */
+export const profileSchema = z.object({ locale });
+
+export const nameSchema = z.object({ fullName });
 
 export const roleSchema = z.object({ role: z.enum(ROLES) });
 

@@ -4,7 +4,7 @@ const OUTSIDE_THE_OUTBOX = {
   user: [
     ...['register', 'createAdmin', 'signIn', 'signInRefused', 'signOut', 'editProfile', 'registerDevice'],
     ...['changePassword', 'issueResetCode', 'resetPassword', 'passwordRefused'],
-    ...['approve', 'reject', 'suspend', 'restore', 'changeRole', 'signOutPhone', 'erase'],
+    ...['approve', 'reject', 'suspend', 'restore', 'changeRole', 'rename', 'signOutPhone', 'erase'],
   ],
   erasureRequest: ['open', 'carryOut', 'refuse'],
   event: [

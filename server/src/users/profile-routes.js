@@ -5,9 +5,7 @@ import { appendAudit, auditEntry } from '#server/audit/trail.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { findLatestRequest } from '#server/erasure/queries.js';
 import { parse } from '#server/http/parse.js';
-import { publishChanges } from '#server/sync/feed-queries.js';
 import { findUser, updateProfile } from '#server/users/queries.js';
-import { changesOfPerson } from '#server/users/teams.js';
 
 export function profileRoutes(context) {
   const { pool, keyring } = context;
@@ -21,14 +19,10 @@ export function profileRoutes(context) {
   });
 
   router.patch('/me', async ({ user: { id }, body }, response) => {
-    const profile = parse(profileSchema, body);
+    const payload = parse(profileSchema, body);
 
     const user = await inTransaction(pool, async (db) => {
-      const user = await updateProfile(db, id, profile);
-      // Which fields, not their values: even a digest of the name would outlive an erasure.
-      const payload = Object.keys(profile);
-
-      if (profile.fullName) await publishChanges(db, await changesOfPerson(db, id));
+      const user = await updateProfile(db, id, payload);
 
       await appendAudit(db, [auditEntry(context, { actorId: id, action: 'user.editProfile', entityId: id, payload })]);
 

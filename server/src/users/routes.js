@@ -1,4 +1,4 @@
-import { reasonSchema, roleSchema } from '@staffetta/domain/accounts/account-schemas';
+import { nameSchema, reasonSchema, roleSchema } from '@staffetta/domain/accounts/account-schemas';
 import { ACCOUNT_STATUSES, ROLES } from '@staffetta/domain/accounts/roles';
 import { searchPeople, staffDirectory } from '@staffetta/domain/accounts/search-people';
 import { text, uuid } from '@staffetta/domain/fields';
@@ -12,8 +12,10 @@ import { deleteSessions, suspendSessions } from '#server/auth/queries.js';
 import { createSessions } from '#server/auth/sessions.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { parse, parseId, parseQuery } from '#server/http/parse.js';
+import { publishChanges } from '#server/sync/feed-queries.js';
 import { checkAccountChange, requireAccount } from '#server/users/account-change.js';
-import { findUser, listUsers, updateStanding } from '#server/users/queries.js';
+import { findUser, listUsers, lockUserAndAdmins, updateProfile, updateStanding } from '#server/users/queries.js';
+import { changesOfPerson } from '#server/users/teams.js';
 
 const searchSchema = z
   .object({ status: z.enum(ACCOUNT_STATUSES), role: z.enum(ROLES), q: text(LIMITS.name) })
@@ -64,6 +66,24 @@ export function userRoutes(context) {
   router.post('/users/:id/suspend', admins, changeAccount('suspend'));
   router.post('/users/:id/restore', admins, changeAccount('restore'));
   router.post('/users/:id/role', admins, changeAccount('changeRole', roleSchema));
+
+  router.post('/users/:id/rename', admins, async (request, response) => {
+    const id = parseId(request.params.id);
+    const name = parse(nameSchema, request.body);
+
+    const user = await inTransaction(pool, async (db) => {
+      requireAccount((await lockUserAndAdmins(db, id)).user);
+      const user = await updateProfile(db, id, name);
+
+      await publishChanges(db, await changesOfPerson(db, id));
+      // With no payload: even a digest of the name would outlive an erasure.
+      await appendAudit(db, [auditEntry(context, { actorId: request.user.id, action: 'user.rename', entityId: id })]);
+
+      return user;
+    });
+
+    response.json({ user });
+  });
 
   router.post('/users/:id/sign-out', admins, async (request, response) => {
     const { id } = requireAccount(await findUser(pool, parseId(request.params.id)));

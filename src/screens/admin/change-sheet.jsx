@@ -13,22 +13,12 @@ import { selectUser, userKnown } from '#src/store/account-slice.js';
 import { useActOnAccountMutation } from '#src/store/api/admin-api.js';
 import { toast } from '#src/toast/toast.js';
 
+import { NameSheet } from './name-sheet.jsx';
 import { ReasonSheet } from './reason-sheet.jsx';
 
-function RoleSheet({ mutate, onClose, user, words }) {
+function RoleSheet({ onClose, send, user, words }) {
   const { t } = useTranslation();
-  const { commit, store } = useWorkspace();
-  const form = useServerForm({
-    defaultValues: { role: user.role ?? 'operator' },
-    schema: roleSchema,
-    async send(data) {
-      const answer = await mutate(data).unwrap();
-
-      onClose();
-      toast(t(`${words}.done`, { name: user.fullName }));
-      if (user.id === selectUser(store.getState()).id) commit(userKnown(answer.user));
-    },
-  });
+  const form = useServerForm({ defaultValues: { role: user.role ?? 'operator' }, schema: roleSchema, send });
   const { error, onChange, value } = useFormField({ control: form.control, name: 'role' });
 
   return (
@@ -56,11 +46,24 @@ function RoleSheet({ mutate, onClose, user, words }) {
   );
 }
 
-/** Asks for the role or the reason that `verb` needs: `approve`, `role` or `reject`. */
+/** Asks for the role, name or reason that `verb` needs: `approve`, `role`, `rename` or `reject`. */
 export function ChangeSheet({ onClose, user, verb }) {
+  const { t } = useTranslation();
+  const { commit, store } = useWorkspace();
   const [act] = useActOnAccountMutation();
+  const words = `admin.verbs.${verb}`;
+  const mutate = (data) => act({ id: user.id, verb, data });
+  const ValueSheet = verb === 'rename' ? NameSheet : RoleSheet;
 
-  const props = { mutate: (data) => act({ id: user.id, verb, data }), onClose, words: `admin.verbs.${verb}` };
+  async function send(data) {
+    const answer = await mutate(data).unwrap();
 
-  return verb === 'reject' ? <ReasonSheet subject={user.fullName} {...props} /> : <RoleSheet user={user} {...props} />;
+    onClose();
+    toast(t(`${words}.done`, { name: user.fullName }));
+    if (user.id === selectUser(store.getState()).id) commit(userKnown(answer.user));
+  }
+
+  if (verb === 'reject') return <ReasonSheet mutate={mutate} subject={user.fullName} words={words} onClose={onClose} />;
+
+  return <ValueSheet send={send} user={user} words={words} onClose={onClose} />;
 }

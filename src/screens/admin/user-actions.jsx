@@ -43,6 +43,7 @@ export function UserActions({ onChange, onCode, user }) {
   return (
     <ListGroup>
       {open.includes('changeRole') ? <VerbRow icon="badge-account-outline" verb="role" onPress={onChange} /> : null}
+      <VerbRow icon="pencil-outline" verb="rename" onPress={onChange} />
       <VerbRow icon="key-outline" verb="reset-code" onPress={async (verb) => onCode(await run(verb))} />
       <ListRow
         icon="text-box-search-outline"

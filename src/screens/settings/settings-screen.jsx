@@ -13,7 +13,6 @@ import { useOwnAccountQuery } from '#src/store/api/account-api.js';
 
 import manifest from '../../../package.json';
 import { AccountCard } from './account-card.jsx';
-import { NameSheet } from './name-sheet.jsx';
 import { PasswordSheet } from './password-sheet.jsx';
 import { SignOutButton } from './sign-out-button.jsx';
 import { useLanguages } from './use-languages.js';
@@ -23,13 +22,11 @@ export function SettingsScreen({ navigation }) {
   const languages = useLanguages();
   const user = useSelector(selectUser);
   const erasure = useOwnAccountQuery().data?.erasureRequest;
-  const [sheet, setSheet] = useState(null);
-
-  const closeSheet = () => setSheet(null);
+  const [isChangingPassword, setChangingPassword] = useState(false);
 
   return (
     <Screen footer={<SignOutButton />} gap={4} title={t('settings.title')}>
-      <AccountCard user={user} />
+      <AccountCard actions={<Caption>{t('settings.nameHint')}</Caption>} user={user} />
       <Section title={t('settings.language')}>
         <ListGroup aria-label={t('settings.language')} role="radiogroup">
           {languages.map(({ choose, name, selected }) => (
@@ -39,8 +36,7 @@ export function SettingsScreen({ navigation }) {
       </Section>
       <Section title={t('settings.accountAndPrivacy')}>
         <ListGroup>
-          <ListRow icon="pencil-outline" title={t('settings.name.title')} onPress={() => setSheet('name')} />
-          <ListRow icon="key-outline" title={t('settings.password.title')} onPress={() => setSheet('password')} />
+          <ListRow icon="key-outline" title={t('settings.password.title')} onPress={() => setChangingPassword(true)} />
           <ListRow
             icon="shield-lock-outline"
             title={t('privacy.title')}
@@ -56,8 +52,7 @@ export function SettingsScreen({ navigation }) {
         </ListGroup>
       </Section>
       <Caption align="center">{t('settings.version', { version: manifest.version })}</Caption>
-      {sheet === 'name' ? <NameSheet fullName={user.fullName} onClose={closeSheet} /> : null}
-      {sheet === 'password' ? <PasswordSheet onClose={closeSheet} /> : null}
+      {isChangingPassword ? <PasswordSheet onClose={() => setChangingPassword(false)} /> : null}
     </Screen>
   );
 }

@@ -37,22 +37,6 @@ test('a language chosen with no signal reaches the account when it returns, even
   await waitFor(async () => expect((await accountOf(race.giulia)).locale).toBe('en'));
 });
 
-test('a corrected name shows at once and reaches the account, and a blank one is refused', async () => {
-  const { race } = await openHome();
-
-  await press('Settings');
-  await press('Correct your name');
-  await type('Full name', '  ');
-  await press('Save');
-  await expectText('Enter your name and surname.');
-
-  await type('Full name', " Giulia Dell'Oro ");
-  await press('Save');
-
-  await expectText("Giulia Dell'Oro");
-  expect((await accountOf(race.giulia)).fullName).toBe("Giulia Dell'Oro");
-});
-
 test('a captive portal does not pass for a changed password', async () => {
   const { race, link } = await openHomeOverLink();
 

@@ -57,6 +57,7 @@ export const routes = {
   'POST /users/:id/suspend': adminOn(someone),
   'POST /users/:id/restore': adminOn(someoneAfter('suspend')),
   'POST /users/:id/role': adminOn(someone, { role: 'auditor' }),
+  'POST /users/:id/rename': adminOn(someone, { fullName: 'Anna Neri' }),
   'POST /users/:id/sign-out': adminOn(someone),
   'POST /users/:id/reset-code': adminOn(someone),
   'POST /users/:id/erasure-request': adminOn(someone),

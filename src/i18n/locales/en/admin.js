@@ -69,6 +69,11 @@ export const admin = {
   verbs: {
     approve: { title: 'Approve with a role', confirm: 'Approve', done: '{{name}} can now sign in' },
     role: { title: 'Change role', confirm: 'Save', done: 'Role changed' },
+    rename: {
+      title: 'Correct the name',
+      message: 'It shows on all their records and log entries, past ones too.',
+      done: 'Name saved',
+    },
     reject: {
       title: 'Reject the registration',
       message: 'They read your reason when they try to sign in, and can correct their details and ask again.',

@@ -10,7 +10,7 @@ export const auth = {
   retryIn_other: 'Try again in {{count}} minutes.',
 
   fullName: 'Full name',
-  fullNameMissing: 'Enter your name and surname.',
+  fullNameMissing: 'Enter a name and surname.',
   newPassword: 'New password',
   passwordRule: 'Use at least {{min}} characters.',
 

@@ -29,7 +29,7 @@ export const privacy = {
     },
     rights: {
       title: 'Your rights',
-      text: 'In Settings you can see your details, correct your name and request erasure. Records and logs that the law requires are kept, detached from your name.\nFor a copy of your data or anything else, ask an administrator. You can also complain to your data protection authority.',
+      text: 'In Settings you can see your details and request erasure. Records and logs that the law requires are kept, detached from your name.\nFor a copy of your data, a correction or anything else, ask an administrator. You can also complain to your data protection authority.',
     },
   },
 };

@@ -8,12 +8,7 @@ export const settings = {
   signOutOffline: 'The server is out of reach: nobody can sign in on this phone until there is signal.',
   accountAndPrivacy: 'Account and privacy',
   version: 'Staffetta, version {{version}}',
-
-  name: {
-    title: 'Correct your name',
-    hint: 'It shows on all your records, past ones too. Your profession and licence number are what an administrator approved, and cannot be changed.',
-    done: 'Name saved',
-  },
+  nameHint: 'To correct your name, ask an administrator.',
 
   password: {
     title: 'Change password',

@@ -69,6 +69,11 @@ export const admin = {
   verbs: {
     approve: { title: 'Approva con un ruolo', confirm: 'Approva', done: 'Ora {{name}} può accedere' },
     role: { title: 'Cambia ruolo', confirm: 'Salva', done: 'Ruolo cambiato' },
+    rename: {
+      title: 'Correggi il nome',
+      message: 'Compare in tutte le sue schede e voci dei registri, anche passate.',
+      done: 'Nome salvato',
+    },
     reject: {
       title: 'Respingi la registrazione',
       message: 'Leggerà il motivo quando proverà ad accedere; potrà correggere i dati e ripetere la richiesta.',

@@ -25,11 +25,11 @@ export const privacy = {
     },
     storage: {
       title: 'Dove sono conservati',
-      text: 'Su questo telefono, cifrati, e sul server della tua organizzazione, nell’Unione europea. Non c’è pubblicità.\nLo sfondo della mappa arriva da Google Maps, che viene a conoscere la zona che guardi.',
+      text: 'Su questo telefono, cifrati, e sul server della tua organizzazione, nell’Unione europea. Non c’è pubblicità.\nLo sfondo della mappa arriva da Google Maps, che può quindi sapere quale zona stai guardando.',
     },
     rights: {
       title: 'I tuoi diritti',
-      text: 'Dalle Impostazioni puoi vedere i tuoi dati, correggere il nome e chiedere la cancellazione. Schede e registri richiesti dalla legge restano, scollegati dal tuo nome.\nPer una copia dei dati o per altre richieste rivolgiti a un amministratore. Puoi anche presentare reclamo al Garante per la protezione dei dati personali.',
+      text: 'Dalle Impostazioni puoi vedere i tuoi dati e chiedere la cancellazione. Schede e registri richiesti dalla legge restano, scollegati dal tuo nome.\nPer una copia dei dati, una rettifica o altre richieste rivolgiti a un amministratore. Puoi anche presentare reclamo al Garante per la protezione dei dati personali.',
     },
   },
 };

@@ -9,12 +9,7 @@ export const settings = {
     'Il server non è raggiungibile: nessuno potrà accedere da questo telefono finché non torna il segnale.',
   accountAndPrivacy: 'Account e privacy',
   version: 'Staffetta, versione {{version}}',
-
-  name: {
-    title: 'Correggi il nome',
-    hint: 'Compare su tutte le tue schede, anche quelle passate. Professione e numero di iscrizione sono quelli approvati dall’amministratore e non si possono cambiare.',
-    done: 'Nome salvato',
-  },
+  nameHint: 'Per correggere il nome, rivolgiti a un amministratore.',
 
   password: {
     title: 'Cambia password',
