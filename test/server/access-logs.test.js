@@ -63,7 +63,7 @@ describe('breaking the glass', () => {
   });
 
   it('needs a category and twenty characters that are not padding', async () => {
-    for (const justification of ['x'.repeat(19), `a${' '.repeat(30)}b`, '🚑'.repeat(10)]) {
+    for (const justification of ['x'.repeat(19), `a${' '.repeat(30)}b`, '🚑'.repeat(10), '\u200b'.repeat(20)]) {
       assert.equal(outcomeOf(await open({ justification })), '422 invalid justification:justification_too_short');
     }
 

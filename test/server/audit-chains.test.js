@@ -88,6 +88,18 @@ for (const { name, path, table, hashed, forgery } of CHAINS) {
       assert.equal((await auditor.get(path)).body.entries.length, entries.length);
     });
 
+    it('names an entry whose time was altered to no time at all', async () => {
+      await withTriggerOff(`UPDATE ${table} SET at = 'infinity' WHERE position = 2`);
+
+      assert.deepEqual((await verify())[name].broken, { fault: 'altered', id: entries[1].id, position: 2, at: null });
+    });
+
+    it('shows a log that was emptied along with its recorded head', async () => {
+      await withTriggerOff(`TRUNCATE ${table}; DELETE FROM chain_heads WHERE chain = '${table}'`);
+
+      assert.deepEqual((await verify())[name].broken, { fault: 'cut_short', id: null, position: 1, at: null });
+    });
+
     it('shows where an entry was taken out', async () => {
       await withTriggerOff(`DELETE FROM ${table} WHERE position = 2`);
 

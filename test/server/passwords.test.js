@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 
 import { outcomeOf } from '../support/api-client.js';
+import { whileLocked } from '../support/database-lock.js';
 import { startTestServer } from '../support/test-server.js';
 
 const newPassword = 'a brand new password';
@@ -34,6 +35,19 @@ describe('changing a password', () => {
     assert.equal(outcomeOf(await medic.get('/me')), '200');
     assert.equal(outcomeOf(await server.post('/auth/refresh', other)), '401 unauthenticated');
     assert.equal(await signIn(medic, medic.password), '401 wrong_credentials');
+    assert.equal(await signIn(medic, newPassword), '200');
+  });
+
+  it('does not undo a reset that was made while it was being checked', async () => {
+    const medic = await server.signedIn('operator');
+    const code = await issueCode(medic);
+
+    const [, change] = await whileLocked(server.pool, 'SELECT FROM users FOR SHARE', [
+      () => reset(medic, code),
+      () => medic.post('/me/password', { currentPassword: medic.password, newPassword: 'chosen by a thief' }),
+    ]);
+
+    assert.equal(outcomeOf(change), '422 invalid currentPassword:wrong_password');
     assert.equal(await signIn(medic, newPassword), '200');
   });
 });

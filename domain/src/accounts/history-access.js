@@ -7,8 +7,9 @@ import { LIMITS } from '../limits.js';
 export const MIN_JUSTIFICATION_LENGTH = 20;
 export const HISTORY_ACCESS_MS = 15 * 60 * 1000;
 
-/** Padding with spaces does not make a justification longer. */
-export const justificationLength = (justification) => [...justification.trim().replace(/\s+/g, ' ')].length;
+/** Padding with spaces or invisible characters does not make a justification longer. */
+export const justificationLength = (justification) =>
+  [...justification.replace(/[\s\u200b-\u200f\u2060]+/g, ' ').trim()].length;
 
 export const historyAccessSchema = z.object({
   participantId: uuid,

@@ -35,7 +35,8 @@ function faultOf(row, previous, entry) {
 export async function verifyChain(db, { entryOf, ...source }, notedHead) {
   // Read first, so that entries added during the walk cannot make the chain look short.
   const { rows } = await db.query('SELECT position, hash FROM chain_heads WHERE chain = $1', [source.table]);
-  const [recorded] = rows;
+  // With its recorded head gone, no length vouches for a chain.
+  const [recorded = { position: Infinity }] = rows;
   let head = { position: 0, hash: FIRST_PREV_HASH };
   let notedHeadFound = notedHead ? head.hash.startsWith(notedHead) : null;
 

@@ -81,6 +81,9 @@ export function passwordRoutes(context) {
     const passwordHash = await hashPassword(newPassword);
 
     await inTransaction(pool, async (db) => {
+      // Hashing takes a while, and must not undo a reset made meanwhile.
+      if (!(await lockUserWithPassword(db, credentials))) throw invalidField('currentPassword', 'wrong_password');
+
       await updatePassword(db, id, passwordHash);
       await deleteSessions(db, id, { except: request.user.sessionId });
       await appendAudit(db, [auditEntry(context, { ...onSelf, action: 'user.changePassword' })]);

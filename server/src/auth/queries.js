@@ -10,6 +10,17 @@ export async function findSignedInUser(db, sessionId) {
   return rows[0];
 }
 
+/** False when the session has ended. Otherwise nobody can delete it until the transaction is over. */
+export async function holdSession(db, sessionId) {
+  const { rowCount } = await db.query({
+    name: 'hold-session',
+    text: 'SELECT FROM sessions WHERE id = $1 AND NOT is_suspended FOR KEY SHARE',
+    values: [sessionId],
+  });
+
+  return rowCount > 0;
+}
+
 export async function insertSession(db, { id, userId, deviceName, at }) {
   await db.query(
     'INSERT INTO sessions (id, user_id, device_name, created_at, refreshed_at) VALUES ($1, $2, $3, $4, $4)',

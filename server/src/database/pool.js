@@ -6,7 +6,8 @@ const parseDate = pg.types.getTypeParser(TIMESTAMPTZ);
 const types = new pg.TypeOverrides();
 
 types.setTypeParser(INT8, Number);
-types.setTypeParser(TIMESTAMPTZ, (value) => parseDate(value).toISOString());
+// Null for 'infinity' and the like: a log entry altered to such a time must fail its check, not stop it.
+types.setTypeParser(TIMESTAMPTZ, (value) => new Date(parseDate(value)).toJSON());
 
 export function createPool(databaseUrl, log, options) {
   const pool = new pg.Pool({

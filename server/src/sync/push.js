@@ -6,7 +6,9 @@ import { createLedger } from '@staffetta/domain/sync/ledger';
 import { randomUUID } from 'node:crypto';
 
 import { appendAudit } from '#server/audit/trail.js';
+import { holdSession } from '#server/auth/queries.js';
 import { inTransaction } from '#server/database/transaction.js';
+import { ApiError } from '#server/http/api-error.js';
 import { newsNotices } from '#server/realtime/notices.js';
 import { announce } from '#server/realtime/queries.js';
 
@@ -53,6 +55,9 @@ export async function pushBatch({ pool, keyring }, { submissions, actor, receive
   return inTransaction(pool, async (db) => {
     const source = createBatchSource({ db, keyring });
     let outcome;
+
+    // On a weak link a body arrives long after its token was checked, perhaps after a suspension or an erasure.
+    if (!(await holdSession(db, actor.sessionId))) throw new ApiError(401, 'unauthenticated');
 
     await takeLocks(db, known.flatMap(locksOf), [...new Set(known.flatMap(sharedLocksOf))]);
     for (const submission of known) foresee(source, submission, actor);

@@ -13,10 +13,10 @@ async function rewrite(store, entity, rows) {
 }
 
 /**
- * Takes a user's coordinates out of their shift records, stored or held for review. Gives the changes to publish, which
- * replace the copies on the coordinators' phones.
+ * Takes a user's coordinates out of their shift records, and out of their shifts and alerts that were held for review.
+ * Gives the changes to publish, which replace the copies on the coordinators' phones.
  */
-export async function eraseShiftWhereabouts(store, userId) {
+export async function eraseWhereabouts(store, userId) {
   const { db } = store;
   const refused = await db.query(
     `SELECT id, event_id AS "eventId" FROM reviews WHERE author_id = $1 AND kind = 'refused'`,
@@ -32,8 +32,8 @@ export async function eraseShiftWhereabouts(store, userId) {
   const stored = await db.query('SELECT id FROM shifts WHERE user_id = $1', [userId]);
   const shifts = (await loadRows(store, 'shift', idsOf(stored))).map(withoutWhereabouts);
   const reviews = (await loadRows(store, 'review', idsOf(refused)))
-    .filter(({ item }) => item.entity === 'shift')
-    // Without its fix a clock-in is no longer a valid one.
+    .filter(({ item }) => ['shift', 'alert'].includes(item.entity))
+    // Without its fix a clock-in is no longer a valid one, and an alert leads nowhere.
     .map((review) => ({ ...review, acceptable: false, item: withoutWhereabouts(review.item) }));
 
   return [...(await rewrite(store, 'shift', shifts)), ...(await rewrite(store, 'review', reviews))];
