@@ -8,9 +8,9 @@ export const uuid = z.guid().toLowerCase();
 
 /** Always in the form of `toISOString()`, so that instants compare as text. */
 export const instant = z.iso
-  .datetime({ abort: true })
-  .refine((value) => value >= '0001', 'malformed')
-  .overwrite((value) => (value.length === 24 ? value : new Date(value).toISOString()));
+  .datetime({ abort: true, offset: true })
+  .overwrite((value) => (value.length === 24 ? value : new Date(value).toISOString()))
+  .refine((value) => value >= '0001', 'malformed');
 
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
@@ -45,6 +45,8 @@ export function list(element, max) {
 
   return z.array(z.unknown()).max(max).transform(readElements);
 }
+
+export const orEmpty = (listSchema) => listSchema.nullish().transform((values) => values ?? []);
 
 const CUSTOM_CODE = /^[a-z_]+$/;
 

@@ -11,7 +11,8 @@ const entriesOf = (state) => original(state).entries;
 
 /**
  * `entries` are `{ item, state, attempts, error }`, oldest first. `state` goes from `waiting` to `sent`, after which the
- * item never changes, and then to `refused` or `accepted`. An accepted entry stays until its row has been pulled.
+ * item never changes, and then to `refused` or `accepted`. An accepted entry stays until its row has been pulled. A refused
+ * one has `held: false` if no coordinator can see it, and `noticed` once its author has put the warning away.
  *
  * `workingCopies` holds, by record id, what an editor has that is not an item yet. It shares this slice so that both
  * reach the disk in one write.
@@ -45,7 +46,7 @@ export const outboxSlice = createSlice({
       const sent = new Set(ids);
 
       state.entries = entriesOf(state).map((entry) =>
-        sent.has(entry.item.id) ? { ...entry, state: 'sent', attempts: entry.attempts + 1 } : entry,
+        sent.has(entry.item.id) ? { item: entry.item, state: 'sent', attempts: entry.attempts + 1 } : entry,
       );
     },
 
@@ -63,13 +64,26 @@ export const outboxSlice = createSlice({
 
           return verdict.status === 200
             ? { ...entry, state: 'accepted' }
-            : { ...entry, state: 'refused', error: verdict.error };
+            : { ...entry, state: 'refused', error: verdict.error, held: verdict.held };
         });
+    },
+
+    refusalsNoticed(state) {
+      state.entries = entriesOf(state).map((entry) =>
+        entry.state === 'refused' ? { ...entry, noticed: true } : entry,
+      );
     },
   },
 });
 
-export const { itemQueued, itemWithdrawn, workingCopyKept, recordLocated, itemsSent, verdictsReceived } =
-  outboxSlice.actions;
+export const {
+  itemQueued,
+  itemWithdrawn,
+  workingCopyKept,
+  recordLocated,
+  itemsSent,
+  verdictsReceived,
+  refusalsNoticed,
+} = outboxSlice.actions;
 
 export const isUnsent = ({ state }) => state === 'waiting' || state === 'sent';

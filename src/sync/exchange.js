@@ -50,7 +50,7 @@ export function createExchange(workspace) {
 
     if (endedAt - startedAt < QUICK_MS) loadBytes = Math.min(FULL_LOAD_BYTES, loadBytes * 2);
 
-    if (!pull) {
+    if (!pull || answer.pullFailed) {
       workspace.commit(verdictsReceived({ results: answer.results, confirmed: [] }));
 
       return true;

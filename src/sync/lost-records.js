@@ -1,3 +1,6 @@
+import { withoutNulls } from '@staffetta/domain/fields';
+
+import { isUnsent } from '#src/store/outbox-slice.js';
 import { rowsBefore } from '#src/store/rows-slice.js';
 import { confirmedTable } from '#src/store/tables.js';
 
@@ -5,7 +8,7 @@ const OPS = { draft: 'save', closed: 'close', amended: 'amend' };
 
 /** The item that made a revision, under its own id, so that a server which has it after all stores nothing twice. */
 function itemOf({ authorId, status, version, revision, savedBy, savedAt, receivedAt, ...payload }) {
-  return { id: revision, entity: 'intervention', op: OPS[status], createdAt: savedAt, payload };
+  return { id: revision, entity: 'intervention', op: OPS[status], createdAt: savedAt, payload: withoutNulls(payload) };
 }
 
 /**
@@ -24,3 +27,11 @@ export function lostRecordItems({ rows, outbox, account }, rowsAfter, { eventId,
     .filter(({ id, receivedAt }) => !(kept.get(id)?.receivedAt >= receivedAt))
     .map(itemOf);
 }
+
+/** The saves still in the outbox whose verdict, and with it the save itself, such a database may have lost too. */
+export const doubtfulItemIds = ({ outbox }, eventId) =>
+  outbox.entries
+    .filter(
+      (entry) => !isUnsent(entry) && entry.item.entity === 'intervention' && entry.item.payload.eventId === eventId,
+    )
+    .map(({ item }) => item.id);

@@ -3,10 +3,10 @@ import { presentRow, PULLED_ENTITIES } from '@staffetta/domain/sync/feed';
 import { eventIdOf } from '@staffetta/domain/sync/read-item';
 
 import { cursorMoved } from '#src/store/cursors-slice.js';
-import { itemQueued, verdictsReceived } from '#src/store/outbox-slice.js';
+import { itemQueued, itemsSent, verdictsReceived } from '#src/store/outbox-slice.js';
 import { nextPageNumber, rowsReceived, rowsReducer } from '#src/store/rows-slice.js';
 
-import { lostRecordItems } from './lost-records.js';
+import { doubtfulItemIds, lostRecordItems } from './lost-records.js';
 
 /** The records that the answer left out because the phone's own items describe them. */
 function rebuiltRecords(items, { results, serverTime }, actorId) {
@@ -54,6 +54,7 @@ export function storeAnswer({ store, commit, services }, { eventId, items, accep
   const lost = restored && !more ? lostRecordItems(store.getState(), rowsReducer(rows, page), page.payload) : [];
 
   for (const item of lost) commit(itemQueued({ item }));
+  if (restored && !more) commit(itemsSent(doubtfulItemIds(store.getState(), eventId)));
   commit(page);
 
   const received = (replaced.length > 0 ? 0 : (position.download?.received ?? 0)) + answer.changes.length;
@@ -63,7 +64,7 @@ export function storeAnswer({ store, commit, services }, { eventId, items, accep
 
   commit(cursorMoved({ eventId, cursor, ...progress }));
 
-  const accepted = [...acceptedBefore, ...items.filter((_, index) => results[index].status === 200)];
+  const accepted = [...(restored ? [] : acceptedBefore), ...items.filter((_, index) => results[index].status === 200)];
   const confirmed = confirmedItems(accepted, changes, more);
 
   if (results.length + confirmed.length > 0) commit(verdictsReceived({ results, confirmed }));

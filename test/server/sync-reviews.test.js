@@ -156,3 +156,33 @@ it('keeps the second of two settlements as a rival of the first', async () => {
   assert.deepEqual(await push(race.marco, second), ['conflict']);
   assert.equal((await onlyReview()).rivals[0].revision, second.id);
 });
+
+it('says of a refusal that no coordinator will see it, each time that it is sent', async () => {
+  const heldOf = async (person, item) => (await person.post('/sync', { items: [item] })).body.results[0].held;
+  const stranger = await server.signedIn('operator');
+  const closing = race.record('close');
+
+  assert.deepEqual([await heldOf(stranger, closing), await heldOf(stranger, closing)], [false, false]);
+  assert.equal(await heldOf(race.giulia, race.runner()), undefined);
+
+  await store(race.elena, race.remove('event', race.eventId));
+  assert.equal(await heldOf(race.giulia, race.runner()), false);
+});
+
+it('does not delete an event while a refused record waits in its list', async () => {
+  await refusedRecord();
+
+  const review = await onlyReview();
+
+  assert.deepEqual(await push(race.elena, race.remove('event', race.eventId)), ['event_has_records']);
+  await store(race.elena, decide('dismiss', review, 'Una prova'), race.remove('event', race.eventId));
+});
+
+it('brings a deleted event back, so that a refused record can be accepted', async () => {
+  const closing = race.record('close');
+
+  await store(race.elena, race.unassign(race.giulia), race.remove('event', race.eventId));
+  await push(race.giulia, closing);
+  await store(race.elena, decide('accept', await onlyReview()));
+  assert.equal((await race.read(closing)).intervention.authorId, race.giulia.id);
+});

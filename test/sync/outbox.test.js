@@ -4,6 +4,7 @@ import { it } from 'node:test';
 
 import { selectLink } from '#src/store/link-slice.js';
 import { selectRefused, selectSyncState } from '#src/store/outbox-selectors.js';
+import { selectEvents } from '#src/store/view.js';
 
 import { decide, store } from '../support/bare-race.js';
 import { closeRecord, editorOn, idsOf, phonesAtARace, queueRecords } from './phones.js';
@@ -213,5 +214,28 @@ it("shows an unassigned coordinator's refused decision until sign-out, since nob
   assert.deepEqual(
     selectRefused(phone.state()).map(({ item }) => item.entity),
     ['intervention'],
+  );
+});
+
+it('shows no half of a row for an unsent edit of something that the phone no longer holds', async () => {
+  const runner = race.runner();
+
+  await store(race.elena, runner);
+
+  const phone = await phoneOf(race.marco);
+
+  phone.link.offline = true;
+  phone.workspace().submit('event', 'put', { id: race.eventId, status: 'closed' });
+  phone.workspace().submit('participant', 'put', { id: runner.payload.id, eventId: race.eventId, nfcUid: '04A1B2C3' });
+  await phone.session.signOut();
+  await phone.rest();
+  Object.assign(phone.link, { offline: false, faults: ['none', 'lostRequest'] });
+  await phone.signIn(race.marco, race.eventId);
+  assert.deepEqual([selectEvents(phone.state()), phone.rows('participant'), phone.pending()], [[], [], 2]);
+
+  await phone.sync();
+  assert.deepEqual(
+    [selectEvents(phone.state())[0].status, phone.rows('participant')[0].nfcUid],
+    ['closed', '04A1B2C3'],
   );
 });

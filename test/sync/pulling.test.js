@@ -2,18 +2,30 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
 import { selectPullState } from '#src/store/cursors-slice.js';
+import { selectLink } from '#src/store/link-slice.js';
 import { selectEvents } from '#src/store/view.js';
 
+import { emergency } from '../support/alert-items.js';
 import { store } from '../support/bare-race.js';
 import { dumpData, restoreData } from '../support/database-copy.js';
 import { createTestPhone } from '../support/test-phone.js';
 import { startTestServer } from '../support/test-server.js';
-import { closeRecord, idsOf, killAfterWrites, notesOf, phonesAtARace, queueRecords } from './phones.js';
+import { closeRecord, editorOn, idsOf, killAfterWrites, notesOf, phonesAtARace, queueRecords } from './phones.js';
 
 const { server, race, phoneOf } = await phonesAtARace();
 
 const recordsAt = (post, length) =>
   Array.from({ length }, () => race.record('close', { stationId: race[post], complaintNote: post }));
+
+/** A second server, on the database as it was at `backup`. */
+async function restoredFrom(backup, test) {
+  const database = await restoreData(backup);
+  const restored = await startTestServer({ env: { ...server.env, DATABASE_URL: database.url } });
+
+  test.after(() => restored.stop().then(database.drop));
+
+  return restored;
+}
 
 it('resumes an interrupted roster download where it stopped, and counts its progress', async () => {
   const phone = await phoneOf(race.giulia);
@@ -92,11 +104,9 @@ it('starts over with a restored database, even one whose counter has passed its 
   await phone.sync();
 
   const unsent = await queueRecords(phone, 1);
-  const database = await restoreData(backup);
-  const restored = await startTestServer({ env: { ...server.env, DATABASE_URL: database.url } });
+  const restored = await restoredFrom(backup, test);
   const runners = race.runners(3);
 
-  test.after(() => restored.stop().then(database.drop));
   for (const runner of runners) await store(restored.withToken(race.elena.accessToken), runner);
   ({ url } = restored);
   await phone.sync();
@@ -125,10 +135,8 @@ it('sends again the records and amendments that a restored database has lost, wh
     await phone.signIn(race.giulia, race.eventId);
 
     const [kept, amended] = [await closeRecord(phone), await closeRecord(phone)];
-    const database = await restoreData(await dumpData(server.pool));
-    const restored = await startTestServer({ env: { ...server.env, DATABASE_URL: database.url } });
+    const restored = await restoredFrom(await dumpData(server.pool), test);
 
-    test.after(() => restored.stop().then(database.drop));
     await closeRecord(phone, { complaintNote: 'Rettifica persa' }, amended);
 
     const lost = await closeRecord(phone, { complaintNote: 'Scheda persa' });
@@ -166,4 +174,50 @@ it('sends its records without pulling once even the smallest page has timed out'
     ],
   );
   assert.deepEqual([idsOf(phone.rows('intervention')), phone.state().outbox.entries], [ids, []]);
+});
+
+it('sends again a refused record, and one acknowledged but not yet pulled, that a restored database has lost', async (test) => {
+  let { url } = server;
+  const phone = createTestPhone(() => url);
+
+  await phone.launch();
+  await phone.signIn(race.giulia, race.eventId);
+
+  const amended = await closeRecord(phone, { complaintNote: 'Prima' });
+  const restored = await restoredFrom(await dumpData(server.pool), test);
+  const editor = editorOn(phone, amended);
+
+  await store(race.elena, race.unassign(race.giulia));
+  await closeRecord(phone, { complaintNote: 'Rifiutata' });
+  await store(race.elena, race.assign(race.giulia, race.rifugio), ...race.runners(200));
+  Object.assign(phone.link, { smallPages: true, faults: ['none', 'lostRequest'] });
+  editor.close({ complaintNote: 'Rettifica' });
+  await phone.rest();
+  assert.deepEqual(
+    phone.state().outbox.entries.map(({ state }) => state),
+    ['refused', 'accepted'],
+  );
+
+  ({ url } = restored);
+  await phone.sync();
+
+  const records = await race.pulled('intervention', restored.withToken(race.elena.accessToken));
+
+  assert.deepEqual([notesOf(records), phone.state().outbox.entries], [['Rifiutata', 'Rettifica'], []]);
+});
+
+it('gets its verdicts, and does not pass for up to date, when the server cannot read a row of the pull', async (test) => {
+  const phone = await phoneOf(race.giulia);
+  const alarm = emergency(race.eventId, { message: 'Aiuto' });
+  const before = selectPullState(phone.state());
+  const logged = test.mock.method(server.log, 'error', () => {});
+
+  await store(race.elena, alarm);
+  await server.pool.query(`UPDATE alerts SET sealed = '\\x00' WHERE id = $1`, [alarm.payload.id]);
+
+  const id = await closeRecord(phone);
+
+  assert.deepEqual([phone.pending(), idsOf(phone.rows('intervention'))], [0, [id]]);
+  assert.deepEqual([selectPullState(phone.state()), selectLink(phone.state()).failure], [before, 'server_error']);
+  assert.equal(logged.mock.callCount(), 2);
 });

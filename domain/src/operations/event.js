@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { keepingSuspension } from '../alerts/suspension.js';
 import { instant, requiredText, text } from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { hasRecords } from '../records/keep-event.js';
 import { clash, invalid } from '../sync/verdicts.js';
 import { setupEntity } from './setup-entity.js';
 
@@ -45,8 +46,8 @@ export const event = setupEntity('event', {
   },
 
   onDelete: {
-    verify({ id }, { ledger }) {
-      if (ledger.where('intervention', id, 'eventId', id).length > 0) return clash('event_has_records');
+    verify({ id }, context) {
+      if (hasRecords(id, context)) return clash('event_has_records');
     },
   },
 });

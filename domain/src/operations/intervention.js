@@ -1,3 +1,4 @@
+import { keepEventOf } from '../records/keep-event.js';
 import { recordIssues, recordSchema } from '../records/record-schema.js';
 import { isClosed, isClosing, reviseRecord } from '../records/revision.js';
 import { advanceConflict, isInConflict, raiseConflict } from '../reviews/conflicts.js';
@@ -78,10 +79,7 @@ function verify(item, context) {
 }
 
 function becomeCurrent(record, { op, current }, context) {
-  const { ledger } = context;
-  const event = ledger.get('event', record.eventId);
-
-  ledger.put('intervention', record);
+  context.ledger.put('intervention', record);
   if (op === 'settle') advanceConflict(record, record.settles ?? [], context);
   if (op === 'discard' && current) advanceConflict(record, [], context);
 
@@ -91,8 +89,7 @@ function becomeCurrent(record, { op, current }, context) {
     openReview('location_missing', { ...subject, authorId: record.authorId }, context);
   }
 
-  // An event with records is closed, not deleted: otherwise nobody could reach this one.
-  if (event?.deleted) ledger.put('event', { ...event, deleted: false, status: 'closed' });
+  keepEventOf(record, context);
 }
 
 function apply(item, context) {

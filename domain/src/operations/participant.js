@@ -7,9 +7,20 @@ import { tagUid } from '../participants/tag-uid.js';
 import { clash } from '../sync/verdicts.js';
 import { setupEntity } from './setup-entity.js';
 
-const historyList = list(requiredText(LIMITS.shortText), LIMITS.recordEntries).default([]);
+const historyList = list(requiredText(LIMITS.shortText), LIMITS.recordEntries).nullish();
 
 export const historySchema = z.object({ allergies: historyList, pathologies: historyList, medications: historyList });
+
+/** A list that was not given was not collected, which is not the same as an empty one. */
+function storedHistory(given) {
+  const lists = Object.keys(historySchema.shape);
+  const notCollected = lists.filter((name) => !given[name]);
+
+  return {
+    ...Object.fromEntries(lists.map((name) => [name, given[name] ?? []])),
+    ...(notCollected.length > 0 && { notCollected }),
+  };
+}
 
 const UNIQUE = { bib: 'bib_taken', nfcUid: 'tag_taken' };
 
@@ -32,7 +43,9 @@ export const participant = setupEntity('participant', {
     // The history is a row of its own, which no pull reads.
     apply({ history, ...row }, { ledger }, payload) {
       ledger.put('participant', row);
-      if (payload.history !== undefined) ledger.put('history', { id: row.id, eventId: row.eventId, ...history });
+      if (payload.history === undefined) return;
+
+      ledger.put('history', { id: row.id, eventId: row.eventId, ...(history && storedHistory(history)) });
     },
   },
 });

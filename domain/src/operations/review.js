@@ -23,6 +23,8 @@ function decision(status, { allows, verify, carryOut }) {
     schema: z.object({ id: uuid, eventId: uuid, entityId: uuid.nullish(), note: text(LIMITS.shortText).nullish() }),
     locks: ({ id, eventId, entityId }) => [
       entityId ?? id,
+      // An accepted suspension or resumption writes the event.
+      eventId,
       `setup:${eventId}`,
       ...(entityId === eventId ? [`event:${eventId}`] : []),
     ],

@@ -15,6 +15,7 @@ export function setupEntity(entity, { required, optional = {}, defaults = {}, on
   const each = (shape, change) =>
     Object.fromEntries(Object.entries(shape).map(([field, value]) => [field, change(value, field)]));
   const stored = ({ id }, { ledger }) => ledger.get(entity, id);
+  const missingFrom = (row) => Object.keys(required).filter((field) => row[field] === undefined);
 
   function rowAfter(payload, context) {
     const row = { deleted: false, ...stored(payload, context) };
@@ -43,7 +44,7 @@ export function setupEntity(entity, { required, optional = {}, defaults = {}, on
     check({ payload }, context) {
       const before = stored(payload, context);
       const row = rowAfter(payload, context);
-      const missing = Object.keys(required).filter((field) => row[field] === undefined);
+      const missing = missingFrom(row);
 
       if (before && before.eventId !== payload.eventId) return clash('wrong_event');
       if (before?.deleted) return clash('deleted');
@@ -57,6 +58,10 @@ export function setupEntity(entity, { required, optional = {}, defaults = {}, on
 
       if (onPut.apply) onPut.apply(row, context, payload);
       else context.ledger.put(entity, row);
+    },
+    // An unsent edit can outlive its row on the phone, after a sign-out or someone else's deletion.
+    preview(item, context) {
+      if (missingFrom(rowAfter(item.payload, context)).length === 0) put.apply(item, context);
     },
   };
 

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
 import { COMPLAINTS, OUTCOMES, PATIENT_KINDS, SEVERITY_CLASSES } from '../clinical/vocabulary.js';
-import { instant, latitude, list, longitude, text, uuid, withoutNulls } from '../fields.js';
+import { instant, latitude, list, longitude, orEmpty, text, uuid, withoutNulls } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { ENTRY_LISTS, ENTRY_SCHEMAS } from './entry-schemas.js';
 import { missingToClose, partsAbove, TIERS } from './tiers.js';
 
-const listOf = (entry) =>
-  list(entry, LIMITS.recordEntries)
-    .refine((entries) => new Set(entries.map(({ id }) => id)).size === entries.length, 'duplicate_entry')
-    .default([]);
+const hasDistinctIds = (entries) => new Set(entries.map(({ id }) => id)).size === entries.length;
+const listOf = (entry) => orEmpty(list(entry, LIMITS.recordEntries).refine(hasDistinctIds, 'duplicate_entry'));
 
 /** What a person writes in a record. */
 export const CONTENT_FIELDS = {

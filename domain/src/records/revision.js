@@ -22,7 +22,7 @@ function placeAfter(payload, earlier) {
 
 /** The whole record that an item makes out of `base`, the revision it was edited from. */
 export function reviseRecord(item, { base, current = base, actorId, receivedAt }) {
-  const { stationId, lat, lon, accuracyM, closedAt, ...fields } = item.payload;
+  const { stationId, lat, lon, accuracyM, closedAt, settles, ...fields } = item.payload;
   const record = {
     ...fields,
     ...placeAfter(item.payload, base ?? current),
@@ -37,6 +37,7 @@ export function reviseRecord(item, { base, current = base, actorId, receivedAt }
   };
 
   if (isClosed(record)) record.closedAt = closedAt ?? base?.closedAt ?? item.createdAt;
+  if (settles && item.op === 'settle') record.settles = settles;
 
   return record;
 }

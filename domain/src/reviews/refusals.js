@@ -1,25 +1,30 @@
+import { keepEventOf } from '../records/keep-event.js';
 import { closeReview, openReview, tellAuthor } from './review-rows.js';
 
 function withoutHistory(raw) {
   return JSON.parse(JSON.stringify(raw, (key, value) => (key === 'history' ? undefined : value)));
 }
 
-/** Keeps a refused item for the coordinators, if its author is or was on the event's staff. */
+/** Keeps a refused item for the coordinators, if its author is or was on the staff. Gives whether they can see it. */
 export function holdRefused({ id, raw, item, eventId, entity, entityId }, { status, error, digest }, context) {
   const { ledger, actor } = context;
 
-  if (!eventId || entity === 'review') return;
+  if (!eventId || entity === 'review') return false;
 
   const assignments = ledger.where('assignment', eventId, 'userId', actor.id);
   const held = ledger.where('review', eventId, 'itemId', id);
 
-  if (assignments.length === 0 || held.some((review) => review.digest === digest)) return;
+  if (assignments.length === 0) return false;
+  if (held.some((review) => review.digest === digest)) return true;
+  if (entity === 'intervention') keepEventOf({ eventId }, context);
 
   // Accepting waives the permission alone, so no other refusal can be accepted.
   const acceptable = status === 403;
   const kept = withoutHistory(item ?? raw);
 
   openReview('refused', { eventId, entity, entityId, itemId: id, digest, error, acceptable, item: kept }, context);
+
+  return !ledger.get('event', eventId)?.deleted;
 }
 
 /** Closes the matter of refused saves whose content a later, stored save carries. */

@@ -20,28 +20,34 @@ function actionOf({ entity, op }, verdict) {
   return verdict.error ? 'item.refused' : `${entity}.${op}`;
 }
 
+const unheld = (verdict) => ({ ...verdict, held: false });
+
+function verdictOn({ status, error, held }) {
+  if (!error) return ACCEPTED;
+
+  return held === false ? unheld({ status, error }) : { status, error };
+}
+
 function judge(submission, context, trail) {
   const { ledger, actor, receivedAt, digests } = context;
   const { id, raw, eventId, entity, entityId, op, baseRevision } = submission;
 
-  if (!id) return submission.refusal;
+  if (!id) return unheld(submission.refusal);
 
   const receipt = ledger.get('receipt', id);
 
-  if (receipt?.authorId === actor.id && digests.matches(receipt.digest, raw)) {
-    return receipt.error ? { status: receipt.status, error: receipt.error } : ACCEPTED;
-  }
+  if (receipt?.authorId === actor.id && digests.matches(receipt.digest, raw)) return verdictOn(receipt);
 
   const digest = digests.digest(raw);
-  const verdict = receipt ? clash('id_reused') : (submission.refusal ?? run(submission.item, context));
+  const ruling = receipt ? clash('id_reused') : (submission.refusal ?? run(submission.item, context));
+  const isKept = !ruling.error || isConflict(ruling) || holdRefused(submission, { ...ruling, digest }, context);
+  const verdict = isKept ? ruling : unheld(ruling);
 
   if (!receipt) {
     const authorId = actor.id;
 
     ledger.put('receipt', { id, eventId, authorId, entity, entityId, op, baseRevision, digest, ...verdict });
   }
-
-  if (verdict.error && !isConflict(verdict)) holdRefused(submission, { ...verdict, digest }, context);
 
   const action = actionOf(submission, verdict);
 

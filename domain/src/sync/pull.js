@@ -62,6 +62,9 @@ export async function answerPull({ eventId, cursor, maxBytes }, { user, rebuilda
 
 const NO_PULL = { leftOut: new Set(), changes: [], cursor: null, more: false, reset: [] };
 
+/** In place of a page that could not be read. It leaves the caller where they were, with more to ask for. */
+export const failedPull = ({ cursor = null }) => ({ ...NO_PULL, cursor, more: true, pullFailed: true });
+
 export function syncAnswer({ results, pulled = NO_PULL, serverTime }) {
   const { leftOut, ...page } = pulled;
   const mark = (result) =>

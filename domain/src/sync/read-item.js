@@ -33,6 +33,10 @@ function flawOf(raw) {
   return JSON.stringify(raw).length > LIMITS.itemBytes ? 'too_long' : null;
 }
 
+/** A sender's own bookkeeping, such as a count of attempts, must not make a repeat look like another item. */
+const withoutExtras = (sent) =>
+  Object.fromEntries(Object.entries(sent).filter(([field]) => Object.hasOwn(envelope.shape, field)));
+
 const asId = (value) => uuid.safeParse(value).data ?? null;
 
 /** Checks an item's shape and its own values, reading no state. Gives `{ item }`, normalised, or `{ refusal }`. */
@@ -56,11 +60,12 @@ export function parseItem(raw) {
  * Prepares whatever arrived in a batch for `judgeBatch`. Even a malformed item is remembered under its id, with the
  * ids that could be made out. One without an id, or past a limit, can only be refused.
  */
-export function readItem(raw) {
-  const flaw = flawOf(raw);
+export function readItem(sent) {
+  const flaw = flawOf(sent);
 
-  if (flaw) return { raw, refusal: invalid([{ path: '', code: flaw }]) };
+  if (flaw) return { raw: sent, refusal: invalid([{ path: '', code: flaw }]) };
 
+  const raw = sent?.id ? withoutExtras(sent) : sent;
   const { item, refusal } = parseItem(raw);
   const source = item ?? Object(raw);
   const idFrom = item ? (value) => value ?? null : asId;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, uuid } from '../fields.js';
+import { instant, orEmpty, uuid } from '../fields.js';
 import { LIMITS } from '../limits.js';
 
 /** Compressed bytes in a batch or a page: about five seconds of a 100 kbit/s link, a third of the timeout. */
@@ -14,7 +14,7 @@ const NO_EVENT = '00000000-0000-0000-0000-000000000000';
 
 // A pull never fails its request: a malformed one reads as a pull of nothing, from a cursor nobody gave.
 export const syncRequestSchema = z.object({
-  items: z.array(z.unknown()).max(LIMITS.requestItems).default([]),
+  items: orEmpty(z.array(z.unknown()).max(LIMITS.requestItems)),
   sentAt: instant.nullish().catch(null),
   pull: z
     .object({

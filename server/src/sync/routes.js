@@ -1,5 +1,5 @@
 import { LIMITS } from '@staffetta/domain/limits';
-import { answerPull, rebuildableRecords, syncAnswer } from '@staffetta/domain/sync/pull';
+import { answerPull, failedPull, rebuildableRecords, syncAnswer } from '@staffetta/domain/sync/pull';
 import { readItem } from '@staffetta/domain/sync/read-item';
 import { syncRequestSchema } from '@staffetta/domain/sync/request';
 import { json, Router } from 'express';
@@ -13,7 +13,7 @@ import { pushBatch } from './push.js';
 import { loadRows } from './row-queries.js';
 
 export function syncRoutes(context) {
-  const { pool, keyring, clock } = context;
+  const { pool, keyring, clock, log } = context;
   const feed = {
     findReader: (reader) => findReader(pool, reader),
     read: (position) => readFeed(pool, position),
@@ -31,8 +31,16 @@ export function syncRoutes(context) {
 
     sendPushes(context, writes);
 
+    // One row that cannot be read must not keep every phone from its verdicts, and so from sending what comes next.
+    function giveVerdictsAlone(err) {
+      if (results.length === 0) throw err;
+      log.error({ err }, 'A pull failed');
+
+      return failedPull(pull);
+    }
+
     const rebuildable = rebuildableRecords(submissions, writes);
-    const pulled = pull ? await answerPull(pull, { user, rebuildable, feed }) : undefined;
+    const pulled = pull ? await answerPull(pull, { user, rebuildable, feed }).catch(giveVerdictsAlone) : undefined;
 
     response.json(syncAnswer({ results, pulled, serverTime: receivedAt }));
   });

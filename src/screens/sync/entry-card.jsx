@@ -13,6 +13,7 @@ import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectEventId } from '#src/store/account-slice.js';
+import { awaitsDecision } from '#src/store/outbox-selectors.js';
 import { selectRow } from '#src/store/view.js';
 import { space } from '#src/theme/metrics.js';
 
@@ -35,10 +36,16 @@ function stateOf({ error, decision }) {
   return isConflict({ error }) ? 'conflict' : 'refused';
 }
 
-function explain({ error, decision }, t) {
+function explain(entry, t) {
+  const { error, decision, held } = entry;
+  const isOpen = stateOf(entry) === 'refused' && awaitsDecision(entry);
   const stillRefused = error && (!decision || decision.outcome === 'dismissed');
 
-  return [stillRefused && describeRefusal(t, error), decision?.note && t('sync.note', { note: decision.note })]
+  return [
+    stillRefused && describeRefusal(t, error),
+    isOpen && t(held === false ? 'sync.onlyHere' : 'sync.inReview'),
+    decision?.note && t('sync.note', { note: decision.note }),
+  ]
     .filter(Boolean)
     .join('\n');
 }

@@ -10,7 +10,7 @@ import { ROUTES } from '#src/navigation/routes.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectPendingCount } from '#src/store/outbox-selectors.js';
 
-import { selectHeldCount } from './sync-selectors.js';
+import { selectUnnoticedCount } from './sync-selectors.js';
 
 // In a form, typing fills the outbox and the signal comes and goes: a banner would move the choices under a finger.
 const WITHOUT_BANNER = [ROUTES.editor, ROUTES.review, ROUTES.sync];
@@ -31,7 +31,7 @@ function OutboxBanner() {
   const navigation = useNavigation();
   const failure = useSelector((state) => selectLink(state).failure);
   const count = useSelector(selectPendingCount);
-  const held = useSelector(selectHeldCount);
+  const held = useSelector(selectUnnoticedCount);
   const isSlow = useLasting(count > 0, PATIENCE_MS);
 
   const link = failure || isSlow ? describeLink({ failure, count }, t) : null;

@@ -13,13 +13,14 @@ import { useNow } from '#src/hooks/use-now.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectPending, selectPendingCount } from '#src/store/outbox-selectors.js';
+import { refusalsNoticed } from '#src/store/outbox-slice.js';
 import { space } from '#src/theme/metrics.js';
 import { toast } from '#src/toast/toast.js';
 
 import { EntryCard } from './entry-card.jsx';
 import { LinkNotice } from './link-notice.jsx';
 import { ReadinessCard } from './readiness-card.jsx';
-import { selectDecided, selectHeld } from './sync-selectors.js';
+import { selectDecided, selectHeld, selectUnnoticedCount } from './sync-selectors.js';
 import { useOutboxSummary } from './use-outbox-summary.js';
 
 const selectLines = createSelector([selectHeld, selectPending, selectDecided], (held, waiting, decided) =>
@@ -30,11 +31,20 @@ const selectLines = createSelector([selectHeld, selectPending, selectDecided], (
 
 export function SyncScreen() {
   const { t } = useTranslation();
-  const { store, sync } = useWorkspace();
+  const { commit, store, sync } = useWorkspace();
   const now = useNow();
   const summary = useOutboxSummary();
   const lines = useSelector(selectLines);
   const hasPending = useSelector((state) => selectPendingCount(state) > 0);
+  const isWarning = useSelector((state) => selectUnnoticedCount(state) > 0);
+
+  function hideWarning() {
+    try {
+      commit(refusalsNoticed());
+    } catch (error) {
+      toast(describeError(t, error), { tone: 'danger' });
+    }
+  }
 
   async function syncNow() {
     await sync.refresh();
@@ -69,6 +79,9 @@ export function SyncScreen() {
     >
       <Card gap={3}>
         <Summary {...summary} />
+        {isWarning ? (
+          <Button icon="check" size="compact" title={t('sync.hideWarning')} variant="outline" onPress={hideWarning} />
+        ) : null}
         <LinkNotice />
       </Card>
       <ReadinessCard now={now} />

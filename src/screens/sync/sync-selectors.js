@@ -16,6 +16,9 @@ export const selectHeld = createSelector([selectLatestRefusals], (refused) =>
 
 export const selectHeldCount = (state) => selectHeld(state).length;
 
+/** A decision can take hours, or never come, so the banner warns only until the author says that they know. */
+export const selectUnnoticedCount = (state) => selectHeld(state).filter(({ noticed }) => !noticed).length;
+
 export const selectDecided = createSelector([selectLatestRefusals], (refused) =>
   refused.filter(({ decision }) => decision).reverse(),
 );

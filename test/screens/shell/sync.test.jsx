@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { gunzipSync } from 'node:zlib';
 
 import { outboxItem } from '../../../dev/race-client.js';
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
@@ -94,9 +95,35 @@ test('behind a captive portal the screen says what waits, why and until when, an
 test('a refused record shows its cause, and opens', async () => {
   await refusedRecord();
 
-  await expectText('The sender is not on this event’s staff.');
+  await expectText('The sender is not on this event’s staff.\nThe coordinator has a copy to review.');
   await press(/Refused · kept on this phone/);
   await expectText('Versions');
+});
+
+test('a refusal that no coordinator can see says so, and its warning can be put away until the next one', async () => {
+  const { link, phone } = await openHomeOnLink();
+
+  link.answer = ({ url, data }) => {
+    const { items = [], pull } = url === '/sync' ? JSON.parse(gunzipSync(data)) : {};
+    const results = items.map(({ id }) => ({ id, status: 403, error: { code: 'not_assigned' }, held: false }));
+    const page = { changes: [], cursor: pull?.cursor, more: true, reset: [], serverTime: items[0]?.createdAt };
+
+    return results.length > 0 && { status: 200, data: { results, ...page } };
+  };
+
+  await closeRecord(phone, '377');
+  await waitFor(() => expect(screen.getAllByText('1 item not accepted')).toHaveLength(2));
+  await press(/^Sync/);
+  await expectText(/No coordinator can see this/);
+  await press('Seen, hide the warning');
+  await expectText('Refused · kept on this phone');
+  await press('Back');
+  await screen.findByRole('button', { name: 'New intervention' });
+  expect(screen.getAllByText('1 item not accepted')).toHaveLength(1);
+
+  await closeRecord(phone, '58');
+  await expectText('2 items not accepted');
+  await expectText('1 item not accepted');
 });
 
 test('the author sees that a refused record was accepted', async () => {
