@@ -1,3 +1,4 @@
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { shallowEqual } from 'react-redux';
 
 import { selectEventId } from '#src/store/account-slice.js';
@@ -11,7 +12,7 @@ import { sharePosition } from './share-position.js';
 /** `{ kind: 'shift' | 'call', eventId, eventName }`, or null. Closing the event or leaving its staff ends either. */
 export function selectDuty(state) {
   const duties = selectEvents(state)
-    .filter(({ status }) => status !== 'closed')
+    .filter((event) => !isEventClosed(event))
     .map(({ id, name }) => ({ kind: selectIsOnShift(state, id) ? 'shift' : 'call', eventId: id, eventName: name }))
     .filter(({ eventId, kind }) => kind === 'shift' || eventId === state.pager.onCallEventId);
 

@@ -1,4 +1,5 @@
 import { NEWS_FIELDS } from '@staffetta/domain/alerts/news';
+import { shownStatusOf } from '@staffetta/domain/setup/event-phase';
 
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { liveChanged, positionsHeard, rowsHeard } from '#src/store/live-slice.js';
@@ -6,7 +7,7 @@ import { selectEvents, selectRow } from '#src/store/view.js';
 
 import { createConnection } from './connection.js';
 
-const isUnderWay = (event) => event?.status === 'active' || event?.status === 'suspended';
+const isUnderWay = (event) => ['active', 'suspended'].includes(shownStatusOf(event));
 
 /** A coordinator answers for every event of theirs that is under way, whichever is open. */
 const isFollowed = (state, id) =>

@@ -1,6 +1,7 @@
 import { HISTORY_ACCESS_MS, historyAccessSchema } from '@staffetta/domain/accounts/history-access';
 import { isCareOf, latestFirst, visitOf } from '@staffetta/domain/participants/earlier-care';
 import { normaliseTagUid } from '@staffetta/domain/participants/tag-uid';
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { presentRow } from '@staffetta/domain/sync/feed';
 import { ApiError } from '@staffetta/server/http/api-error';
 import { parse } from '@staffetta/server/http/parse';
@@ -36,7 +37,7 @@ export function participantRoutes(app, { tables, logs, now }) {
     const participant = requireRow(tables, 'participant', access.participantId);
 
     requireAssignment(tables, user, participant.eventId);
-    if (tables.get('event', participant.eventId).status === 'closed') throw new ApiError(403, 'event_closed');
+    if (isEventClosed(tables.get('event', participant.eventId))) throw new ApiError(403, 'event_closed');
 
     const at = now();
     const expiresAt = new Date(Date.parse(at) + HISTORY_ACCESS_MS).toISOString();

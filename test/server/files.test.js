@@ -7,6 +7,7 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
 
 import { demoCourseForm } from '../../dev/demo/course.js';
+import { suspension } from '../support/alert-items.js';
 import { outcomeOf } from '../support/api-client.js';
 import { foundInDump } from '../support/database-dump.js';
 import { fileForm } from '../support/file-form.js';
@@ -28,6 +29,7 @@ describe("an event's files", () => {
 
   const post = (path, form) => scene.coordinator.post(`/events/${scene.event.id}/${path}`, form);
   const importList = async (content, fields) => (await post('participants/import', fileForm(content, fields))).body;
+  const deleteAll = () => scene.coordinator.send('DELETE', `/events/${scene.event.id}/histories`);
   const freeSampleTag = () => scene.put('participant', { id: scene.participant.id, nfcUid: null });
   const cursorNow = async () => (await scene.pull(scene.operator)).cursor;
   const pulled = async (entity, cursor) =>
@@ -213,7 +215,6 @@ describe("an event's files", () => {
 
   it("deletes the histories of a closed event, and no other event's", async () => {
     const other = await stageEvent(server);
-    const deleteAll = () => scene.coordinator.send('DELETE', `/events/${scene.event.id}/histories`);
 
     assert.equal(outcomeOf(await deleteAll()), '409 event_not_closed');
 
@@ -223,5 +224,14 @@ describe("an event's files", () => {
     await scene.put('event', { status: 'active' });
     assert.equal((await opened('F12')).history, null);
     assert.deepEqual((await other.openHistory(other.operator)).body.history, HISTORY);
+  });
+
+  it('treats a race that was called off as closed, without lifting its suspension', async () => {
+    await scene.coordinator.post('/sync', { items: [suspension(scene.event.id)] });
+    await scene.put('event', { status: 'closed' });
+
+    assert.equal(outcomeOf(await scene.openHistory(scene.operator)), '403 event_closed');
+    assert.deepEqual((await deleteAll()).body, { deleted: 1 });
+    assert.equal((await pulled('event'))[0].status, 'suspended');
   });
 });

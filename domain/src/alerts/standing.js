@@ -1,4 +1,5 @@
 import { SEVERITY_CLASSES } from '../clinical/vocabulary.js';
+import { isEventClosed } from '../setup/event-phase.js';
 
 const SENDING_MS = 3000;
 const ANSWER_WITHIN_MS = 60_000;
@@ -26,7 +27,7 @@ export const needsRadio = (standing) => ['undelivered', 'refused', 'unanswered']
 
 /** Nobody ends a resume, or tidies up the alerts of a finished race, so after an hour these no longer ring. */
 export function isOldNews({ receivedAt, type }, event, now) {
-  const isOver = event?.status === 'closed' || since(event?.endAt, now) > 0;
+  const isOver = isEventClosed(event) || since(event?.endAt, now) > 0;
 
   return (type === 'resume' || isOver) && since(receivedAt, now) > OLD_NEWS_MS;
 }

@@ -1,3 +1,5 @@
+import { phaseOf } from '../setup/event-phase.js';
+
 const alertsOf = (ledger, eventId, type) => ledger.where('alert', eventId, 'type', type);
 const isOpen = ({ endedAt }) => !endedAt;
 const raisedAt = ({ at, receivedAt }) => (at < receivedAt ? at : receivedAt);
@@ -26,7 +28,7 @@ export function restateSuspension(eventId, { ledger }) {
 
   if (!event) return;
 
-  const phase = event.statusOnResume ?? event.status;
+  const phase = phaseOf(event);
 
   ledger.put('event', {
     ...event,
@@ -68,9 +70,9 @@ export function resume(alert, context) {
   restateSuspension(alert.eventId, context);
 }
 
-/** An edited event with its suspension as it was. A status chosen during one takes effect when it is lifted. */
+/** An edited event with its suspension as it was. A status chosen during one becomes its phase. */
 export function keepingSuspension(row, before) {
-  const phaseBefore = before?.statusOnResume ?? before?.status ?? 'active';
+  const phaseBefore = phaseOf(before) ?? 'active';
   const phase = row.status === 'suspended' ? phaseBefore : row.status;
 
   return before?.suspensionId ? { ...row, status: 'suspended', statusOnResume: phase } : { ...row, status: phase };

@@ -1,6 +1,7 @@
 import { HISTORY_ACCESS_MS, historyAccessSchema } from '@staffetta/domain/accounts/history-access';
 import { CONSOLE_ROLES, FIELD_ROLES } from '@staffetta/domain/accounts/roles';
 import { uuid } from '@staffetta/domain/fields';
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { Router } from 'express';
 import { randomUUID } from 'node:crypto';
 
@@ -41,7 +42,7 @@ export function accessLogRoutes(context) {
     await requireEventStaff(pool, user, participant.eventId);
     const [event] = await loadRows(store, 'event', [participant.eventId]);
 
-    if (event.status === 'closed') throw new ApiError(403, 'event_closed');
+    if (isEventClosed(event)) throw new ApiError(403, 'event_closed');
 
     const { history, notCollected } = await loadHistory(store, participant.id);
     const now = clock.now();

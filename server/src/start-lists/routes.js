@@ -1,4 +1,5 @@
 import { columnsSchema } from '@staffetta/domain/participants/start-list-columns';
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { Router } from 'express';
 import { hash } from 'node:crypto';
 import { z } from 'zod';
@@ -74,7 +75,7 @@ export function startListRoutes(context) {
     await requireEventCoordinator(pool, user, eventId);
 
     const outcome = await inSetupTransaction(pool, { user, eventId }, async (db) => {
-      if ((await loadEvent(db, eventId)).status !== 'closed') throw new ApiError(409, 'event_not_closed');
+      if (!isEventClosed(await loadEvent(db, eventId))) throw new ApiError(409, 'event_not_closed');
 
       const deleted = await deleteHistories(db, eventId);
 

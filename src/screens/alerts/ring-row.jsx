@@ -1,4 +1,5 @@
 import { dotted } from '@staffetta/domain/records/describe';
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -57,7 +58,7 @@ export function RingRow() {
   const pager = usePager();
   const { location, notifications } = useServices();
   const duty = useSelector((state) => selectDuty(state)?.kind);
-  const isClosed = useSelector((state) => selectEvent(state)?.status === 'closed');
+  const isClosed = useSelector((state) => isEventClosed(selectEvent(state)));
   const state = useRingState(duty, isClosed);
   const [isOpen, setIsOpen] = useState(false);
 

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { dotted } from '@staffetta/domain/records/describe';
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { Banner } from '#src/components/banner.jsx';
@@ -42,7 +43,7 @@ export function SuspendedEventBanners() {
   const events = useSelector(selectEvents, shallowEqual);
 
   return events
-    .filter(({ statusOnResume, suspensionId }) => suspensionId && statusOnResume !== 'closed')
+    .filter((event) => event.suspensionId && !isEventClosed(event))
     .map((event) => (
       <RedBanner key={event.id} compact event={event} message={dotted([event.name, event.suspendReason])} />
     ));

@@ -1,3 +1,4 @@
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
@@ -13,7 +14,7 @@ export function selectSuspensionStep(state) {
   const isOnItsWay = ({ delivery, endedAt, receivedAt, type }) =>
     type !== 'emergency' && !receivedAt && !endedAt && delivery !== 'refused';
 
-  if (!selectIsCoordinator(state) || !event || event.status === 'closed' || selectAlerts(state).some(isOnItsWay))
+  if (!selectIsCoordinator(state) || !event || isEventClosed(event) || selectAlerts(state).some(isOnItsWay))
     return null;
 
   return event.suspensionId ? 'resume' : 'suspend';

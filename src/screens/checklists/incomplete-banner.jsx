@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { dotted } from '@staffetta/domain/records/describe';
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { useEffect, useRef } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -20,7 +21,7 @@ import { checklistIncomplete } from './incomplete-review.jsx';
 /** Of every event that is not over, latest first. */
 const selectUnnoticed = (state) =>
   selectEvents(state)
-    .filter(({ status }) => status !== 'closed')
+    .filter((event) => !isEventClosed(event))
     .flatMap(({ id }) => selectRows(state, 'review', id))
     .filter(({ kind, status }) => kind === 'checklist_incomplete' && status === 'open')
     .filter(({ id }) => !state.checklists.noticed.includes(id))

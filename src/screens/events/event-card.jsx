@@ -1,3 +1,4 @@
+import { isEventClosed, shownStatusOf } from '@staffetta/domain/setup/event-phase';
 import { useSelector } from 'react-redux';
 
 import { Card } from '#src/components/card.jsx';
@@ -23,10 +24,10 @@ export function EventCard({ event, now, onPress }) {
   );
 
   return (
-    <Card footer={event.status === 'closed' ? null : strip} onPress={onPress}>
+    <Card footer={isEventClosed(event) ? null : strip} onPress={onPress}>
       <Row gap={2}>
         <Column grow gap={1.5}>
-          <EventStatusBadge status={event.status} />
+          <EventStatusBadge status={shownStatusOf(event)} />
           <Column gap={0.5}>
             <Text variant="title">{event.name}</Text>
             <Caption>{describeDates(event, now, words)}</Caption>

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { LANDSLIDE, suspension } from '../../support/alert-items.js';
 import { expectNoText, expectText, interceptable, openHome, press, type } from '../shell/steps.js';
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
 import { expectStored, openSetup, stored } from './steps.js';
@@ -98,6 +99,24 @@ test('histories are deleted only for a closed event, and only with a connection'
 
   await expectText('1,200 medical histories deleted');
   expect(statusAtDeletion).toEqual(['closed']);
+});
+
+test('a race called off while suspended is closed without a resume, and keeps its banner', async () => {
+  const race = await stageFakeRace();
+
+  await race.elena.api.send([suspension(race.event.id)]);
+  await openSetup(/^Close the event/, { race });
+  await press('Close event');
+
+  await expectStored(race, 'event', { status: 'suspended', statusOnResume: 'closed' });
+  await expectText('Delete all medical histories');
+  await expectText(`${race.event.name} · closed`);
+  await expectText(new RegExp(LANDSLIDE));
+  await press('Back');
+  await press('Back');
+  await expectText('Events');
+  await expectText('Closed');
+  expectNoText('Suspended');
 });
 
 test('deleting the only event leads back to creating the first', async () => {

@@ -32,7 +32,8 @@ export const setup = {
     allTagged: 'All linked',
     unlisted_one: 'Missing: {{kits}}',
     unlisted_other: 'Missing: {{kits}}',
-    suspended: 'The event is suspended. Starting or closing it takes effect once it is resumed.',
+    suspended: 'If the race is called off, close it without resuming: the team keeps seeing it as suspended.',
+    calledOff: 'Closed while suspended. To resume the race, reopen it first.',
   },
 
   activate: {
@@ -57,7 +58,7 @@ export const setup = {
     action: 'Reopen the event',
     hint: 'If it was closed too soon',
     question: 'Reopen the event?',
-    message: 'It will be under way again, and the histories that were not deleted can be opened.',
+    message: 'The histories that were not deleted can be opened again. Any suspension stays.',
     confirm: 'Reopen',
     done: 'Event reopened',
   },

@@ -32,7 +32,8 @@ export const setup = {
     allTagged: 'Tutti associati',
     unlisted_one: 'Manca: {{kits}}',
     unlisted_other: 'Mancano: {{kits}}',
-    suspended: 'La gara è sospesa. Attivazione e conclusione hanno effetto solo dopo la ripresa.',
+    suspended: 'Se la gara è annullata, concludila senza riprenderla: la squadra continuerà a vederla sospesa.',
+    calledOff: 'Conclusa durante la sospensione. Per riprenderla, prima riaprila.',
   },
 
   activate: {
@@ -57,7 +58,7 @@ export const setup = {
     action: 'Riapri la gara',
     hint: 'Se è stata conclusa troppo presto',
     question: 'Riaprire la gara?',
-    message: 'Tornerà in corso e le anamnesi non eliminate si potranno aprire di nuovo.',
+    message: 'Le anamnesi non eliminate si potranno aprire di nuovo. Un’eventuale sospensione resta.',
     confirm: 'Riapri',
     done: 'Gara riaperta',
   },

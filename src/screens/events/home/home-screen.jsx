@@ -1,3 +1,4 @@
+import { shownStatusOf } from '@staffetta/domain/setup/event-phase';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -53,7 +54,7 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Screen actions={[settingsAction]} subtitle={describeDates(event, now, words)} title={event.name}>
-      <PostCard now={now} status={event.status} />
+      <PostCard now={now} status={shownStatusOf(event)} />
       <Button
         icon="plus"
         size="hero"

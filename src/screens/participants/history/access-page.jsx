@@ -5,6 +5,7 @@ import {
 } from '@staffetta/domain/accounts/history-access';
 import { ACCESS_REASONS } from '@staffetta/domain/clinical/vocabulary';
 import { LIMITS } from '@staffetta/domain/limits';
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -26,7 +27,7 @@ import { IdentityCard } from '../identity-card.jsx';
 function selectObstacle(state) {
   const { failure } = selectLink(state);
 
-  if (selectEvent(state)?.status === 'closed') return 'event_closed';
+  if (isEventClosed(selectEvent(state))) return 'event_closed';
 
   return isNoSignal(failure) ? failure : null;
 }

@@ -1,3 +1,4 @@
+import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -28,15 +29,17 @@ function Ending({ icon, name, onPress, tone = 'neutral' }) {
   );
 }
 
-export function EventEndings({ actions, event, phase }) {
+export function EventEndings({ actions, event }) {
   const { t } = useTranslation();
   const hasRecords = useSelector((state) => selectRows(state, 'intervention').length > 0);
 
-  const isClosed = phase === 'closed';
+  const isClosed = isEventClosed(event);
 
   return (
     <>
-      {event.status === 'suspended' ? <Notice message={t('setup.hub.suspended')} tone="warning" /> : null}
+      {event.status === 'suspended' ? (
+        <Notice message={t(isClosed ? 'setup.hub.calledOff' : 'setup.hub.suspended')} tone="warning" />
+      ) : null}
       <ListGroup>
         {isClosed ? (
           <Ending icon="lock-remove-outline" name="delete.histories" tone="danger" onPress={actions.removeHistories} />

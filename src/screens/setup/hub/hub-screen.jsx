@@ -1,4 +1,5 @@
 import { dotted } from '@staffetta/domain/records/describe';
+import { isEventClosed, phaseOf, shownStatusOf } from '@staffetta/domain/setup/event-phase';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -23,22 +24,22 @@ export function HubScreen({ event, navigation }) {
   useDirectoryRefresh();
 
   const { t } = words;
-  const phase = event.statusOnResume ?? event.status;
+  const isClosed = isEventClosed(event);
   const done = stepsIn(readiness, 'done').length;
   const missing = stepsIn(readiness, 'missing').map((step) => t(`setup.${step}.title`));
 
   return (
     <Screen
       footer={
-        phase === 'planned' ? (
+        phaseOf(event) === 'planned' ? (
           <Button title={t('setup.activate.action')} onPress={() => actions.activate(missing)} />
         ) : null
       }
-      subtitle={dotted([event.name, t(`vocabulary.eventStatus.${event.status}`).toLowerCase()])}
+      subtitle={dotted([event.name, t(`vocabulary.eventStatus.${shownStatusOf(event)}`).toLowerCase()])}
       title={t('setup.title')}
     >
-      {phase === 'closed' ? (
-        <EventEndings actions={actions} event={event} phase={phase} />
+      {isClosed ? (
+        <EventEndings actions={actions} event={event} />
       ) : (
         <ProgressCard done={done} title={t('setup.hub.preparation')} total={done + missing.length} />
       )}
@@ -49,12 +50,12 @@ export function HubScreen({ event, navigation }) {
             icon={icon}
             subtitle={describe(readiness[step], words, event)}
             title={t(`setup.${step}.title`)}
-            trailing={phase === 'closed' ? null : <StepMark state={readiness[step].state} />}
+            trailing={isClosed ? null : <StepMark state={readiness[step].state} />}
             onPress={() => navigation.navigate(route)}
           />
         ))}
       </ListGroup>
-      {phase === 'closed' ? null : <EventEndings actions={actions} event={event} phase={phase} />}
+      {isClosed ? null : <EventEndings actions={actions} event={event} />}
     </Screen>
   );
 }
