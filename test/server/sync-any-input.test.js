@@ -1,14 +1,12 @@
 import { OPERATIONS } from '@staffetta/domain/operations/index';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
-import { outboxItem } from '../../dev/race-client.js';
-import { answerTo, emergency, ending, resumption, suspension } from '../support/alert-items.js';
-import { amend, decide } from '../support/bare-race.js';
+import { amend, push } from '../support/bare-race.js';
 import { raceForEachTest } from '../support/race-tests.js';
+import { soundItems } from '../support/sound-items.js';
 
 const { server, race } = await raceForEachTest();
 const RUNS = { seed: 1, numRuns: 80 };
@@ -22,7 +20,10 @@ const AWKWARD =
     /\s+/,
   );
 
-const NAMES = Object.entries(OPERATIONS).flatMap(([entity, ops]) => [entity, ...Object.keys(ops)]);
+const EVERY_OPERATION = Object.entries(OPERATIONS).flatMap(([entity, ops]) =>
+  Object.keys(ops).map((op) => [entity, op]),
+);
+const NAMES = [...new Set(EVERY_OPERATION.flat())];
 
 /** Gives a function, since the ids are those of the race at hand. */
 const anyJson = fc.oneof(
@@ -32,41 +33,15 @@ const anyJson = fc.oneof(
   fc.nat(3).map((index) => () => `"${[race.eventId, race.malga, race.malga.toUpperCase(), race.luca.id][index]}"`),
 );
 
-function soundItems() {
-  const at = race.event.startAt;
-  const closing = race.record('close', {
-    ...{ tier: 3, closedAt: at, baseRevision: null, participantId: null, settles: [], accuracyM: 5, notes: 'Nota' },
-    vitals: [{ id: 1, at, tempC: 37.5, marks: { hr: 'absent' } }],
-    injuries: [{ id: 2, kind: 'blister' }],
-    treatments: [{ id: 3, at, description: 'Riposo' }],
-    medications: [{ id: 4, at, atcCode: 'N02BE01', drugName: 'Paracetamolo', dose: 1, unit: 'g', route: 'oral' }],
-  });
-  const alarm = emergency(race.eventId, { message: 'Aiuto', lat: 46, lon: 12, accuracyM: 5, fixAt: at });
-  const halt = suspension(race.eventId, { id: race.malga });
-  const duty = (entity, fields) =>
-    outboxItem(entity, 'create', { id: randomUUID(), eventId: race.eventId, stationId: race.malga, at, ...fields });
+/** Makes a batch that ends in a sound item of an operation. */
+async function soundBatches(reviews) {
+  await push(race.giulia, ...race.runners(reviews));
 
-  return [
-    closing,
-    ...[alarm, halt, resumption(halt), ending(halt), answerTo(halt, 'seen')],
-    amend(race.record('close', { id: race.rifugio })),
-    race.put('event', { ...race.event, id: randomUUID(), emergencyPhone: '118' }),
-    race.put('station', { name: 'Base', type: 'base', lat: 46, lon: 12, radiusM: 50, active: true }),
-    race.put('vehicle', { callSign: 'Alfa 2', type: 'quad' }),
-    race.runner({ birthYear: 1980, sex: 'F', nfcUid: randomUUID(), history: { allergies: ['Lattice'] } }),
-    duty('shift', {
-      kind: 'in',
-      lat: 46,
-      lon: 12,
-      accuracyM: 5,
-      note: 'In cammino',
-      knownZone: { lat: 46, lon: 12, radiusM: 9 },
-    }),
-    duty('checklistRun', { templateId: race.rifugio, results: [{ itemId: race.malga, ok: false, note: 'Manca' }] }),
-    race.assign(race.luca, race.malga),
-    race.remove('station', race.malga),
-    decide('accept', { id: randomUUID(), eventId: race.eventId, entityId: null }, 'Visto'),
-  ];
+  const held = await race.pulled('review');
+  let taken = 0;
+  const makers = soundItems(race, () => held[(taken += 1) % held.length]);
+
+  return ([entity, op]) => (makers[entity]?.[op] ?? assert.fail(`There is no sound item for ${entity}.${op}`))();
 }
 
 const slotsOf = (value) =>
@@ -74,7 +49,7 @@ const slotsOf = (value) =>
 
 /** The JSON of `value` with one of its parts, at any depth, replaced. */
 function damaged(value, slot, json) {
-  const root = { value };
+  const root = { value: structuredClone(value) };
   const slots = slotsOf(root);
   const [parent, key] = slots[slot % slots.length];
 
@@ -85,18 +60,24 @@ function damaged(value, slot, json) {
 
 const anyIndex = fc.noBias(fc.nat(9999));
 
-it('gives any item a verdict of its own, the same one twice, and stores its neighbours', async () => {
-  const damages = fc.array(fc.tuple(anyIndex, anyIndex, anyJson), { minLength: 15, maxLength: 25 });
-  const neighbours = [];
-  const checklist = { id: race.rifugio, stationType: 'base', items: [{ id: race.malga, label: 'Radio' }] };
+it('accepts the sound item of every operation, so that only the damage below can be at fault', async () => {
+  const batchOf = await soundBatches(2);
 
-  await race.marco.post('/sync', { items: [race.put('checklistTemplate', checklist)] });
+  for (const operation of EVERY_OPERATION) {
+    assert.equal((await push(race.marco, ...batchOf(operation))).at(-1), 'ok', operation.join('.'));
+  }
+});
+
+it('gives any item a verdict of its own, the same one twice, and stores its neighbours', async () => {
+  const damages = fc.tuple(...EVERY_OPERATION.map((operation) => fc.tuple(fc.constant(operation), anyIndex, anyJson)));
+  const batchOf = await soundBatches(40);
+  const neighbours = [];
 
   async function isHarmless(person, wanted) {
-    const suspects = wanted.map(([index, slot, json]) => {
-      const items = soundItems();
+    const suspects = wanted.flatMap(([operation, slot, json]) => {
+      const items = batchOf(operation);
 
-      return damaged(items[index % items.length], slot, json);
+      return [...items.slice(0, -1).map((item) => JSON.stringify(item)), damaged(items.at(-1), slot, json)];
     });
     const before = race.record('close');
     const after = amend(before);
@@ -113,9 +94,9 @@ it('gives any item a verdict of its own, the same one twice, and stores its neig
     neighbours.push(after.id);
   }
 
-  await fc.assert(fc.asyncProperty(fc.constantFrom('giulia', 'marco'), damages, isHarmless), RUNS);
+  await fc.assert(fc.asyncProperty(fc.constantFrom('giulia', 'marco'), damages, isHarmless), { ...RUNS, numRuns: 50 });
 
-  const current = new Set((await race.pulled('intervention')).map(({ revision }) => revision));
+  const current = new Set((await race.pulled('intervention', race.marco)).map(({ revision }) => revision));
   const auditor = await server.signedIn('auditor');
 
   assert.ok(neighbours.every((id) => current.has(id)));

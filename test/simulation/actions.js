@@ -1,5 +1,9 @@
-import { selectLink } from '#src/store/link-slice.js';
+import { isAlertEntity } from '@staffetta/domain/alerts/news';
 
+import { selectLink } from '#src/store/link-slice.js';
+import { selectPending } from '#src/store/outbox-selectors.js';
+
+import { ALERT_ACTIONS } from './alert-actions.js';
 import { checkConfirmedRows } from './check-phone.js';
 import { oneOf, RECORD_ACTIONS } from './record-actions.js';
 
@@ -7,7 +11,9 @@ const MINUTE_MS = 60_000;
 const CLOCK_JUMPS_MIN = [-525_600, -60, -1, 1, 60, 525_600];
 
 async function sync({ world, phone, pick }) {
-  const isIdle = () => !phone.isKilled() && phone.workspace() && !selectLink(phone.state()).busy;
+  // An alert on its way may reach the server after the pull has left it.
+  const isAlerting = () => selectPending(phone.state()).some(({ item }) => isAlertEntity(item.entity));
+  const isIdle = () => !phone.isKilled() && phone.workspace() && !selectLink(phone.state()).busy && !isAlerting();
 
   phone.workspace().sync[pick % 3 === 0 ? 'refresh' : 'pull']();
   await phone.rest();
@@ -75,7 +81,13 @@ const signedIn = ([name, [weight, act]]) => [
   ],
 ];
 
-const IN_THE_APP = { ...RECORD_ACTIONS, sync: [12, sync], addRunner: [1, addRunner], changeUser: [2, changeUser] };
+const IN_THE_APP = {
+  ...RECORD_ACTIONS,
+  ...ALERT_ACTIONS,
+  sync: [12, sync],
+  addRunner: [1, addRunner],
+  changeUser: [2, changeUser],
+};
 
 /** Each is `name: [weight, act]`. An act may give a function, which runs once the step's faults are over. */
 export const ACTIONS = {

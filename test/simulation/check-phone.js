@@ -17,6 +17,8 @@ async function visibleRows({ stored }, user) {
     station: () => assignment,
     assignment: () => assignment,
     participant: () => assignment,
+    alert: () => assignment,
+    alertAnswer: () => assignment,
     intervention: (record) => coordinates || (assignment && isTheirs(record)),
     review: () => coordinates,
     receipt: ({ authorId, outcome }) => authorId === user.id && outcome,

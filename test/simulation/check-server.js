@@ -1,3 +1,4 @@
+import { isAlertEntity } from '@staffetta/domain/alerts/news';
 import assert from 'node:assert/strict';
 
 import { carries, lastMarkOf } from './marks.js';
@@ -38,6 +39,25 @@ function checkLineage(revisions) {
   return current;
 }
 
+async function checkAlerts({ stored, journal, count }) {
+  const [alerts, answers, [event]] = await Promise.all(['alert', 'alertAnswer', 'event'].map(stored));
+  const held = (await stored('review')).filter(({ entity, item }) => isAlertEntity(entity) && item.op === 'create');
+  const authors = new Map([
+    ...held.map(({ entityId, authorId }) => [entityId, authorId]),
+    ...[...alerts, ...answers].map(({ id, senderId, userId }) => [id, senderId ?? userId]),
+  ]);
+  const isSuspended = alerts.some(({ type, endedAt }) => type === 'suspend' && !endedAt);
+
+  assert.deepEqual(
+    authors,
+    new Map(journal.alerts.map(({ item, userId }) => [item.payload.id, userId])),
+    'The alerts and answers on the server are not those that the phones confirmed',
+  );
+  assert.equal(event.status === 'suspended', isSuspended, 'The event and its suspensions disagree');
+  for (const { type } of alerts) count(`${type} alerts`);
+  count('answers to alerts', answers.length);
+}
+
 async function checkTrail({ host }) {
   const auditor = await host.server.signedIn('auditor');
   const { rows } = await host.server.pool.query(
@@ -68,6 +88,7 @@ export async function checkServer(world) {
     assert.ok(carries(current.get(record.id), record), `Save ${lastMarkOf(record)} left the review list unseen`);
   }
 
+  await checkAlerts(world);
   await checkTrail(world);
   count('confirmed saves', journal.saves.size);
   count('revisions', revisions.length);

@@ -14,6 +14,8 @@ export function createJournal() {
   return {
     /** Mark → `{ userId, phone, isDraft, replaced }`. */
     saves,
+    /** Each alert and answer, as `{ item, userId }`. */
+    alerts: [],
 
     /** New notes, which keep all that `records` hold. */
     notesAfter: (...records) => [...new Set(records.flatMap(marksOf)), `m${(count += 1)}`].join(' '),

@@ -27,7 +27,7 @@ export const anyStep = fc.record({
       after: fc.oneof(fc.constant(0), fc.nat(6)),
     }),
   ),
-  crash: oneTimeIn(40, fc.nat(20)),
+  crash: oneTimeIn(15, fc.nat(20)),
 });
 
 function diskFault(world, phone, { fault, after }) {

@@ -47,7 +47,8 @@ export async function createWorld(host, tally) {
     async stored(entity) {
       const { pool: db, keyring } = host.server;
       const order = entity === 'revision' ? 'position' : 'id';
-      const ids = (await db.query(`SELECT id FROM ${entity}s ORDER BY ${order}`)).rows.map(({ id }) => id);
+      const table = entity === 'alertAnswer' ? 'alert_answers' : `${entity}s`;
+      const ids = (await db.query(`SELECT id FROM ${table} ORDER BY ${order}`)).rows.map(({ id }) => id);
       const rows = new Map((await loadRows({ db, keyring }, entity, ids)).map((row) => [row.id, row]));
 
       return ids.map((id) => rows.get(id));

@@ -9,6 +9,8 @@ const MUST_HAPPEN = [
   'failed writes',
   'server crashes',
   'conflicts',
+  'suspend alerts',
+  'answers to alerts',
   'refused, then accepted',
   'refused, then dismissed',
 ];
