@@ -7,6 +7,27 @@ import { outcomeOf } from '../support/api-client.js';
 import { stageEvent } from '../support/staffed-event.js';
 import { startTestServer } from '../support/test-server.js';
 
+it('tells an auditor which role was given, and a suspension from an emergency', async (t) => {
+  const server = await startTestServer();
+
+  t.after(server.stop);
+  const admin = await server.signedIn('admin');
+  const { id } = await server.signedIn(null, { status: 'pending' });
+  const { coordinator, event, store } = await stageEvent(server);
+  const raise = (fields) => store(coordinator, 'alert', 'create', { at: event.startAt, message: 'Frana', ...fields });
+
+  await admin.post(`/users/${id}/approve`, { role: 'operator' });
+  await admin.post(`/users/${id}/role`, { role: 'admin' });
+  await raise({ type: 'emergency' });
+  await raise({ type: 'resume', suspensionId: (await raise({ type: 'suspend' })).id });
+  const { entries } = (await admin.get('/audit', { limit: 6 })).body;
+
+  assert.deepEqual(entries.map(({ action }) => action).reverse(), [
+    ...['user.approve', 'user.giveRole.operator', 'user.giveRole.admin'],
+    ...['alert.create', 'alert.suspend', 'alert.resume'],
+  ]);
+});
+
 describe('searching the audit trail', () => {
   let server, auditor, scene, record;
 

@@ -54,6 +54,7 @@ const create = {
       .filter((path) => missing[path])
       .map((path) => ({ path, code: 'required' }));
   },
+  auditedAs: ({ type }) => (type === 'emergency' ? 'create' : type),
   // The event's own lock and not that of its setup, which an import holds for seconds.
   locks: ({ id, eventId, type }) => (type === 'emergency' ? [id] : [id, eventId]),
   authorize: ({ payload: { type, eventId } }, context) =>

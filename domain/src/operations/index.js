@@ -15,6 +15,7 @@ import { vehicle } from './vehicle.js';
  * Every write, by entity and op. An operation has:
  *
  * - `schema` for its payload, and optionally `issues(item)` for what a schema cannot say;
+ * - `auditedAs(payload)`, where the operation's name would tell an auditor too little;
  * - `locks(payload)`: what the server holds while deciding it, as ids or as `kind:id` for a queue of its own;
  * - `authorize`, which a coordinator can waive by accepting the item; `check`, which the phone runs too; and `verify`,
  *   which needs rows that only the server has. Each returns a refusal or nothing, and writes nothing;

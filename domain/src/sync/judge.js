@@ -14,10 +14,10 @@ function run(item, context) {
   );
 }
 
-function actionOf({ entity, op }, verdict) {
+function actionOf({ entity, op, item }, verdict) {
   if (isConflict(verdict)) return `${entity}.conflict`;
 
-  return verdict.error ? 'item.refused' : `${entity}.${op}`;
+  return verdict.error ? 'item.refused' : `${entity}.${operationOf(item).auditedAs?.(item.payload) ?? op}`;
 }
 
 const unheld = (verdict) => ({ ...verdict, held: false });

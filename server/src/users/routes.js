@@ -1,4 +1,5 @@
 import { nameSchema, reasonSchema, roleSchema } from '@staffetta/domain/accounts/account-schemas';
+import { accountChangeActions } from '@staffetta/domain/accounts/audit-actions';
 import { ACCOUNT_STATUSES, ROLES } from '@staffetta/domain/accounts/roles';
 import { searchPeople, staffDirectory } from '@staffetta/domain/accounts/search-people';
 import { text, uuid } from '@staffetta/domain/fields';
@@ -31,6 +32,7 @@ export function userRoutes(context) {
   const changeAccount = (change, schema) => async (request, response) => {
     const userId = parseId(request.params.id);
     const payload = schema ? parse(schema, request.body) : {};
+    const entryFor = (action) => auditEntry(context, { actorId: request.user.id, action, entityId: userId, payload });
 
     const user = await inTransaction(pool, async (db) => {
       const standing = await checkAccountChange(db, userId, { change, ...payload });
@@ -38,9 +40,7 @@ export function userRoutes(context) {
 
       if (user.status === 'suspended') await suspendSessions(db, userId);
 
-      await appendAudit(db, [
-        auditEntry(context, { actorId: request.user.id, action: `user.${change}`, entityId: userId, payload }),
-      ]);
+      await appendAudit(db, accountChangeActions(change, payload.role).map(entryFor));
 
       return user;
     });

@@ -8,7 +8,7 @@ export const settings = {
   signOutOffline: 'The server is out of reach: nobody can sign in on this phone until there is signal.',
   accountAndPrivacy: 'Account and privacy',
   version: 'Staffetta, version {{version}}',
-  nameHint: 'To correct your name, ask an administrator.',
+  nameHint: 'Only an administrator can correct your name.',
 
   password: {
     title: 'Change password',

@@ -9,7 +9,7 @@ export const settings = {
     'Il server non è raggiungibile: nessuno potrà accedere da questo telefono finché non torna il segnale.',
   accountAndPrivacy: 'Account e privacy',
   version: 'Staffetta, versione {{version}}',
-  nameHint: 'Per correggere il nome, rivolgiti a un amministratore.',
+  nameHint: 'Solo un amministratore può correggere il nome.',
 
   password: {
     title: 'Cambia password',
