@@ -53,7 +53,7 @@ const keys = Object.keys({ ...en, ...it });
 
 /** Each `[file, text]` that a group of `pattern` captures in shipped code. */
 const usesOf = (pattern) =>
-  ['src', 'domain/src']
+  ['src', 'domain/src', 'server/src']
     .flatMap((folder) =>
       readdirSync(path.join(ROOT, folder), { recursive: true }).map((file) => path.join(folder, file)),
     )

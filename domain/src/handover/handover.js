@@ -29,7 +29,7 @@ function situation({ record, event, station, caller }, words) {
   return {
     caller: [
       line(t('handover.caller'), dotted([caller.fullName, t(`vocabulary.profession.${caller.profession}`)])),
-      line(t('handover.race'), dotted([event?.name, station?.name])),
+      line(t('handover.race'), event?.name, station?.name),
     ],
     place: placeLines({ record, station }, words),
     problem: [line(t('handover.problem'), field('complaint')), line(t('record.field.schwellnus'), field('schwellnus'))],
@@ -60,17 +60,19 @@ function assessment({ record }, words, timeOf) {
     line(t(`record.field.${list}`), ...(record[list] ?? []).map((entry) => describeEntry(list, entry, words)));
   const timed = (list, describe) => ({
     label: t(`record.field.${list}`),
-    values: inTimeOrder(record[list]).map((entry) => ({ time: timeOf(entry.at), text: describe(entry) })),
+    values: inTimeOrder(record[list]).map((entry) => ({ time: timeOf(entry.at), ...describe(entry) })),
   });
   // The route is spelled out: over a bad line, IM and IV sound alike.
-  const drug = (entry) =>
-    dotted([drugNameIn(format.locale, entry), describeDose(entry, words), t(`vocabulary.route.${entry.route}`)]);
+  const drug = (entry) => ({
+    text: drugNameIn(format.locale, entry),
+    detail: dotted([describeDose(entry, words), t(`vocabulary.route.${entry.route}`)]),
+  });
 
   return {
     findings: [untimed('injuries'), untimed('pathologies')],
     signs: signLines(record, words, timeOf),
     care: [
-      timed('treatments', (entry) => describeEntry('treatments', entry, words)),
+      timed('treatments', (entry) => ({ text: describeEntry('treatments', entry, words) })),
       timed('medications', drug),
       ...ifAny(t('record.field.careRefused'), record.careRefused && t('record.yes')),
     ],
@@ -89,8 +91,8 @@ const PROMPTED = ['caller', 'place', 'problem', 'onset', 'help'];
 
 /**
  * ATMIST inside an SBAR frame, as `[{ key, title, items: [{ key, lines, prompt }] }]`. A line is `{ label, values }`,
- * each value `{ text, time? }`, and one with no values is a gap. A `prompt` reminds the caller of what no field holds.
- * No medical history comes in here, so none can be shared from here.
+ * each value `{ text, time?, detail? }`, and one with no values is a gap. A `prompt` reminds the caller of what no
+ * field holds. No medical history comes in here, so none can be shared from here.
  */
 export function handoverOf({ now, ...scene }, words) {
   const timeOf = (at) => words.format.when(at, now);
@@ -107,7 +109,7 @@ export function handoverOf({ now, ...scene }, words) {
 }
 
 function lineText({ label, values, note, direction }, t) {
-  const texts = values.map(({ time, text }) => (time ? `${time} – ${text}` : text));
+  const texts = values.map(({ time, text, detail }) => dotted([time, text, detail]));
   const heading = direction ? `${label}, ${t(`handover.direction.${direction}`)}` : label;
 
   if (note) texts.push(note);

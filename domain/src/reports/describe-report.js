@@ -85,14 +85,14 @@ function describeDrug(drug, words) {
 }
 
 function describeApart({ apart }, { t, format }) {
-  const times = (name, count) => count > 0 && `${name} (${format.number(count)})`;
+  const times = (name, count) => count > 0 && `${name}: ${format.number(count)}`;
 
   return [
     { label: t('report.apart.drafts'), detail: '', value: format.number(apart.drafts) },
     ...NON_PARTICIPANTS.map((kind) => ({
       label: t(`report.apart.${kind}`),
       detail: dotted([
-        ...apart[kind].byClass.map(({ key, count }) => times(`${key} ${t(`vocabulary.severity.${key}`)}`, count)),
+        ...apart[kind].byClass.map(({ key, count }) => times(`${t(`vocabulary.severity.${key}`)} (${key})`, count)),
         ...apart[kind].drugs.map((drug) => times(drugNameIn(format.locale, drug), drug.count)),
       ]),
       value: format.number(apart[kind].count),

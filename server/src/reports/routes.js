@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { auditAlone } from '#server/audit/trail.js';
 import { requireEventCoordinator } from '#server/events/access.js';
+import { ApiError } from '#server/http/api-error.js';
 import { parseId, parseQuery } from '#server/http/parse.js';
 import { requireReadableRecord } from '#server/interventions/access.js';
 import { findRevisions } from '#server/interventions/queries.js';
@@ -32,6 +33,11 @@ const fileStem = (title) =>
     .join('-')
     .slice(0, NAME_LENGTH);
 
+const writeOffThread = (job) =>
+  readOffThread(WORKER, job).catch((error) => {
+    throw error.code === 'file_too_heavy' ? new ApiError(413, 'document_too_long') : error;
+  });
+
 export function reportRoutes(context) {
   const { pool, keyring, clock } = context;
   const store = { db: pool, keyring };
@@ -49,7 +55,7 @@ export function reportRoutes(context) {
     const { locale = user.locale } = parseQuery(languageSchema, query);
     const { action, extension } = DOCUMENTS[kind];
     const stem = fileStem(`${wordsIn(locale).t(`print.fileName.${kind}`)} ${subject}`);
-    const bytes = await readOffThread(WORKER, { kind, locale, content, made: { at: now(), by: user.fullName } });
+    const bytes = await writeOffThread({ kind, locale, content, made: { at: now(), by: user.fullName } });
 
     await auditAlone(context, { actorId: user.id, action, entityId, payload: { locale } });
     response.attachment(`${stem}.${extension}`).send(Buffer.from(bytes));

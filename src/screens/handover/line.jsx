@@ -9,16 +9,23 @@ export function Line({ gap, label, note, tone, values }) {
   return (
     <Column accessible gap={1}>
       <Text tone="secondary">{label}</Text>
-      {values.map(({ text, time }, index) => (
+      {values.map(({ detail, text, time }, index) => (
         <Row key={index} align="baseline" gap={3}>
           {time ? (
             <Text style={styles.time} tone="primary" variant="title">
               {time}
             </Text>
           ) : null}
-          <Text grow tone={tone} variant="readout">
-            {text}
-          </Text>
+          <Column grow>
+            <Text tone={tone} variant="readout">
+              {text}
+            </Text>
+            {detail ? (
+              <Text variant="readout" weight="regular">
+                {detail}
+              </Text>
+            ) : null}
+          </Column>
         </Row>
       ))}
       {values.length === 0 ? (

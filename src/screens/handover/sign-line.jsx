@@ -37,8 +37,10 @@ function Reading({ isLatest, point: { level, site, time, value }, sign, t }) {
 export function SignLine({ line: { direction, label, points, sign }, words: { t } }) {
   return (
     <Column gap={1.5}>
-      <Row wrap gap={1} justify="space-between">
-        <Text tone="secondary">{label}</Text>
+      <Row gap={2}>
+        <Text grow tone="secondary">
+          {label}
+        </Text>
         {direction ? (
           <Badge icon={DIRECTION_ICONS[direction]} label={t(`handover.direction.${direction}`)} tone="primary" />
         ) : null}

@@ -14,7 +14,7 @@ export const handover = {
   mechanism: 'Mechanism or circumstances',
   direction: { up: 'rising', down: 'falling', steady: 'unchanged' },
   prompt: {
-    caller: 'Give a number to call you back on.',
+    caller: 'Give a call-back number.',
     place: 'Give the municipality, place, course km and altitude.',
     problem: 'Say how many patients, and whether conscious and breathing.',
     onset: 'Give the time of injury or onset, if known.',

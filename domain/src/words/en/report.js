@@ -3,8 +3,8 @@ export const report = {
   figures: {
     records_one: 'encounter',
     records_other: 'encounters',
-    participants_one: 'participant seen',
-    participants_other: 'participants seen',
+    participants_one: 'athlete seen',
+    participants_other: 'athletes seen',
     transfers_one: 'hospital transfer',
     transfers_other: 'hospital transfers',
   },
@@ -37,8 +37,8 @@ export const report = {
     title: 'How it is counted',
     counting:
       'An encounter is a closed record of a participant. An amended record counts once, in its current version.',
-    unidentified_one: '{{count}} record names nobody: it counts as an encounter, but not among the participants seen.',
-    unidentified_other: '{{count}} records name nobody: they count as encounters, but not among the participants seen.',
+    unidentified_one: '{{count}} record names nobody: it counts as an encounter, but not among the athletes seen.',
+    unidentified_other: '{{count}} records name nobody: they count as encounters, but not among the athletes seen.',
     interval:
       'Confidence intervals (CI) are exact Poisson. Use classes II–IV to compare with studies that leave out minor encounters.',
     asOf: 'As of {{time}}; records still on a phone are missing. Time zone: {{zone}}.',

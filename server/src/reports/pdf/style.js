@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 const font = (name) => fileURLToPath(new URL(`../../../fonts/NotoSans-${name}.ttf`, import.meta.url));
 
-// The app's own typeface lacks Vietnamese and the African Latin letters.
+// The app's own typeface lacks many Latin letters, the Vietnamese ones among them.
 export const FONTS = { regular: font('Regular'), bold: font('Bold') };
 
 /** The app's light theme. */

@@ -58,6 +58,7 @@ export const errors = {
   file_unavailable: 'The phone could not open this file. Save a copy on the phone and choose that.',
   file_empty: 'The file is empty. Ask for it again, or choose another.',
   file_too_large: 'The file is over the limit of 20 MB. Export a lighter one, or split it.',
+  document_too_long: 'This document is too long to make. Its content can still be read in the app.',
   file_too_heavy: 'Once opened, the file is too big to read. Save a copy with only the data you need.',
   file_damaged: 'The file is cut off or damaged. Download or export it again.',
   not_a_start_list: 'This file is not a start list. Choose a CSV, tab-separated or Excel (.xlsx) file.',

@@ -20,7 +20,7 @@ export const sharing = {
   reportPdf: 'Share the report (PDF)',
   csv: 'Share the data (CSV)',
   exportNote:
-    'The CSV has a row for each closed record. Neither file has names or bibs, but a rare case can still be recognised.',
+    'The CSV has a row for each closed record. Neither file has patients’ names or bibs, but a rare case can still be recognised.',
 };
 
 export const starters = {

@@ -57,6 +57,7 @@ export const errors = {
   file_unavailable: 'Il telefono non riesce ad aprire questo file. Salvane una copia sul telefono e scegli quella.',
   file_empty: 'Il file è vuoto. Fattelo inviare di nuovo o scegline un altro.',
   file_too_large: 'Il file supera il limite di 20 MB. Esportane uno più leggero o dividilo.',
+  document_too_long: 'Il documento è troppo lungo per essere creato. Il contenuto resta consultabile nell’app.',
   file_too_heavy: 'Una volta aperto, il file è troppo grande da leggere. Salvane una copia con i soli dati necessari.',
   file_damaged: 'Il file è incompleto o danneggiato. Scaricalo o esportalo di nuovo.',
   not_a_start_list:

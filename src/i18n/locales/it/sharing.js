@@ -20,7 +20,7 @@ export const sharing = {
   reportPdf: 'Condividi il report (PDF)',
   csv: 'Condividi i dati (CSV)',
   exportNote:
-    'Il CSV ha una riga per ogni scheda chiusa. Nei due file non ci sono nomi né pettorali, ma un caso raro può essere riconoscibile.',
+    'Il CSV ha una riga per ogni scheda chiusa. Nei due file non ci sono nomi di pazienti né pettorali, ma un caso raro può essere riconoscibile.',
 };
 
 export const starters = {

@@ -1,0 +1,113 @@
+import { addHeatStroke } from '../../support/race-disputes.js';
+import { openTile, see } from '../records/steps.js';
+import { expectNoText } from '../shell/steps.js';
+import { assess, choose, leaveBy, openNewRecord, press, type } from '../support/editor.js';
+import { stageFakeRace } from '../support/render-app.jsx';
+
+async function handOver({ t }) {
+  await press(t('editor.menu.title'));
+  await press('Handover');
+}
+
+async function sharedText({ services }) {
+  await press('Share');
+
+  return services.share.text.mock.lastCall[0].message;
+}
+
+async function openRecord(race, bib) {
+  const phone = await openTile(race, race.giulia, 'Interventions');
+
+  await press(new RegExp(`${bib} · `));
+
+  return phone;
+}
+
+test('a draft is handed over offline with the reading being typed, and can then be closed', async () => {
+  const phone = await openNewRecord();
+
+  await phone.setAirplaneMode(true);
+  await type('Bib', '377');
+  await choose(/^2 · /);
+  await type('HR', '148');
+  await handOver(phone);
+
+  await see('Situation');
+  expect(await sharedText(phone)).toMatch(/46\.\d{5}° N.*377 · Élodie Marchand.*Heart rate \(bpm\): 14:30 · 148/s);
+
+  await press('Back');
+  await assess();
+  await leaveBy('Close record');
+  await phone.setAirplaneMode(false);
+  expect(await phone.sent()).toMatchObject([{ bib: '377', status: 'closed', vitals: [{ hr: 148 }] }]);
+});
+
+test('a record with nothing in it yet already gives its coordinates', async () => {
+  await handOver(await openNewRecord());
+
+  await see(/^46\.\d{5}° N, 12\.\d{5}° E$/);
+});
+
+test('an amendment under way is handed over as typed', async () => {
+  const race = await stageFakeRace();
+
+  await addHeatStroke(race);
+  const phone = await openRecord(race, '902');
+
+  await press('Amend');
+  await choose('Collapse');
+  await handOver(phone);
+
+  expect(await sharedText(phone)).toContain('Main problem: Collapse');
+});
+
+test("the language switches on the spot, for the shared text too, and the app's stays", async () => {
+  const race = await stageFakeRace();
+
+  await addHeatStroke(race);
+  const phone = await openRecord(race, '902');
+
+  await press('Handover');
+  await choose('Italiano');
+
+  await see('Colpo di calore da sforzo');
+  expect(await sharedText(phone)).toContain('Temperatura (°C), in calo');
+
+  await press('Back');
+  await see('Exertional heat stroke');
+});
+
+test('a history shows only while its access lasts, and is never shared', async () => {
+  const race = await stageFakeRace();
+  const [allergy] = race.participants.find(({ bib }) => bib === '1284').history.allergies;
+
+  await race.addRecord({ bib: '1284' });
+  const phone = await openRecord(race, '1284');
+
+  await press('Handover');
+  await see('Not opened');
+
+  await press(/^Medical history/);
+  await choose('Unconscious patient');
+  await type('Clinical justification', 'Found unconscious beside the trail');
+  await press('Open history');
+  await press('Done');
+
+  await see(/It is never shared/);
+  await see(allergy);
+  expect(await sharedText(phone)).not.toContain(allergy);
+
+  await phone.advance(15 * 60_000);
+  await see('Not opened');
+  expectNoText(allergy);
+});
+
+test('a share that fails says so', async () => {
+  const phone = await openNewRecord();
+
+  phone.services.share.text.mockRejectedValue(new Error('No app'));
+  await handOver(phone);
+  await press('Share');
+
+  await see('The phone could not share it. Try again.');
+});
