@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
@@ -17,6 +17,8 @@ export function ParticipantScreen({ navigation }) {
   const { t } = useTranslation();
   const [participant, setParticipant] = useState(null);
   const finder = useFinder({ onPick: setParticipant });
+  // The name is drawn first, and does not wait for a search of the event's records.
+  const isNamed = useDeferredValue(participant) === participant;
 
   useAnnouncement(participant?.name);
 
@@ -36,12 +38,14 @@ export function ParticipantScreen({ navigation }) {
     >
       <IdentityCard large participant={participant} />
       <HistoryRow participant={participant} />
-      <Section title={t('care.title')}>
-        <EarlierCare
-          participant={participant}
-          onOpen={(recordId) => navigation.navigate(ROUTES.record, { recordId })}
-        />
-      </Section>
+      {isNamed ? (
+        <Section title={t('care.title')}>
+          <EarlierCare
+            participant={participant}
+            onOpen={(recordId) => navigation.navigate(ROUTES.record, { recordId })}
+          />
+        </Section>
+      ) : null}
     </Screen>
   );
 }
