@@ -66,11 +66,29 @@ async function getFix() {
 }
 
 async function watch(onFix) {
+  let id;
+  let retry;
+
+  function stop() {
+    clearTimeout(retry);
+    Geolocation.clearWatch(id);
+  }
+
+  // Begun with location switched off, Android's watch stays dead. On iOS a restart could let the app be suspended.
+  function onError() {
+    clearTimeout(retry);
+    if (Platform.OS === 'android') retry = setTimeout(restart, WATCH_OPTIONS.interval);
+  }
+
+  function restart() {
+    stop();
+    id = Geolocation.watchPosition((position) => onFix(toFix(position)), onError, WATCH_OPTIONS);
+  }
+
   await requirePermission();
+  restart();
 
-  const id = Geolocation.watchPosition((position) => onFix(toFix(position)), null, WATCH_OPTIONS);
-
-  return () => Geolocation.clearWatch(id);
+  return stop;
 }
 
 export const phoneLocation = { getFix, watch, openSettings: openLocationSettings };

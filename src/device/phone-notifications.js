@@ -1,4 +1,4 @@
-import { Linking, Platform, Vibration } from 'react-native';
+import { AppState, Linking, Platform, Vibration } from 'react-native';
 import notifee, {
   AndroidCategory,
   AndroidForegroundServiceType,
@@ -34,7 +34,10 @@ const allows = async ({ authorizationStatus, ios }) =>
   ios.sound !== IOSNotificationSetting.DISABLED &&
   !(await notifee.isChannelBlocked(ALERTS));
 
-async function show({ channel, ...words }) {
+// Android's side of the library reads a title and a body as HTML.
+const asText = (words) => (Platform.OS === 'android' ? words.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : words);
+
+async function show({ body, channel, id, title }) {
   await notifee.createChannel({
     id: ALERTS,
     name: channel,
@@ -44,7 +47,9 @@ async function show({ channel, ...words }) {
     vibrationPattern: BUZZ,
   });
   await notifee.displayNotification({
-    ...words,
+    id,
+    title: asText(title),
+    body: asText(body),
     android: {
       channelId: ALERTS,
       category: AndroidCategory.ALARM,
@@ -75,16 +80,20 @@ async function silence(id) {
   await notifee.cancelDisplayedNotification(id);
 }
 
-async function keepAwake({ channel, ...words }) {
+async function keepAwake({ body, channel, title }) {
   // On iOS it is the position watch that keeps the app running.
   if (Platform.OS !== 'android') return async () => {};
+
+  // Android can launch the app with no screen, and kills it if it then starts a location service.
+  if (AppState.currentState === 'background') throw new Error('The service can start only from the foreground.');
 
   let endTask;
 
   staysAwake = new Promise((resolve) => (endTask = resolve));
   await notifee.createChannel({ id: AWAKE, name: channel, importance: AndroidImportance.LOW, badge: false });
   await notifee.displayNotification({
-    ...words,
+    title: asText(title),
+    body: asText(body),
     id: AWAKE,
     android: {
       channelId: AWAKE,

@@ -6,6 +6,8 @@ import { phoneLocation } from '#src/device/phone-location.js';
 jest.mock('react-native-geolocation-service', () => ({
   getCurrentPosition: jest.fn(),
   requestAuthorization: jest.fn(),
+  watchPosition: jest.fn(() => 7),
+  clearWatch: jest.fn(),
 }));
 
 const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
@@ -109,4 +111,40 @@ test('on Android with the permission granted, the settings open at the location 
 
   expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
   expect(Linking.openSettings).not.toHaveBeenCalled();
+});
+
+test('a watch reports a medic who stands still, and never starts without permission', async () => {
+  const onFix = jest.fn();
+
+  phone('ios', { granted: false });
+  await expect(phoneLocation.watch(onFix)).rejects.toMatchObject({ code: 'denied' });
+  expect(Geolocation.watchPosition).not.toHaveBeenCalled();
+
+  phone('ios');
+
+  const stop = await phoneLocation.watch(onFix);
+  const [report, , options] = Geolocation.watchPosition.mock.lastCall;
+
+  report(POSITION);
+  stop();
+  expect(options).toMatchObject({ distanceFilter: 0, pauseUpdatesAutomatically: false });
+  expect(onFix).toHaveBeenCalledWith(FIX);
+  expect(Geolocation.clearWatch).toHaveBeenCalledWith(7);
+});
+
+test('on Android, a watch begun with location switched off tries again until it is stopped', async () => {
+  const switchedOff = () => Geolocation.watchPosition.mock.lastCall[1]({ code: 5 });
+
+  jest.useFakeTimers();
+  phone('android');
+
+  const stop = await phoneLocation.watch(jest.fn());
+
+  switchedOff();
+  jest.runAllTimers();
+  switchedOff();
+  stop();
+  jest.runAllTimers();
+  jest.useRealTimers();
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
 });

@@ -44,10 +44,10 @@ export const alerts = {
   },
 
   fallback: {
-    notACall: 'L’allarme non chiama il 112 né il 118.',
+    notACall: 'L’allarme non chiama il 112/118.',
     call: 'Chiama il {{number}}',
     sms: 'Invia SMS',
-    smsTo: 'Già pronto per il numero {{number}}',
+    smsTo: 'Al numero {{number}}',
     failed: 'Questo telefono non può farlo. Usa la radio.',
   },
 

@@ -1,0 +1,91 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { answerTo, emergency } from '../../support/alert-items.js';
+import { expectNoText, expectText, openHome, press, startDraft, type } from '../shell/steps.js';
+import { openLiveHome, pressLast, rowsOnServer, secondsAgo, sendAs } from './steps.js';
+
+const expectAlerts = (race, alerts) =>
+  waitFor(async () => expect(await rowsOnServer(race, 'alert')).toMatchObject(alerts));
+
+test('an alert never waits for a fix, and offers the call that it does not make', async () => {
+  const location = { getFix: () => new Promise(() => {}) };
+  const { phone, race } = await openHome('giulia', { services: { location } });
+
+  await press('Alert');
+  await expectText(phone.t('alerts.fix.none'));
+  expectNoText('Suspend event');
+  await press('Send alert');
+  await expectText('Delivered, no answer yet');
+  await expectText('Raised with no position');
+  await expectAlerts(race, [{ type: 'emergency', senderId: race.giulia.id }]);
+
+  await press('Call 112');
+  expect(phone.conditions.dialled).toEqual({ number: '112' });
+});
+
+test('class III offers the alert once and IV again, with the latest fix and nothing that names the patient', async () => {
+  const { phone, race } = await openHome();
+
+  await startDraft(phone, '377');
+  await press(/^Class II,/, 'radio');
+  expectNoText('Not now');
+  await press(/^Class III,/, 'radio');
+  await press('Not now');
+  await press(/^Class II,/, 'radio');
+  await press(/^Class III,/, 'radio');
+  expectNoText('Not now');
+
+  phone.setGps('timeout');
+  await phone.advance(180_000);
+  await press(/^Class IV,/, 'radio');
+  await expectText('With your position of 3 min ago');
+  await press('Send alert');
+  await expectAlerts(race, [
+    { message: 'Class IV, Arrest or death · Blisters', lat: race.stations.rifugio.lat, fixAt: secondsAgo(race, 180) },
+  ]);
+
+  await press('Back');
+  expect(await screen.findByRole('radio', { name: /^Class IV,/ })).toBeChecked();
+});
+
+test('a suspension needs a reason, shows no red banner until delivered, and can be withdrawn before', async () => {
+  const { phone, race } = await openHome('elena');
+
+  await phone.setAirplaneMode(true);
+  await press('Alert');
+  await press('Suspend event');
+  await press('Suspend event');
+  await expectText(phone.t('alerts.reasonRequired'));
+  await type('Reason', 'Lightning');
+  await press('Suspend event');
+  await expectText('Not delivered: use the radio');
+  expectNoText(/^Event suspended/);
+  expectNoText('Send SMS');
+
+  await press('Withdraw');
+  await pressLast('Withdraw');
+  await expectText('Withdrawn');
+  await phone.setAirplaneMode(false);
+  await expectAlerts(race, [{ message: 'Lightning', endedBy: race.elena.id }]);
+  expect(await rowsOnServer(race, 'event')).toMatchObject([{ status: 'active' }]);
+});
+
+test('"seen" is not taken for help on its way', async () => {
+  const { race } = await openLiveHome();
+  const alert = await sendAs(race, 'giulia', emergency(race.event.id));
+
+  await sendAs(race, 'luca', answerTo(alert, 'seen'));
+  await press(/Your alert/);
+  await expectText('Seen by 1 of 3');
+  await expectText('Nobody is on the way yet.');
+});
+
+test('a phone that cannot call says to use the radio', async () => {
+  const { phone } = await openHome('giulia', {
+    services: { dialler: { call: () => Promise.reject(new Error('No app')) } },
+  });
+
+  await press('Alert');
+  await press('Call 112');
+  await expectText(phone.t('alerts.fallback.failed'));
+});
