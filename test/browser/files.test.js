@@ -1,4 +1,5 @@
 import { LIMITS } from '@staffetta/domain/limits';
+import iconv from 'iconv-lite';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -53,6 +54,19 @@ test('a start list is previewed with its skipped rows, and imported once there i
   await expect(phone.getByRole('heading', { name: 'Elenco importato' })).toBeVisible();
   await button(phone, 'common.done').click();
   await expect(phone.getByRole('button', { name: /Hélène D'ARVILLAC/ })).toBeVisible();
+});
+
+test("the accents of a Mac's list are put right in the preview", async ({ openPhone, race }) => {
+  const phone = await openSetup({ openPhone, race }, 'Partecipanti', 'Importa');
+
+  await chooseFile(phone, fileOf('inscrits.csv', iconv.encode('Dossard;Nom\r7;Hélène Lefèvre\r', 'MacRoman')));
+  await phone.getByRole('button', { name: 'Controlla gli accenti' }).click();
+  await expectAccessible(phone);
+  await phone.getByRole('radio', { name: 'Hélène, Lefèvre' }).click();
+  await expect(phone.getByText('Hélène Lefèvre')).toBeVisible();
+  await row(phone, 'Importa 1').click();
+
+  await expect.poll(() => namesOnServer(race)).toContain('Hélène Lefèvre');
 });
 
 test('a file that cannot be read says why, and a sheet and columns can be chosen by hand', async ({

@@ -48,7 +48,9 @@ describe('a course file', () => {
   });
 
   it('may be a zipped KML', () => {
-    assert.equal(read(zipSync({ 'doc.kml': sample('loop-multigeometry.kml') })).lengthKm, 9.79);
+    const zipped = zipSync({ '__MACOSX/._doc.kml': new Uint8Array(9), 'doc.kml': sample('loop-multigeometry.kml') });
+
+    assert.equal(read(zipped).lengthKm, 9.79);
   });
 
   it("keeps the accents and the ampersand of a waypoint's name", () => {
@@ -84,6 +86,10 @@ describe('a course file', () => {
     assert.equal(lengthOf(track([A, B]), track([B, A])), 2);
     assert.equal(lengthOf(track([A, B, C, D, A], [A, B, C, D, A])), 8);
     assert.equal(lengthOf(track([A, B, A]), track([A, D, A])), 4);
+  });
+
+  it('leaves out a point recorded with no fix', () => {
+    assert.equal(lengthOf(track([A, B]).replace('/>', '/><trkpt lat="0" lon="0"/>')), 1);
   });
 
   it('is simplified to within 5 m, and measured before that', () => {

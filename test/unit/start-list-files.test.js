@@ -47,6 +47,31 @@ describe("an organiser's start list", () => {
     });
   }
 
+  const NAMES = {
+    'Windows-1252': ['Niccolò', 'Iñaki'],
+    'Windows-1250': ['Jiří', 'Łukasz'],
+    MacRoman: ['Hélène', 'François'],
+    cp850: ['Jürgen', 'Mosè'],
+  };
+
+  for (const [encoding, names] of Object.entries(NAMES)) {
+    it(`offers the right spelling of names saved as ${encoding}, and no word of a history`, async () => {
+      const bytes = iconv.encode(`Bib;Name;Allergies\n1;${names[0]};Pénicilline\n2;${names[1]};\n`, encoding);
+      const { spellings } = (await readList(bytes)).layout;
+      const { participants } = await readList(bytes, { encoding });
+
+      assert.deepEqual(new Set(spellings.find((spelling) => spelling.encoding === encoding).names), new Set(names));
+      assert.deepEqual(
+        [participants.map(({ name }) => name), participants[0].history],
+        [names, { allergies: ['Pénicilline'] }],
+      );
+    });
+  }
+
+  it('asks nothing about spelling when it is in Unicode', async () => {
+    assert.deepEqual((await readList('Bib;Name\n1;Niccolò\n')).layout.spellings, []);
+  });
+
   it('comes from the sheet that has one, or from the one chosen', async () => {
     const header = ['Pett.', 'Atleta'];
     const bytes = workbook({

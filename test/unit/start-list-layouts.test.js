@@ -18,6 +18,9 @@ describe('headings', () => {
     'N° Pett.;Cogn.;Nome;S;Anno\n7;Neri;Ada;F;84',
     'N.;Nome società;Cognome e nome;Luogo di nascita;Nato/a il;Sesso (M/F);Pettorale\n1;ASD;Ada Neri;Roma;3-4-84;F;7',
     'Num.;Atleta;Anno iscrizione;Età;M/F\n7;Ada Neri;2026;43 anni;F',
+    'N°;Civilité;Nom;Prénom usuel;Né(e) en;Dossard course\n1;Mme;Neri;Ada;1984;7',
+    'Startnr;Anrede;Name;Vorn.;Geb.\n7;Frau;Neri;Ada;1984',
+    'N.;Pettorale 2027;Titolo;Atleta;Anno;Età;Sesso\n1;7;Dott.;Ada Neri;2026;43;F',
     'sep=;\nSt.-Nr.;Name;Vorname;Jg.;m/w;Verein\n7;Neri;Ada;1984;w;LG Süd',
     'Startnummer|Nachname|Vorname|Geb.-Datum|Geschlecht\n7|Neri|Ada|03.04.1984|weiblich',
     'Nº Dorsal,Nombre,Apellidos,F. Nac.,Género\n7,Ada,Neri,3 de abril de 1984,Mujer',
@@ -37,9 +40,12 @@ describe('headings', () => {
   }
 
   it('give both Spanish family names', async () => {
-    const { first } = await readList('Dorsal;Primer apellido;Segundo apellido;Nombre\n7;Ruiz;Gil;Ana');
-
-    assert.equal(first.name, 'Ana Ruiz Gil');
+    for (const both of [
+      'Primer apellido;Segundo apellido',
+      'Apellido paterno;Apellido materno',
+      'Apellido 1º;2do apellido',
+    ])
+      assert.equal((await readList(`Dorsal;${both};Nombre\n7;Ruiz;Gil;Ana`)).first.name, 'Ana Ruiz Gil');
   });
 
   it('are followed when a later group has them in another order', async () => {
@@ -117,12 +123,27 @@ describe('cells', () => {
       'H F': ['M', 'F'],
       'U D': ['M', 'F'],
       'm w d': ['M', 'F', 'X'],
+      'M M': [null, null],
+      'M Femenino': ['M', 'F'],
       'M F U': ['M', 'F', null],
     };
 
     for (const [cells, sexes] of Object.entries(CASES))
       assert.deepEqual(await readColumn('Sexo', cells.split(' '), 'sex'), sexes);
     assert.deepEqual(await readColumn('Category', ['M', 'F40'], 'sex'), [null, null]);
+  });
+
+  it('read M as mujer when the men came in an earlier group', async () => {
+    const { participants } = await readList('Dorsal;Nombre;Sexo\n1;Juan;H\nDorsal;Nombre;Sexo\n2;Ana;M\n');
+
+    assert.deepEqual(
+      participants.map(({ sex }) => sex),
+      ['M', 'F'],
+    );
+  });
+
+  it('give the sex of a form of address', async () => {
+    assert.deepEqual(await readColumn('Civilité', ['M.', 'Mme', 'Mlle', 'Dr'], 'sex'), ['M', 'F', 'F', null]);
   });
 
   it("keep a bib's zeros and letters", async () => {
@@ -138,6 +159,44 @@ describe('cells', () => {
     const { created, unread } = await readList('Bib;Name;Born;Sex;NFC\n1;Ada;ieri;SF40;4.12346E+12\n');
 
     assert.deepEqual([created, unread], [1, [{ row: 2, fields: ['birthYear', 'sex', 'nfcUid'] }]]);
+  });
+});
+
+describe('histories', () => {
+  const historiesIn = async (text) => (await readList(text)).participants.map(({ history }) => history);
+
+  it('take the answer to "If yes, which?" from the next column', async () => {
+    const text =
+      'Pett;Nome;Allergie;Se sì, a quali farmaci?;Patologie;Specificare;Navetta;Se sì, da dove?\n1;Ada;Sì;FANS;;Asma;Sì;Aosta';
+
+    assert.deepEqual(await historiesIn(text), [{ allergies: ['Sì', 'FANS'], pathologies: ['Asma'] }]);
+    await assert.rejects(readList(text, { columns: { name: [5] } }), { code: 'history_column' });
+  });
+
+  it('make no allergy of "none"', async () => {
+    const nones = ['No', 'Nessuna', 'RAS', 'keine', 'Ninguna.', 'N/A', '-'];
+
+    assert.deepEqual(await readColumn('Allergies', [...nones, 'No latex'], 'history'), [
+      ...nones.map(() => ({ allergies: [] })),
+      { allergies: ['No latex'] },
+    ]);
+  });
+
+  it('never read "unknown" as nothing declared', async () => {
+    assert.deepEqual(await historiesIn('Pett;Nome;Allergie;Farmaci\n1;Ada;#N/D;#N/D\n2;Ugo;?;Insulina\n'), [
+      undefined,
+      { medications: ['Insulina'] },
+    ]);
+  });
+
+  it('are not made of a consent', async () => {
+    assert.deepEqual(await historiesIn('Pett;Nome;Consenso al trattamento delle patologie\n1;Ada;Sì'), [undefined]);
+  });
+
+  it('are not shifted into the next list by a comma in a name', async () => {
+    const { skipped } = await readList('Bib,Name,Sex,Allergies,Medications\n1,Neri, Ada,F,Penicillin,\n2,Ugo,M,,\n');
+
+    assert.deepEqual(skipped, [{ row: 2, code: 'cells_shifted' }]);
   });
 });
 

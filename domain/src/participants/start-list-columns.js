@@ -6,6 +6,9 @@ export const HISTORY_FIELDS = ['allergies', 'pathologies', 'medications'];
 export const REQUIRED_FIELDS = ['bib', 'name'];
 export const IMPORT_FIELDS = [...REQUIRED_FIELDS, 'birthYear', 'sex', 'nfcUid', ...HISTORY_FIELDS];
 
+/** What a spreadsheet writes when it is not asked for Unicode. */
+export const CODE_PAGES = ['Windows-1252', 'Windows-1250', 'MacRoman', 'cp850'];
+
 export const MOST_COLUMNS = 500;
 export const MOST_PER_FIELD = 20;
 

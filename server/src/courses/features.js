@@ -13,7 +13,7 @@ function parsed(parse) {
 }
 
 function kmlInside(bytes) {
-  const [inside] = Object.values(unzip(bytes, (name) => /\.kml$/i.test(name)));
+  const [inside] = Object.values(unzip(bytes, (name) => /\.kml$/i.test(name) && !name.startsWith('__MACOSX/')));
 
   if (!inside?.length) throw new ApiError(422, 'not_a_course');
 

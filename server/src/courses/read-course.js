@@ -40,13 +40,17 @@ function shapesOf(feature, wanted) {
   });
 }
 
+// A watch that has lost its satellites records 0, 0.
+const hasFix = ({ lat, lon }) => lat !== 0 || lon !== 0;
+
 const pathOf = (feature) =>
   shapesOf(feature, 'LineString')
-    .map((positions) => listOf(positions).map(placeAt))
+    .map((positions) => listOf(positions).map(placeAt).filter(hasFix))
     .filter((line) => lengthM([line]) > 0);
 
 function waypointsOf(feature) {
-  const [, given] = Object.entries(feature?.properties ?? {}).find(([key]) => /^(name|nome|title)$/i.test(key)) ?? [];
+  const [, given] =
+    Object.entries(feature?.properties ?? {}).find(([key]) => /^(name|nom|nome|nombre|title)$/i.test(key)) ?? [];
   const name = text(LIMITS.name).parse(String(given ?? '').slice(0, LIMITS.name));
 
   return shapesOf(feature, 'Point')

@@ -18,6 +18,8 @@ const numbersIn = (text) => text.match(/\d+/g) ?? [];
  */
 export function birthYearReader({ kind, cells, eventYear }) {
   const holdsAges = !['birthDate', 'birthYear', 'year'].includes(kind);
+  // A bare `Year` may be that of the entry or of the licence.
+  const youngest = kind === 'year' ? 3 : 1;
   const startsWithYear = cells.some((cell) => /^(?:3[2-9]|[4-9]\d)\D\d\d?\D\d\d?$/.test(cell));
   const inCentury = (digits) => (digits.length === 2 ? eventYear - ((eventYear - digits) % 100) : undefined);
 
@@ -37,6 +39,6 @@ export function birthYearReader({ kind, cells, eventYear }) {
     const year = yearIn(withoutTime(plainNumber(cell)));
 
     // Exports write an unknown birth as an age of 0, or as the year 1900.
-    return year < eventYear && year >= Math.max(1901, eventYear - OLDEST) ? year : undefined;
+    return year <= eventYear - youngest && year >= Math.max(1901, eventYear - OLDEST) ? year : undefined;
   };
 }

@@ -1,6 +1,6 @@
 import { HISTORY_FIELDS, IMPORT_FIELDS, REQUIRED_FIELDS } from '@staffetta/domain/participants/start-list-columns';
 
-import { keyOf, kindOf } from './headings.js';
+import { isFollowUp, keyOf, kindOf } from './headings.js';
 
 export const HEADER_WITHIN_ROWS = 60;
 
@@ -14,9 +14,23 @@ function nameColumns(first) {
   return first('fullName', 'name', 'person', 'familyName', 'givenName');
 }
 
+/** A form asks `Allergies?` and then `If yes, to which medicines?`. The second column holds the allergies. */
+function kindsOf(headings) {
+  const kinds = headings.map(kindOf);
+
+  for (const [at, heading] of headings.entries()) {
+    const asked = kinds[at - 1];
+    const mayFollow = asked === 'allergies' || (HISTORY_FIELDS.includes(asked) && !kinds[at]);
+
+    if (mayFollow && isFollowUp(heading)) kinds[at] = asked;
+  }
+
+  return kinds;
+}
+
 /** For each field, the positions of the columns whose headings name it. */
 export function matchColumns(headings) {
-  const kinds = headings.map(kindOf);
+  const kinds = kindsOf(headings);
   const all = (...wanted) => wanted.flatMap((kind) => kinds.flatMap((found, at) => (found === kind ? [at] : [])));
   const first = (...wanted) => all(...wanted).slice(0, 1);
   const birth = all('birthDate', 'birthYear');
@@ -25,7 +39,7 @@ export function matchColumns(headings) {
     bib: first('bib', 'number'),
     name: nameColumns(first),
     birthYear: [...(birth.length > 0 ? birth : first('year')), ...first('age')],
-    sex: first('sex', 'sexLetter'),
+    sex: first('sex', 'sexLetter', 'salutation'),
     nfcUid: first('nfcUid'),
     ...Object.fromEntries(HISTORY_FIELDS.map((field) => [field, all(field)])),
   };

@@ -10,7 +10,7 @@ const WHO =
   '(?:atleta|athlete|runner|rider|racer|participante?|partecipante|concorrente|iscritto|corridore|competitor|entrant|' +
   'coureur|concurrent|teilnehmer(?:in)?|athlet(?:in)?|laufer(?:in)?|corredora?)';
 const BORN = '(?:nascita|nasc|nas|naissance|naiss|nais|nacimiento|nacim|nac|birth)';
-const GIVEN_OUT = '(?:assegnato|assigned|attribue|asignado)?';
+const GIVEN_OUT = `(?:assegnato|assigned|attribue|asignado|definitivo|ufficiale|${OF}(?:gara|course|carrera)|20\\d\\d)?`;
 const DATE_PATTERN = /(?:gg|dd|jj|tt|mm){2}(?:aa|yy|jj){1,2}$|(?:aaaa|yyyy)mm(?:gg|dd|jj)$/;
 const AND = '(?:e|and|et|und|y)?';
 const BOTH_NAMES = [
@@ -27,17 +27,17 @@ const whole = (pattern) => new RegExp(`^${WHO}?(?:${pattern})(?:${OF}${WHO})?$`)
 /** A heading is of the first kind that it matches. Most must match whole: `Nome società` is nobody's name. */
 const KINDS = Object.entries({
   bib: whole(
-    `(?:${NUMBER}${OF})?(?:bibs?|pettoral[ei]|pettor|pett|pet|dossards?|doss|dos|dorsale?s?|dors)${NUMBER}?${GIVEN_OUT}|` +
+    `(?:${NUMBER}${OF}|race|assigned)?(?:bibs?|pettoral[ei]|pettor|pett|pet|dossards?|doss|dos|dorsale?s?|dors)${NUMBER}?${GIVEN_OUT}|` +
       `(?:race|start|st|runner)${NUMBER}|${NUMBER}${OF}gara`,
   ),
   number: whole(NUMBER),
   fullName: whole(`${BOTH_NAMES.join('|')}|fullname|nominativo|nom(?:e|bre)?completo?|vollstandigername`),
-  givenName: whole('first|firstname|fname|givennames?|forenames?|prenoms?|vorname|nomedibattesimo'),
+  givenName: whole('first|firstname|fname|givennames?|forenames?|prenoms?(?:usuel)?|pren|vorn(?:ame)?|nomedibattesimo'),
   familyName: whole(
-    'last|lastname|lname|surname|familyname|cognome|cogn|nom(?:de)?famille|nachname|familienname|zuname|' +
-      'apellido[s1]?|(?:primer|1|1er)apellido',
+    'last|lastname|lname|surname|familyname|cognome|cogn|nom(?:de)?famille|nachn(?:ame)?|familienname|zuname|' +
+      'apellido(?:s|1|paterno)?|apell|(?:primer|1|1er)apellido',
   ),
-  secondFamilyName: whole('apellido2|segundoapellido|2o?apellido'),
+  secondFamilyName: whole('apellido(?:2|materno)|(?:segundo|2|2d?o)apellido'),
   name: whole('name|nome|nom(?:denaissance|dusage)?|nombres?'),
   person: whole(WHO),
   birthDate: whole(
@@ -51,14 +51,21 @@ const KINDS = Object.entries({
   year: whole('anno|annee|ano|year|jahr|classe'),
   sex: whole('(?:sex|sesso|sexe|sexo|gender|genere|genre|genero|geschlecht)(?:mf|hf|mw)?|sess|geschl|gen|mfx?|hf|mwd?'),
   sexLetter: /^(?:s|sx|g)$/,
+  salutation: whole('civilite|civ|anrede|salutation|title|titre|titolo'),
+  consent: /^(?:consens|(?:ac|i)?consent|privacy|einwillig)/,
   // A bare `Chip` or `Tag` is the timing transponder, which no phone reads.
   nfcUid: /nfc|^(?:tag|chip)?uid(?:tag|chip)?$|braccialett|wristband|bracelet|armband|pulsera/,
   allergies: /all?erg|^intoller/,
   pathologies:
     /pat(?:h)?olog|malatti|maladie|antecedent|erkrankung|enfermedad|disease|anamnes|^conditions?$|(?:medical|health)(?:condition|history|info|note)|note(?:mediche|sanitarie)/,
   medications:
-    /farmac|medica(?:tion|cion|ment)|medicin|medikament|medikation|^terapi|^traitements?(?:encours)?$|^(?:drugs|meds)$/,
+    /farmac(?!ia)|medica(?:tion|cion|ment)|medicin|medikament|medikation|^terapi|^traitements?(?:encours)?$|^(?:drugs|meds)$/,
 });
+
+const FOLLOW_UP =
+  /^(?:sesi|ifyes|ifso|sioui|wennja|fallsja|encasoafirmativo|(?:please|e)?specifi|precis[ei])|^(?:qual[ei]|which|les?quel(?:le)?s?|welche|cual(?:es)?|dettagli|details?|detalles?)$/;
+
+export const isFollowUp = (heading) => FOLLOW_UP.test(keyOf(heading));
 
 const VAGUE = ['number', 'name', 'person', 'year', 'sexLetter'];
 

@@ -1,5 +1,7 @@
 import { fold } from '@staffetta/domain/search-text';
 
+import { declaresAnything } from './histories.js';
+
 const wordsOf = (name) => fold(name).replaceAll('.', '').split(' ').sort().join(' ');
 
 /** `ROSSI Niccolo` is `Niccolò Rossi`. */
@@ -70,7 +72,7 @@ export function planImport(rows, roster) {
         .filter(({ skip }) => skip)
         .map(({ read: { row, bib }, skip }) => ({ row, ...(bib && { bib }), ...skip })),
       unread: accepted.filter(({ read }) => read.unread).map(({ read }) => ({ row: read.row, fields: read.unread })),
-      histories: accepted.filter(({ read }) => Object.values(read.history ?? {}).some((list) => list.length)).length,
+      histories: accepted.filter(({ read }) => declaresAnything(read.history)).length,
       first: accepted.length > 0 ? first : null,
     },
   };

@@ -1,9 +1,9 @@
 import { LIMITS } from '@staffetta/domain/limits';
-import { HISTORY_FIELDS } from '@staffetta/domain/participants/start-list-columns';
 import { tagUid } from '@staffetta/domain/participants/tag-uid';
 
 import { birthYearReader } from './birth-years.js';
 import { kindOf } from './headings.js';
+import { declaresAnything, historyOf } from './histories.js';
 import { plainNumber } from './numbers.js';
 import { sexReader } from './sexes.js';
 
@@ -11,10 +11,19 @@ const NO_VALUE = /^(?:[-–—?/.]+|#?n\/[ad]|n\.[ad]\.?|null|tb[ad])$/i;
 const TOTAL = /^(?:total[ei]?|totaux|summe|gesamt)\b/i;
 
 /** A cell without the marks that keep a spreadsheet from eating its zeros: `="007"`, `'007`. */
-const valueAt = (cells, at) => (NO_VALUE.test(cells[at] ?? '-') ? '' : cells[at].replace(/^="(.*)"$|^'(?=\d)/, '$1'));
+function valueAt(cells, at) {
+  const cell = cells[at];
 
-const entriesOf = (text) =>
-  text ? [...new Set(text.split(/[;|\r\n]/).map((entry) => entry.trim()))].filter(Boolean) : [];
+  return !cell || NO_VALUE.test(cell) ? '' : cell.replace(/^(?:="(.*)"$|'(?=\d))/, '$1');
+}
+
+const nameIn = (cells, columns) =>
+  columns.name
+    .map((at) => valueAt(cells, at))
+    .join(' ')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize();
 
 /** A line of totals, or one with a single cell, which names a group unless that cell is somebody's bib or name. */
 function isTitle(cells, columns) {
@@ -43,46 +52,61 @@ function widthOf({ headings, rows }) {
   return longer.length > Math.max(1, rows.length / 2) ? Infinity : headings.length;
 }
 
-/**
- * Reads the rows under one header. Each gives `{ row, code }` when it cannot be used, and otherwise a participant with
- * their `row` and, in `unread`, the fields that held something unreadable. A `history` has only the lists with a column.
- */
-export function readRows(group, eventYear) {
+const readTag = (cell) => (/^\d[.,]\d+e\+?\d+$/i.test(cell) ? undefined : tagUid.safeParse(cell).data);
+
+const cellsAt = (rows, at) => rows.map(({ cells }) => valueAt(cells, at));
+
+function readGroup(group, { eventYear, readSex }) {
   const { headings, columns } = group;
   const rows = group.rows.filter(({ cells }) => !isTitle(cells, columns));
   const width = widthOf(group);
-  const cellsAt = (at) => rows.map(({ cells }) => valueAt(cells, at));
-  const lists = HISTORY_FIELDS.filter((field) => columns[field].length > 0);
 
   const details = Object.entries({
-    birthYear: (at) => birthYearReader({ kind: kindOf(headings[at] ?? ''), cells: cellsAt(at), eventYear }),
-    sex: (at) => sexReader(cellsAt(at)),
-    nfcUid: () => (cell) => (/^\d[.,]\d+e\+?\d+$/i.test(cell) ? undefined : tagUid.safeParse(cell).data),
-  }).map(([field, readerAt]) => ({ field, readers: columns[field].map(readerAt) }));
+    birthYear: (at) => birthYearReader({ kind: kindOf(headings[at] ?? ''), cells: cellsAt(rows, at), eventYear }),
+    sex: () => readSex,
+    nfcUid: () => readTag,
+  }).map(([field, readerAt]) => ({ field, sources: columns[field].map((at) => ({ at, reader: readerAt(at) })) }));
 
   return rows.map(({ row, cells }) => {
-    const valuesOf = (field) => columns[field].map((at) => valueAt(cells, at));
-    const listOf = (field) => [field, entriesOf(valuesOf(field).join('|'))];
-    const read = {
-      row,
-      bib: plainNumber(valuesOf('bib').join('')),
-      name: valuesOf('name').join(' ').replace(/\s+/g, ' ').trim().normalize(),
-    };
+    const read = { row, bib: plainNumber(valueAt(cells, columns.bib[0])), name: nameIn(cells, columns) };
+    const history = historyOf(cells, columns);
 
-    if (lists.length > 0) read.history = Object.fromEntries(lists.map(listOf));
+    if (history) read.history = history;
 
-    const code = cells.slice(width).some(Boolean) ? 'cells_shifted' : faultOf(read);
+    // Even an empty cell too many may have moved an allergy into the next list.
+    const isShifted = cells.length > width && (cells.slice(width).some(Boolean) || declaresAnything(history));
+    const code = isShifted ? 'cells_shifted' : faultOf(read);
 
     if (code) return { row, code };
 
-    for (const { field, readers } of details) {
-      const values = valuesOf(field);
-      const value = values.reduce((found, cell, index) => found || (cell && readers[index](cell)), '');
+    for (const { field, sources } of details) {
+      let given, value;
+
+      for (const { at, reader } of sources) {
+        const cell = valueAt(cells, at);
+
+        given ||= cell;
+        value ||= cell && reader(cell);
+      }
 
       if (value) read[field] = value;
-      else if (values.some(Boolean)) (read.unread ??= []).push(field);
+      else if (given) (read.unread ??= []).push(field);
     }
 
     return read;
   });
+}
+
+/**
+ * Reads the rows under each header. Each gives `{ row, code }` when it cannot be used, and otherwise a participant with
+ * their `row` and, in `unread`, the fields that held something unreadable. A `history` has only the lists that are known.
+ */
+export function readRows(groups, eventYear) {
+  // Men and women often come in separate groups, and a letter for one is understood by that for the other.
+  const readSex = sexReader({
+    headings: groups.flatMap(({ columns, headings }) => columns.sex.map((at) => headings[at] ?? '')),
+    cells: groups.flatMap(({ columns, rows }) => columns.sex.flatMap((at) => cellsAt(rows, at))),
+  });
+
+  return groups.flatMap((group) => readGroup(group, { eventYear, readSex }));
 }

@@ -4,15 +4,16 @@ import { HISTORY_FIELDS, IMPORT_FIELDS } from '@staffetta/domain/participants/st
 import { ApiError, invalidField } from '#server/http/api-error.js';
 
 import { columnsIfHeader, findHeader, likeliestOf, matchColumns, missingFrom } from './columns.js';
-import { kindOf } from './headings.js';
 import { readRows } from './read-rows.js';
 import { readSheets } from './sheets.js';
+import { spellingsOf } from './spellings.js';
 
 /** As a name or a bib, a history would reach every phone without anyone breaking the glass. */
 function exposesHistory({ headings, columns }) {
   const open = IMPORT_FIELDS.filter((field) => !HISTORY_FIELDS.includes(field)).flatMap((field) => columns[field]);
+  const matched = matchColumns(headings);
 
-  return open.some((at) => HISTORY_FIELDS.includes(kindOf(headings[at] ?? '')));
+  return HISTORY_FIELDS.some((field) => matched[field].some((at) => open.includes(at)));
 }
 
 /** Splits the rows wherever the header comes again. */
@@ -30,9 +31,9 @@ function groupsOf(rows, layout) {
   return groups;
 }
 
-/** Gives the file's `layout` and its `rows`, as `readRows` does. `sheet` and `columns` overrule what would be found. */
+/** Gives the file's `layout` and its `rows`, as `readRows` does. `sheet`, `columns` and `encoding` can be chosen. */
 export async function readStartList({ bytes, eventYear, ...chosen }) {
-  const sheets = await readSheets(bytes);
+  const sheets = await readSheets(bytes, chosen.encoding);
   const sheet = chosen.sheet ?? likeliestOf(sheets.map(({ rows }) => rows));
 
   if (!sheets[sheet]) throw invalidField('sheet', 'out_of_range');
@@ -54,9 +55,12 @@ export async function readStartList({ bytes, eventYear, ...chosen }) {
     throw new ApiError(422, 'columns_missing', { missing: missingFrom(columns), layout });
   if (exposesHistory({ headings, columns })) throw new ApiError(422, 'history_column', { layout });
 
-  const rows = groupsOf(body, { headings, columns }).flatMap((group) => readRows(group, eventYear));
+  const rows = readRows(groupsOf(body, { headings, columns }), eventYear);
 
   if (rows.length === 0) throw new ApiError(422, 'no_participants', { layout });
 
-  return { layout, rows };
+  const { encoding } = sheets[sheet];
+  const names = rows.map(({ name }) => name);
+
+  return { layout: { ...layout, encoding, spellings: spellingsOf(bytes, encoding, names) }, rows };
 }

@@ -1,4 +1,4 @@
-import { columnsSchema } from '@staffetta/domain/participants/start-list-columns';
+import { CODE_PAGES, columnsSchema } from '@staffetta/domain/participants/start-list-columns';
 import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { Router } from 'express';
 import { hash } from 'node:crypto';
@@ -31,6 +31,7 @@ function fromJson(text) {
 const querySchema = z.object({ preview: z.stringbool().default(false) });
 const choicesSchema = z.object({
   sheet: z.preprocess(fromJson, z.int().min(0)).optional(),
+  encoding: z.preprocess(fromJson, z.enum(CODE_PAGES)).optional(),
   columns: z.preprocess(fromJson, columnsSchema).optional(),
 });
 

@@ -4,12 +4,13 @@ import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 
 import { ApiError } from '#server/http/api-error.js';
-import { textOf } from '#server/uploads/text.js';
+import { encodingOf, textOf } from '#server/uploads/text.js';
 import { isZip, unzip } from '#server/uploads/zip.js';
 
 import { HEADER_WITHIN_ROWS, likeliestOf } from './columns.js';
 
-// A sheet is `{ name, rows }`. A row is `{ row, cells }`: its number in a spreadsheet, and its texts. None is blank.
+// A sheet is `{ name, rows }`, with its `encoding` if it was text.
+// A row is `{ row, cells }`: its number in a spreadsheet, and its texts. None is blank.
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const OLD_OFFICE = Buffer.from('d0cf11e0', 'hex');
@@ -46,8 +47,8 @@ function isCutOff(text, rows) {
   return !text.endsWith('\n') && !isFootnote && before.length > 0 && before.every(isShort);
 }
 
-function readText(bytes) {
-  const text = textOf(bytes)?.replace(/\r\n?/g, '\n');
+function readText(bytes, encoding = encodingOf(bytes)) {
+  const text = textOf(bytes, encoding)?.replace(/\r\n?/g, '\n');
 
   if (!text || NOT_A_TABLE.test(text)) throw new ApiError(422, 'not_a_start_list');
   if (!/[^\s;,|"]/.test(text)) throw new ApiError(422, 'file_empty');
@@ -72,7 +73,7 @@ function readText(bytes) {
 
   if (isCutOff(text, rows)) throw new ApiError(422, 'file_damaged', { row });
 
-  return [{ name: '', rows }];
+  return [{ name: '', rows, encoding }];
 }
 
 async function readExcel(bytes) {
@@ -87,10 +88,12 @@ async function readExcel(bytes) {
 }
 
 /** The sheets that hold anything. The file's content says what it is, whatever its name. */
-export async function readSheets(bytes) {
+export async function readSheets(bytes, encoding) {
   if (OLD_OFFICE.equals(bytes.subarray(0, 4))) throw new ApiError(422, 'old_workbook');
 
-  const sheets = (isZip(bytes) ? await readExcel(bytes) : readText(bytes)).filter(({ rows }) => rows.length > 0);
+  const sheets = (isZip(bytes) ? await readExcel(bytes) : readText(bytes, encoding)).filter(
+    ({ rows }) => rows.length > 0,
+  );
 
   if (sheets.length === 0) throw new ApiError(422, 'file_empty');
 

@@ -14,8 +14,8 @@ const PART_ROWS = 1000;
 
 const DETAILS = ['name', 'birthYear', 'sex', 'nfcUid'];
 
-function participantOf({ read, stored }, eventId) {
-  const participant = { id: stored?.id ?? randomUUID(), eventId, bib: stored?.bib ?? read.bib, deleted: false };
+function participantOf({ read, stored }, { eventId, newIds }) {
+  const participant = { id: stored?.id ?? newIds.next().value, eventId, bib: stored?.bib ?? read.bib, deleted: false };
 
   for (const field of DETAILS) participant[field] = read[field] ?? stored?.[field] ?? null;
 
@@ -39,11 +39,11 @@ async function loadHistories(store, part) {
 }
 
 /** Only what differs, so that a list imported again costs the phones no download. */
-async function writesOf(part, { eventId, keyring, known }) {
+async function writesOf(part, { eventId, keyring, known, newIds }) {
   const [created, changed, histories] = [[], [], []];
 
   for (const { read, stored } of part) {
-    const participant = participantOf({ read, stored }, eventId);
+    const participant = participantOf({ read, stored }, { eventId, newIds });
     const before = known.get(participant.id);
     const history = read.history && { id: participant.id, eventId, ...mergedHistory(read.history, before) };
 
@@ -62,6 +62,12 @@ async function writesOf(part, { eventId, keyring, known }) {
 export async function storeImport({ db, keyring }, eventId, accepted) {
   const feed = await openBulkChanges(db, eventId);
   const save = (writes) => writes && saveParticipants(db, writes.rows);
+  // In order, each id goes next to the one before it in three indexes.
+  const newIds = accepted
+    .filter(({ stored }) => !stored)
+    .map(() => randomUUID())
+    .sort()
+    .values();
   let ready;
 
   await deferTagCheck(db);
@@ -71,7 +77,7 @@ export async function storeImport({ db, keyring }, eventId, accepted) {
     const known = await loadHistories({ db, keyring }, part);
 
     // Each part is sealed while PostgreSQL writes the one before it.
-    [, ready] = await Promise.all([save(ready), writesOf(part, { eventId, keyring, known })]);
+    [, ready] = await Promise.all([save(ready), writesOf(part, { eventId, keyring, known, newIds })]);
     await feed.add(ready.changes);
   }
 

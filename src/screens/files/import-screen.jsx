@@ -13,6 +13,7 @@ import { ImportCounts } from './import-counts.jsx';
 import { ImportFooter } from './import-footer.jsx';
 import { ImportSample } from './import-sample.jsx';
 import { RowReports } from './row-reports.jsx';
+import { SpellingRow } from './spelling-row.jsx';
 import { useImport } from './use-import.js';
 
 function Result({ summary }) {
@@ -30,10 +31,11 @@ function Result({ summary }) {
   );
 }
 
-function Preview({ state: { busy, layout, preview, setColumns, setSheet } }) {
+function Preview({ state: { busy, layout, preview, setColumns, setEncoding, setSheet } }) {
   return (
     <>
       {preview ? <ImportCounts summary={preview} /> : null}
+      {layout.spellings?.length > 0 ? <SpellingRow disabled={busy} layout={layout} onChange={setEncoding} /> : null}
       {preview ? <ImportSample first={preview.first} histories={preview.histories} /> : null}
       <ColumnsCard disabled={busy} layout={layout} onColumns={setColumns} onSheet={setSheet} />
       {preview ? <RowReports summary={preview} /> : null}

@@ -31,6 +31,7 @@ export function useImport() {
     },
     retry: () => look({ file, choices }),
     setSheet: (sheet) => look({ file, choices: { sheet } }),
+    setEncoding: (encoding) => look({ file, choices: { ...choices, encoding } }),
     setColumns: (field, positions) =>
       look({ file, choices: { ...choices, columns: { ...choices.columns, [field]: positions } } }),
     confirm: async () => update({ result: await send({ file, choices }) }),

@@ -16,7 +16,7 @@ function upload(url, file, fields = {}) {
 export const { useDeleteHistoriesMutation, useSendCourseMutation, useSendStartListMutation } =
   serverApi.injectEndpoints({
     endpoints: (build) => ({
-      /** `choices` may hold a `sheet` and `columns`. */
+      /** `choices` may hold a `sheet`, `columns` and an `encoding`. */
       sendStartList: build.mutation({
         query: ({ eventId, file, choices, preview }) => ({
           ...upload(`/events/${eventId}/participants/import`, file, choices),

@@ -64,6 +64,18 @@ export const files = {
     },
   },
 
+  spelling: {
+    check: 'Check the accents. If they are wrong, tap here.',
+    title: 'Accents',
+    hint: 'Choose the line where the names look right.',
+    encoding: {
+      'Windows-1252': 'Windows, Western Europe',
+      'Windows-1250': 'Windows, Central Europe',
+      MacRoman: 'Mac',
+      cp850: 'MS-DOS',
+    },
+  },
+
   cause: {
     bib_missing: 'no bib',
     bib_too_long: 'the bib is too long',

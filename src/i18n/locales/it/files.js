@@ -64,6 +64,18 @@ export const files = {
     },
   },
 
+  spelling: {
+    check: 'Controlla gli accenti: se sono sbagliati, tocca qui.',
+    title: 'Accenti',
+    hint: 'Scegli la riga con i nomi scritti bene.',
+    encoding: {
+      'Windows-1252': 'Windows, Europa occidentale',
+      'Windows-1250': 'Windows, Europa centrale',
+      MacRoman: 'Mac',
+      cp850: 'MS-DOS',
+    },
+  },
+
   cause: {
     bib_missing: 'manca il pettorale',
     bib_too_long: 'il pettorale è troppo lungo',

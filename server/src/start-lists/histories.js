@@ -1,0 +1,33 @@
+import { HISTORY_FIELDS } from '@staffetta/domain/participants/start-list-columns';
+
+// A lookup that found no medical form leaves `#N/D`, which must never read as "no allergies".
+const UNKNOWN = /^(?:\?+|#n\/?[adv]|n\/d|n\.d\.?|tb[ad])$/i;
+const NOTHING =
+  /^(?:[-–—/.0]+|n\/a|n\.a\.?|null|nil|no|non|none|nein|keine|nessun[ao]|niente|nulla|aucune?|n[ée]ant|ras|ningun[ao]|fals[eo]|faux|falsch)\.?$/i;
+
+/** Undefined when the cells say that nobody knows. */
+function listOf(cells) {
+  const filled = cells.filter(Boolean);
+
+  if (filled.length === 0) return [];
+
+  const parts = filled.flatMap((cell) => cell.split(/[;|\r\n]/)).map((part) => part.trim());
+  const entries = [...new Set(parts)].filter((part) => part && !UNKNOWN.test(part) && !NOTHING.test(part));
+
+  return entries.length === 0 && parts.some((part) => UNKNOWN.test(part)) ? undefined : entries;
+}
+
+/** The lists that a row gives, or undefined when it gives none. */
+export function historyOf(cells, columns) {
+  let history;
+
+  for (const field of HISTORY_FIELDS) {
+    const list = columns[field].length > 0 && listOf(columns[field].map((at) => cells[at]));
+
+    if (list) (history ??= {})[field] = list;
+  }
+
+  return history;
+}
+
+export const declaresAnything = (history) => HISTORY_FIELDS.some((field) => history?.[field]?.length > 0);
