@@ -2,8 +2,8 @@ import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
 import { phoneNumber } from './phone-number.js';
 
-// localStorage holds some five million characters, fewer than a roster of 30,000.
-const DEFLATE_ABOVE = 500_000;
+// localStorage holds some five million characters, fewer than a roster of 30,000, which is stored page by page.
+const DEFLATE_ABOVE = 20_000;
 const PLAIN = '=';
 const DEFLATED = 'z';
 
