@@ -3,7 +3,9 @@ import { it } from 'node:test';
 
 import { selectRefused, selectSyncState } from '#src/store/outbox-selectors.js';
 
+import { emergency } from '../support/alert-items.js';
 import { amend, decide, store } from '../support/bare-race.js';
+import { submitOn } from './live-phones.js';
 import { closeRecord, editorOn, idsOf, killAfterWrites, notesOf, phonesAtARace, queueRecords } from './phones.js';
 
 const { race, phoneOf, revisionsOf } = await phonesAtARace();
@@ -173,4 +175,21 @@ it('clears cursors with their rows at sign-out, and discards the answer to an ea
 
   await phone.signIn(race.giulia, race.eventId);
   assert.deepEqual([phone.rows('participant').length, phone.rows('station').length], [1, 2]);
+});
+
+it('lets no answer from before a sign-out write over what was saved after signing in again', async () => {
+  const phone = await phoneOf(race.giulia);
+
+  phone.link.faults = ['slowAnswer'];
+  submitOn(phone, emergency(race.eventId));
+  await phone.rest();
+  await phone.session.signOut();
+  await phone.signIn(race.giulia, race.eventId);
+
+  const ids = await queueRecords(phone, 1);
+
+  assert.ok(phone.link.deliver());
+  await phone.rest();
+  await phone.launch();
+  assert.deepEqual(idsOf(await race.pulled('intervention')), ids);
 });
