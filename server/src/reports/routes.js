@@ -6,16 +6,14 @@ import { z } from 'zod';
 
 import { auditAlone } from '#server/audit/trail.js';
 import { requireEventCoordinator } from '#server/events/access.js';
-import { ApiError } from '#server/http/api-error.js';
 import { parseId, parseQuery } from '#server/http/parse.js';
 import { requireReadableRecord } from '#server/interventions/access.js';
 import { findRevisions } from '#server/interventions/queries.js';
-import { readOffThread } from '#server/uploads/off-thread.js';
 
 import { loadRace, loadReferences } from './queries.js';
 import { wordsIn } from './words.js';
+import { writeDocument } from './write-document.js';
 
-const WORKER = new URL('worker.js', import.meta.url);
 const NAME_LENGTH = 80;
 
 const DOCUMENTS = {
@@ -32,11 +30,6 @@ const fileStem = (title) =>
     .match(/[a-z\d]+/g)
     .join('-')
     .slice(0, NAME_LENGTH);
-
-const writeOffThread = (job) =>
-  readOffThread(WORKER, job).catch((error) => {
-    throw error.code === 'file_too_heavy' ? new ApiError(413, 'document_too_long') : error;
-  });
 
 export function reportRoutes(context) {
   const { pool, keyring, clock } = context;
@@ -55,7 +48,7 @@ export function reportRoutes(context) {
     const { locale = user.locale } = parseQuery(languageSchema, query);
     const { action, extension } = DOCUMENTS[kind];
     const stem = fileStem(`${wordsIn(locale).t(`print.fileName.${kind}`)} ${subject}`);
-    const bytes = await writeOffThread({ kind, locale, content, made: { at: now(), by: user.fullName } });
+    const bytes = await writeDocument({ kind, locale, content, made: { at: now(), by: user.fullName } });
 
     await auditAlone(context, { actorId: user.id, action, entityId, payload: { locale } });
     response.attachment(`${stem}.${extension}`).send(Buffer.from(bytes));

@@ -1,16 +1,9 @@
-import { answerWith } from '#server/uploads/off-thread.js';
-
+import { exportCsv } from './export-csv.js';
+import { recordPdf } from './pdf/record-pdf.js';
+import { reportPdf } from './pdf/report-pdf.js';
 import { wordsIn } from './words.js';
 
-// A thread starts afresh for each document, so it loads only the writer that it needs.
-const WRITERS = {
-  record: async () => (await import('./pdf/record-pdf.js')).recordPdf,
-  report: async () => (await import('./pdf/report-pdf.js')).reportPdf,
-  export: async () => (await import('./export-csv.js')).exportCsv,
-};
+const WRITERS = { record: recordPdf, report: reportPdf, export: exportCsv };
 
-await answerWith(async ({ kind, locale, content, made }) => {
-  const write = await WRITERS[kind]();
-
-  return write(content, wordsIn(locale, content.event.timeZone), made);
-});
+export const write = ({ kind, locale, content, made }) =>
+  WRITERS[kind](content, wordsIn(locale, content.event.timeZone), made);

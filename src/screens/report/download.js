@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 
 import { RequestFailure } from '#src/session/http.js';
 
-// The server makes one file at a time, so this one may have to wait its turn.
+// Longer than the server allows itself to make a file.
 const TIMEOUT_MS = 60_000;
 
 /** A refusal comes as JSON where bytes were asked for, and the silent token refresh needs its code. */
