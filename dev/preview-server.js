@@ -1,7 +1,17 @@
 import { join } from 'node:path';
-import { build, createServer, preview } from 'vite';
+import { build, createLogger, createServer, preview } from 'vite';
 
-const shared = { configFile: join(import.meta.dirname, 'vite.config.js'), logLevel: 'warn', clearScreen: false };
+const logger = createLogger('warn', { allowClearScreen: false });
+
+// A tab that closes or reloads drops its socket, for which the proxy would print a stack trace.
+const isDroppedSocket = (message, options) =>
+  message.includes('ws proxy') && ['ECONNABORTED', 'ECONNRESET', 'EPIPE'].includes(options?.error?.code);
+
+const shared = {
+  configFile: join(import.meta.dirname, 'vite.config.js'),
+  logLevel: 'warn',
+  customLogger: { ...logger, error: (...report) => isDroppedSocket(...report) || logger.error(...report) },
+};
 
 /** The page reaches the server under /api of its own origin. Vite takes the next port when this one is busy. */
 const listening = ({ port, serverUrl }) => ({
@@ -39,12 +49,10 @@ export async function buildPreview(outDir) {
   await build({ ...shared, mode: 'development', build: { outDir, emptyOutDir: true, minify: false } });
 }
 
-/** Silent, or each page that closes with its socket open would print a stack trace. */
 export async function serveBuild({ outDir, ...address }) {
   return running(
     await preview({
       ...shared,
-      logLevel: 'silent',
       plugins: [pushMessages(address)],
       build: { outDir },
       preview: listening(address),

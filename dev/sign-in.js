@@ -9,7 +9,8 @@ export async function signInFromAddress(services) {
 
   if (!email) return;
 
-  const session = createSession(services);
+  // This session ends at once, and a browser warns of a socket that is closed while it opens.
+  const session = createSession({ ...services, openSocket: () => ({ close() {} }) });
 
   history.replaceState(null, '', location.pathname);
   await session.open();

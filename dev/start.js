@@ -7,7 +7,7 @@ import { parseArgs } from 'node:util';
 import { createDatabaseIfMissing, databaseUrl } from './database.js';
 import { moveTeams } from './demo/moving-teams.js';
 import { PASSWORD, PEOPLE } from './demo/people.js';
-import { seedOnce } from './demo/seed-once.js';
+import { seed } from './demo/seed.js';
 import { createFakePushGateway } from './fake-push-gateway.js';
 import { buildPreview, serveBuild, serveSources } from './preview-server.js';
 import { createRaceClient } from './race-client.js';
@@ -53,11 +53,15 @@ const database = await createDatabaseIfMissing();
 const services = await openServices({ ...DEMO_KEYS, DATABASE_URL: databaseUrl });
 const serverUrl = await listenFrom(createServer({ ...services, pushGateway }), services.settings.port);
 
-if (!(await seedOnce(services, createRaceClient({ baseURL: serverUrl })))) {
-  stop(`The database "${database}" has accounts of its own: set DATABASE_URL to another name for the demo race.`);
-}
+try {
+  const eventId = await seed(services, createRaceClient({ baseURL: serverUrl }));
 
-moveTeams(serverUrl);
+  if (eventId) moveTeams(serverUrl, eventId);
+  else stop(`The database "${database}" has accounts of its own: set DATABASE_URL to another name for the demo race.`);
+} catch ({ message }) {
+  // Whoever tried the app may have suspended a test user or changed a password. What they made is still there to open.
+  console.warn(`No new demo race could be made (${message}). Drop the database "${database}" for a fresh one.`);
+}
 
 const preview = await servePreview(database, serverUrl);
 

@@ -30,11 +30,9 @@ function placeAt(now, post, course, { minutes, rangeM, silentBeyond = 1 }) {
   return stretch[Math.round(along * (stretch.length - 1))] ?? shifted(post, { eastM: along * rangeM });
 }
 
-async function patrol(serverUrl, person, round) {
+async function patrol(serverUrl, eventId, person, round) {
   const api = createRaceClient({ baseURL: serverUrl });
   const phone = await api.signIn(person);
-  const { events } = await phone.get('/events');
-  const [{ id: eventId }] = events.toSorted((a, b) => a.startAt.localeCompare(b.startAt));
   const { changes } = await phone.pull(eventId);
   const course = linesOf(changes.find(({ entity }) => entity === 'course')?.data?.geoJson).flat();
   const socket = new WebSocket(serverUrl + REALTIME_PATH);
@@ -60,9 +58,9 @@ async function patrol(serverUrl, person, round) {
 }
 
 /** Plays four phones of the demo race for as long as the process lives. */
-export function moveTeams(serverUrl) {
+export function moveTeams(serverUrl, eventId) {
   for (const [key, round] of Object.entries(ROUNDS)) {
-    patrol(serverUrl, PEOPLE[key], round).catch(({ message }) =>
+    patrol(serverUrl, eventId, PEOPLE[key], round).catch(({ message }) =>
       console.warn(`${PEOPLE[key].fullName} has stopped moving on the map: ${message}`),
     );
   }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
 import { PEOPLE } from '../../dev/demo/people.js';
-import { seedOnce } from '../../dev/demo/seed-once.js';
+import { seed } from '../../dev/demo/seed.js';
 import { createRaceClient } from '../../dev/race-client.js';
 import { withAirplaneMode } from '../../dev/stand-ins/airplane-mode.js';
 import { startTestServer } from '../support/test-server.js';
@@ -25,15 +25,16 @@ it('finishes a demo race whose seeding was interrupted, and then seeds no more',
   const server = await startServer(test);
 
   for (const text of ['Anna Neri', 'Marco Bellini', 'Dose trascritta male']) {
-    await assert.rejects(seedOnce(server, cutOffAt(text, server)), /Network Error/);
+    await assert.rejects(seed(server, cutOffAt(text, server)), /Network Error/);
   }
 
-  assert.equal(await seedOnce(server, server.api), true);
-  assert.equal(await seedOnce(server, cutOffAt('', server)), true);
+  const eventId = await seed(server, server.api);
+
+  assert.equal(await seed(server, cutOffAt('', server)), eventId);
 
   const coordinator = await server.api.signIn(PEOPLE.elena);
   const { events } = await coordinator.get('/events');
-  const { changes } = await coordinator.pull(events[0].id);
+  const { changes } = await coordinator.pull(eventId);
   const rowsOf = (wanted) => changes.filter(({ entity }) => entity === wanted).map(({ data }) => data);
   const kindsOf = (field) =>
     [...new Set(rowsOf('intervention').flatMap((record) => record[field] ?? []))].sort().join();
@@ -47,10 +48,32 @@ it('finishes a demo race whose seeding was interrupted, and then seeds no more',
   ]);
 });
 
+it('days later, starts a new demo race and keeps the old one, closed', async (test) => {
+  const server = await startServer(test);
+  const oldId = await seed(server, server.api);
+
+  server.clock.advance(3 * 24 * 3_600_000);
+
+  const newId = await seed(server, server.api);
+  const coordinator = await server.api.signIn(PEOPLE.elena);
+  const { events } = await coordinator.get('/events');
+
+  async function standingOf(eventId) {
+    const { status, endAt } = events.find(({ id }) => id === eventId);
+    const { changes } = await coordinator.pull(eventId);
+    const records = changes.filter(({ entity }) => entity === 'intervention').length;
+
+    return { status, isOver: Date.parse(endAt) < server.clock.now(), records };
+  }
+
+  assert.deepEqual(await standingOf(oldId), { status: 'closed', isOver: true, records: 19 });
+  assert.deepEqual(await standingOf(newId), { status: 'active', isOver: false, records: 19 });
+});
+
 it('adds no test login to a database that has accounts of its own', async (test) => {
   const server = await startServer(test);
   const admin = await server.signedIn('admin');
 
-  assert.equal(await seedOnce(server, server.api), false);
+  assert.equal(await seed(server, server.api), null);
   assert.equal((await admin.get('/users')).body.users.length, 1);
 });
