@@ -1,5 +1,6 @@
 import { useSelector, useStore } from 'react-redux';
 
+import { LookUpWarmer } from '#src/components/participants/look-up-warmer.js';
 import { IncomingAlerts } from '#src/screens/alerts/incoming-alerts.jsx';
 import { AccountLanguage } from '#src/screens/settings/account-language.js';
 import { selectUser } from '#src/store/account-slice.js';
@@ -30,6 +31,7 @@ export function SignedInStack() {
         <IncomingAlerts />
       </ScreenStack>
       <AccountLanguage />
+      <LookUpWarmer />
     </>
   );
 }

@@ -1,15 +1,11 @@
+import { remembered } from '@staffetta/domain/pages';
 import { isHidden } from '@staffetta/domain/sync/feed';
 import { shallowEqual } from 'react-redux';
 
 import { pageNames } from './rows-slice.js';
 
-// A table is `{ get(id), list() }`. It keeps its identity until its rows change, and builds its list when first asked.
-const EMPTY_LIST = [];
-const EMPTY = { get: () => undefined, list: () => EMPTY_LIST };
-
-const byFirstPage = new WeakMap();
-const byRows = new WeakMap();
-const byWrites = new WeakMap();
+// A table is `{ get(id), pages(), list() }`, and keeps its identity until its rows change. Its pages and its list are
+// made when first asked for, from `stored()`: pages in the store's form, `{ [id]: row }`, no two with the same id.
 
 function lazy(make) {
   let made;
@@ -17,48 +13,83 @@ function lazy(make) {
   return () => (made ??= make());
 }
 
-function tableOf(pages) {
-  if (pages.length === 0) return EMPTY;
+const rowsOf = remembered(Object.values);
 
-  const known = byFirstPage.get(pages[0]);
+function createTable(get, stored) {
+  const pages = lazy(() =>
+    stored()
+      .map(rowsOf)
+      .filter(({ length }) => length > 0),
+  );
 
-  if (shallowEqual(known?.pages, pages)) return known;
-
-  const index = lazy(() => {
-    const rows = new Map();
-
-    for (const page of pages) for (const id in page) rows.set(id, page[id]);
-
-    return rows;
-  });
-  const table = { pages, get: (id) => index().get(id), list: lazy(() => [...index().values()]) };
-
-  byFirstPage.set(pages[0], table);
-
-  return table;
+  return { get, stored, pages, list: lazy(() => [].concat(...pages())) };
 }
 
-export function confirmedTable(rows, eventId, entity) {
-  if (!byRows.has(rows)) byRows.set(rows, {});
+const EMPTY = createTable(
+  () => undefined,
+  () => [],
+);
 
-  const tables = (byRows.get(rows)[eventId] ??= {});
+/** What the successive tables that start with the same page have in common. */
+const lineageOf = remembered(() => {
+  const firstPlaces = new Map();
+  const moved = new Set();
+  const read = new WeakSet();
+
+  return {
+    /** Whether an id is in two of these pages, as it is during a reset. It reads only those that it has not seen. */
+    repeatsAnId(held) {
+      held.forEach((page, place) => {
+        for (const id in read.has(page) ? {} : page) {
+          if (!firstPlaces.has(id)) firstPlaces.set(id, place);
+          else if (firstPlaces.get(id) !== place) moved.add(id);
+        }
+
+        read.add(page);
+      });
+
+      return [...moved].some((id) => held.filter((page) => id in page).length > 1);
+    },
+  };
+});
+
+function tableOf(held) {
+  if (held.length === 0) return EMPTY;
+
+  const lineage = lineageOf(held[0]);
+
+  if (!shallowEqual(lineage.held, held)) {
+    lineage.held = held;
+    lineage.table = createTable(
+      (id) => held.findLast((page) => Object.hasOwn(page, id))?.[id],
+      lazy(() => (lineage.repeatsAnId(held) ? [Object.assign({}, ...held)] : held)),
+    );
+  }
+
+  return lineage.table;
+}
+
+const tablesOf = remembered(() => ({}));
+
+export function confirmedTable(rows, eventId, entity) {
+  const tables = (tablesOf(rows)[eventId] ??= {});
 
   return (tables[entity] ??= tableOf(pageNames(rows, eventId, entity).map((name) => rows[name])));
 }
 
-/** `table` with a ledger's writes to that entity laid over it. */
-export function overlaidTable(table, written) {
-  if (!written) return table;
-  if (byWrites.get(written)?.under === table) return byWrites.get(written);
+function overlay(table, written) {
+  const shown = Object.fromEntries([...written].filter(([, row]) => !isHidden(row)));
+  const ids = [...written.keys()];
+  const beneath = (page) =>
+    ids.some((id) => id in page) ? Object.fromEntries(Object.entries(page).filter(([id]) => !written.has(id))) : page;
 
-  const shown = (row) => (isHidden(row) ? undefined : row);
-  const overlaid = {
-    under: table,
-    get: (id) => (written.has(id) ? shown(written.get(id)) : table.get(id)),
-    list: lazy(() => [...table.list().filter(({ id }) => !written.has(id)), ...[...written.values()].filter(shown)]),
-  };
-
-  byWrites.set(written, overlaid);
-
-  return overlaid;
+  return createTable(
+    (id) => (written.has(id) ? shown[id] : table.get(id)),
+    lazy(() => [...table.stored().map(beneath), shown]),
+  );
 }
+
+const overlays = remembered((written) => remembered((table) => overlay(table, written)));
+
+/** `table` with a ledger's writes to that entity laid over it. */
+export const overlaidTable = (table, written) => (written ? overlays(written)(table) : table);

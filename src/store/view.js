@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { isNews } from '@staffetta/domain/alerts/news';
 import { operationOf } from '@staffetta/domain/operations/index';
 import { createLedger } from '@staffetta/domain/sync/ledger';
@@ -54,15 +54,19 @@ const heardLayer = weakMapMemoize((rows, heard, eventId) => {
   return ledger;
 });
 
-// Records are a layer of their own, so that typing in one leaves every other table, and what is derived from it, alone.
-const lowerLayer = weakMapMemoize((known, actor, ...entries) => previewAll(known, actor, entries));
+// Only the latest is remembered. Entries outlive their layers, so a backlog would keep one for each length it has had.
+const layerOver = weakMapMemoize((source) => lruMemoize((actor, ...entries) => previewAll(source, actor, entries)));
 
+// Records lie above all else, and the last one, which typing replaces, above them. A keystroke thus previews one entry,
+// and leaves every other table, and what is derived from it, alone.
 const layersOf = weakMapMemoize((known, entries, actor, eventId) => {
   const own = actor ? entries.filter(({ item }) => eventIdOf(item) === eventId) : [];
   const isRecord = ({ item }) => item.entity === 'intervention';
-  const lower = lowerLayer(known, actor, ...own.filter((entry) => !isRecord(entry)));
+  const records = own.filter(isRecord);
+  const lower = layerOver(known)(actor, ...own.filter((entry) => !isRecord(entry)));
+  const backlog = layerOver(lower)(actor, ...records.slice(0, -1));
 
-  return [known, lower, previewAll(lower, actor, own.filter(isRecord))];
+  return [known, lower, backlog, layerOver(backlog)(actor, ...records.slice(-1))];
 });
 
 const selectLayers = (state, eventId) =>
@@ -71,7 +75,7 @@ const selectLayers = (state, eventId) =>
 /** A ledger over all that the phone knows of an event, for checking an item before it is queued. */
 export const selectLedger = (state, eventId) => selectLayers(state, eventId).at(-1);
 
-/** `{ get(id), list() }` for an entity of the open event, without what is deleted. Stable until its rows change. */
+/** The table of an entity of the open event, without what is deleted. Stable until its rows change. */
 export const selectTable = (state, entity, eventId = state.account.eventId) =>
   selectLayers(state, eventId).reduce(
     (table, { writes }) => overlaidTable(table, writes.get(entity)),
@@ -79,6 +83,7 @@ export const selectTable = (state, entity, eventId = state.account.eventId) =>
   );
 
 export const selectRows = (state, entity, eventId) => selectTable(state, entity, eventId).list();
+export const selectPages = (state, entity, eventId) => selectTable(state, entity, eventId).pages();
 export const selectRow = (state, entity, id, eventId) => selectTable(state, entity, eventId).get(id);
 
 export const selectEvent = (state) => selectRow(state, 'event', state.account.eventId);

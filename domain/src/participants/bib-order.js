@@ -1,17 +1,10 @@
 import { LIMITS } from '../limits.js';
-
-const keys = new WeakMap();
+import { remembered } from '../pages.js';
 
 // Keys that compare as plain text: a collator is far too slow on a phone for a large roster.
-function keyOf(participant) {
-  if (!keys.has(participant)) {
-    const { bib } = participant;
-
-    keys.set(participant, `${bib.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(LIMITS.bib, '0'))} ${bib}`);
-  }
-
-  return keys.get(participant);
-}
+const keyOf = remembered(
+  ({ bib }) => `${bib.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(LIMITS.bib, '0'))} ${bib}`,
+);
 
 /** 2, 007, 10, F3, F12. */
 export const inBibOrder = (roster) =>

@@ -1,12 +1,18 @@
 import { FORMULARY } from '../clinical/formulary.js';
+import { describeEntry } from '../records/describe.js';
+import { reviseRecord } from '../records/revision.js';
 import { isHidden } from '../sync/feed.js';
+import { plainBib } from './plain-bib.js';
 
-/** A bib typed on a phone whose roster lacked it counts too: a drug given there was given all the same. */
-export const isCareOf = (record, { bib, id }) =>
-  !isHidden(record) && (record.participantId ? record.participantId === id : record.bib === bib);
+/** Where either side has only a typed bib, the bib decides: a drug given under it was given all the same. */
+export function isCareOf(record, { bib, id }) {
+  if (isHidden(record)) return false;
+  if (record.participantId && id) return record.participantId === id;
 
-const doseOf = ({ id, at, atcCode, formularyId, drugName, dose, unit, route }) => ({
-  id,
+  return Boolean(record.bib && bib) && plainBib(record.bib) === plainBib(bib);
+}
+
+const doseOf = ({ at, atcCode, formularyId, drugName, dose, unit, route }) => ({
   at,
   atcCode,
   formularyId,
@@ -16,37 +22,92 @@ const doseOf = ({ id, at, atcCode, formularyId, drugName, dose, unit, route }) =
   route,
 });
 
-/** All that staff at other posts may know of a record. */
-export const visitOf = ({ id, startedAt, stationId, status, complaint, schwellnus, medications }) => ({
-  id,
-  startedAt,
-  stationId: stationId ?? null,
-  status,
-  complaint: complaint ?? null,
-  schwellnus: schwellnus ?? null,
-  medications: (medications ?? []).map(doseOf),
+const uncodedDoseOf = ({ at, description, kind }) => (kind === 'drug' ? { at, drugName: description } : []);
+
+/** All that staff at other posts may know of a record. A drug that was recorded as a treatment has no `atcCode`. */
+export const visitOf = (record) => ({
+  id: record.id,
+  startedAt: record.startedAt,
+  receivedAt: record.receivedAt,
+  stationId: record.stationId ?? null,
+  status: record.status,
+  complaint: record.complaint ?? null,
+  schwellnus: record.schwellnus ?? null,
+  medications: [...(record.medications ?? []).map(doseOf), ...(record.treatments ?? []).flatMap(uncodedDoseOf)],
 });
 
-export const latestFirst = (visits) => [...visits].sort((a, b) => b.startedAt.localeCompare(a.startedAt));
+const latestFirst = (visits) => [...visits].sort((a, b) => b.startedAt.localeCompare(a.startedAt));
+
+/** The versions that wait for a coordinator: each rival in a conflict, and each record's last valid held save. */
+function undecidedVersions(reviews) {
+  const held = reviews
+    .filter(({ acceptable }) => acceptable)
+    .sort((a, b) => a.item.createdAt.localeCompare(b.item.createdAt))
+    .map(({ entityId, item, openedAt }) => [entityId, reviseRecord(item, { receivedAt: openedAt })]);
+
+  return [...reviews.flatMap(({ rivals = [] }) => rivals), ...new Map(held).values()];
+}
+
+/** A participant's visits, latest first. A drug that only an open review of a record holds was still given. */
+export function visitsOf(participant, { records, reviews }) {
+  const versions = [...records, ...undecidedVersions(reviews)].filter((record) => isCareOf(record, participant));
+  const visits = new Map();
+
+  for (const version of versions.map(visitOf)) {
+    const { medications } = visits.get(version.id) ?? {};
+    const isNew = ({ at, drugName }) => !medications.some((dose) => dose.at === at && dose.drugName === drugName);
+
+    if (medications) medications.push(...version.medications.filter(isNew));
+    else visits.set(version.id, version);
+  }
+
+  return latestFirst(visits.values());
+}
+
+/** The server's visits with a phone's own `records`, which are marked `isHeld`. Either copy can be the older one. */
+export function withHeldRecords(visits, records) {
+  const merged = new Map(visits.map((visit) => [visit.id, visit]));
+
+  for (const record of records) {
+    const served = merged.get(record.id);
+    const isNewer = !served || !record.receivedAt || record.receivedAt > served.receivedAt;
+
+    merged.set(record.id, { ...(isNewer ? visitOf(record) : served), isHeld: true });
+  }
+
+  return latestFirst(merged.values());
+}
 
 /** Every drug given in these visits, latest first, each with its visit's `stationId`. */
 export const dosesOf = (visits) =>
   visits
     .flatMap(({ id, medications, stationId }) =>
-      medications.map((dose) => ({ ...dose, key: `${id}/${dose.id}`, stationId })),
+      medications.map((dose, index) => ({ ...dose, key: `${id}/${index}`, stationId })),
     )
     .sort((a, b) => b.at.localeCompare(a.at));
 
-const NSAID_CODES = new Set(FORMULARY.filter(({ nsaid }) => nsaid).map(({ atcCode }) => atcCode));
+export const describeGiven = (dose, words) =>
+  dose.atcCode ? describeEntry('medications', dose, words) : dose.drugName;
 
-/** By code, so that a drug entered by hand counts: M01A is the ATC group of the systemic NSAIDs. */
-export const isNsaid = (atcCode) => NSAID_CODES.has(atcCode) || atcCode.startsWith('M01A');
+// The ATC groups of systemic and topical NSAIDs and of analgesic salicylates, then opioids combined with an NSAID.
+const NSAID_CODES = [
+  ...'M01A M01B M02AA N02BA N02AJ02 N02AJ07 N02AJ08 N02AJ14 N02AJ16 N02AJ18 N02AJ19'.split(' '),
+  ...FORMULARY.filter(({ nsaid }) => nsaid).map(({ atcCode }) => atcCode),
+];
 
-/** The earlier doses that giving `drug` would add to: any NSAID for an NSAID, and otherwise the same drug. */
+/** By code, so that a drug entered by hand counts. */
+export const isNsaid = (atcCode = '') => NSAID_CODES.some((code) => atcCode.startsWith(code));
+
+/** The NSAIDs among these doses, and the drugs with no code, which may be one. */
+export const possibleNsaids = (doses) => doses.filter(({ atcCode }) => !atcCode || isNsaid(atcCode));
+
+// Saline, hypertonic saline and Ringer's share it. Any other shared code is one substance, as the two adrenalines are.
+const ELECTROLYTE_FLUIDS = 'B05BB01';
+
+/** The earlier doses of the same substance. */
 export function dosesRepeatedBy({ atcCode, formularyId }, doses) {
-  // Several formulary entries can share a code, as the infusion fluids do.
-  const isSame = (dose) =>
-    formularyId && dose.formularyId ? dose.formularyId === formularyId : dose.atcCode === atcCode;
+  const isOtherFluid = (dose) =>
+    atcCode === ELECTROLYTE_FLUIDS && formularyId && dose.formularyId && dose.formularyId !== formularyId;
 
-  return doses.filter((dose) => (isNsaid(atcCode) ? isNsaid(dose.atcCode) : isSame(dose)));
+  return doses.filter((dose) => dose.atcCode === atcCode && !isOtherFluid(dose));
 }

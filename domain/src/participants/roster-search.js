@@ -1,15 +1,16 @@
+import { indexBy, remembered } from '../pages.js';
 import { fold } from '../search-text.js';
+import { plainBib } from './plain-bib.js';
 
-const escaped = (character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+// A `roster` here is a list of pages of participants.
 
-/** The participants whose bib is `typed`, give or take case, spacing and leading zeros. */
-function bibMatches(roster, typed) {
-  const characters = [...typed.replace(/[\s-]+/g, '').replace(/^0+(?=.)/, '')];
-  // The query bends to the bibs, so that a large roster needs no index before its first digit.
-  const pattern = new RegExp(`^[\\s0-]*${characters.map(escaped).join('[\\s-]*')}$`, 'i');
+// No stored text has it.
+const BETWEEN_ROWS = '\0';
 
-  return characters.length > 0 ? roster.filter(({ bib }) => pattern.test(bib)) : [];
-}
+const byBib = indexBy(({ bib }) => plainBib(bib));
+const byTag = indexBy(({ nfcUid }) => nfcUid);
+
+const bibMatches = (roster, typed) => (plainBib(typed) ? byBib.find(roster, plainBib(typed)) : []);
 
 /** The one participant that a typed bib can mean. `7` means `007`, unless the roster also has a `7` or an `07`. */
 export function findByBib(roster, typed) {
@@ -18,41 +19,25 @@ export function findByBib(roster, typed) {
   return matches.length === 1 ? matches[0] : matches.find(({ bib }) => bib === typed.trim());
 }
 
-const foldedRosters = new WeakMap();
+export const findByTag = (roster, uid) => byTag.find(roster, uid)[0];
 
-function foldedRows(roster) {
-  if (!foldedRosters.has(roster)) foldedRosters.set(roster, []);
+function wordsOf({ bib, name }) {
+  const digits = bib.replace(/^\D*0*/, '');
+  // Lets "amico" and "d amico" find D'Amico, which folds to one word.
+  const afterElision = name.match(/['’](\S+)/)?.[1] ?? '';
 
-  return foldedRosters.get(roster);
+  return ` ${bib} ${digits} ${name} ${afterElision} `;
 }
 
-// By participant too, since each page of a download makes a new roster out of the same rows.
-const foldedParticipants = new WeakMap();
+// As one text, since folding costs far more by the call than by the letter. The empty ends keep it from being trimmed.
+const foldedRows = remembered((page) =>
+  fold(['', ...page.map(wordsOf), ''].join(BETWEEN_ROWS))
+    .split(BETWEEN_ROWS)
+    .slice(1, -1),
+);
 
-function foldRow(participant) {
-  if (!foldedParticipants.has(participant)) {
-    const { bib, name } = participant;
-    const digits = bib.replace(/^\D*0*/, '');
-    // Lets "amico" and "d amico" find D'Amico, which folds to one word.
-    const afterElision = name.match(/['’](\S+)/)?.[1] ?? '';
-
-    foldedParticipants.set(participant, ` ${fold([bib, digits, name, afterElision].join(' '))} `);
-  }
-
-  return foldedParticipants.get(participant);
-}
-
-/**
- * Folds `count` more rows ahead of the first search, and gives whether any are left. A large roster takes too long to
- * fold within one keystroke, so a screen calls this between frames.
- */
-export function prepareRoster(roster, count) {
-  const rows = foldedRows(roster);
-
-  rows.push(...roster.slice(rows.length, rows.length + count).map(foldRow));
-
-  return rows.length < roster.length;
-}
+/** Each readies a page for one of the look-ups here. A large roster is too much to ready within a keystroke. */
+export const PREPARE_ROSTER = { bibs: byBib.prepare, tags: byTag.prepare, names: foldedRows };
 
 function holdsAll(row, texts) {
   for (let index = 0; index < texts.length; index += 1) if (!row.includes(texts[index])) return false;
@@ -69,17 +54,18 @@ export function searchRoster(roster, query, limit) {
 
   if (!folded) return [];
 
-  const rows = foldedRows(roster);
   const starts = folded.split(' ').map((word) => ` ${word}`);
   // One character is no word yet, and the first rows that start with it will do.
   const wholes = folded.length > 1 ? starts.map((start) => `${start} `) : [];
   const best = [];
   const rest = [];
 
-  for (let index = 0; index < roster.length && best.length < limit; index += 1) {
-    const row = (rows[index] ??= foldRow(roster[index]));
+  for (const page of roster) {
+    if (best.length >= limit) break;
 
-    if (holdsAll(row, starts)) (holdsAll(row, wholes) ? best : rest).push(roster[index]);
+    foldedRows(page).forEach((row, index) => {
+      if (holdsAll(row, starts)) (holdsAll(row, wholes) ? best : rest).push(page[index]);
+    });
   }
 
   return [...new Set([...bibMatches(roster, query), ...best, ...rest.slice(0, limit)])].slice(0, limit);

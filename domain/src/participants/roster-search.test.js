@@ -1,16 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { findByBib, prepareRoster, searchRoster } from './roster-search.js';
+import { findByBib, findByTag, searchRoster } from './roster-search.js';
 
-const rosterOf = (...rows) => rows.map(([bib, name]) => ({ bib, name }));
+function rosterOf(...rows) {
+  const participants = rows.map(([bib, name, nfcUid]) => ({ bib, name, nfcUid }));
+
+  return [participants.slice(0, 1), participants.slice(1, 4), participants.slice(4)];
+}
 
 const ROSTER = rosterOf(
   ['71', 'Anna Rossini'],
   ['F12', 'Élodie Marchand'],
   ['007', 'Nicolò D’Amico'],
   ['120', 'Jörg Weiß'],
-  ['12', 'Marco Rossi'],
+  ['12', 'Marco Rossi', '04A1B2C3'],
   ['0', 'Jean-Luc Faure'],
   ['17', 'Łukasz Wójcik'],
 );
@@ -71,11 +75,15 @@ test('an empty query, or signs alone, find nobody', () => {
   for (const query of ['', '  ', '(', '.*', '\\']) assert.deepEqual(bibsFor(query), []);
 });
 
-test('a roster gives the same results however much of it was prepared', () => {
-  const roster = [...ROSTER];
+test('the words of a query are never taken from two neighbours', () => {
+  assert.deepEqual(bibsFor('marchand 007'), []);
+});
 
-  assert.deepEqual(bibsFor('a', roster, 1), ['71']);
-  assert.equal(prepareRoster(roster, 2), true);
-  assert.deepEqual(bibsFor('ross', roster), ['71', '12']);
-  assert.equal(prepareRoster(roster, 2), false);
+test('the last word of a page counts as a whole one', () => {
+  assert.deepEqual(bibsFor('rossi', rosterOf(['1', 'Anna Rossini'], ['2', 'Marco Rossi'])), ['2', '1']);
+});
+
+test('a tag finds the participant who wears it, or nobody', () => {
+  assert.equal(findByTag(ROSTER, '04A1B2C3').bib, '12');
+  assert.equal(findByTag(ROSTER, '04A1B2C4'), undefined);
 });

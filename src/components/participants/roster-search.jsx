@@ -51,7 +51,7 @@ const Results = memo(function Results({ onPick, onUnlisted, query }) {
 
   const found = searchRoster(roster, query, SHOWN + 1);
   const bib = query.trim();
-  const isUnlisted = onUnlisted && BIB_LIKE.test(bib) && bib.length <= LIMITS.bib && !findByBib(found, bib);
+  const isUnlisted = onUnlisted && BIB_LIKE.test(bib) && bib.length <= LIMITS.bib && !findByBib(roster, bib);
 
   return (
     <FlatList

@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { fold } from '@staffetta/domain/search-text';
 
-import { selectRows, selectTable } from '#src/store/view.js';
+import { selectPages, selectTable } from '#src/store/view.js';
 
 export const STATUS_FILTERS = ['all', 'draft', 'closed', 'amended'];
 
@@ -29,13 +29,37 @@ function searchable(record, participant) {
   return entry;
 }
 
+const latestFirst = (a, b) => b.startedAt - a.startedAt;
+
+const indexOfPage = weakMapMemoize((page, roster) =>
+  page.map((record) => searchable(record, roster.get(record.participantId))).sort(latestFirst),
+);
+
+const merged = weakMapMemoize((some, others) => {
+  const all = [];
+  let taken = 0;
+
+  for (const entry of some) {
+    while (taken < others.length && latestFirst(others[taken], entry) < 0) all.push(others[taken++]);
+    all.push(entry);
+  }
+
+  return all.concat(others.slice(taken));
+});
+
+/** A merge sort that remembers its halves. It splits at a power of two, so a new page leaves the earlier ones valid. */
+function mergeAll(lists) {
+  if (lists.length <= 1) return lists[0] ?? [];
+
+  const half = 2 ** Math.floor(Math.log2(lists.length - 1));
+
+  return merged(mergeAll(lists.slice(0, half)), mergeAll(lists.slice(half)));
+}
+
 /** The records on this phone, latest first, ready for `searchRecords`. */
 export const selectRecordIndex = createSelector(
-  [(state) => selectRows(state, 'intervention'), (state) => selectTable(state, 'participant')],
-  (records, roster) =>
-    records
-      .map((record) => searchable(record, roster.get(record.participantId)))
-      .sort((a, b) => b.startedAt - a.startedAt),
+  [(state) => selectPages(state, 'intervention'), (state) => selectTable(state, 'participant')],
+  (pages, roster) => mergeAll(pages.map((page) => indexOfPage(page, roster))),
 );
 
 /** Gives the matching `records`, those of an exact bib first, and the `counts` that each status filter would show. */

@@ -1,49 +1,53 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { isCareOf, latestFirst, visitOf } from '@staffetta/domain/participants/earlier-care';
+import { isCareOf, withHeldRecords } from '@staffetta/domain/participants/earlier-care';
 import { useEffect, useEffectEvent } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { selectIsCutOff } from '#src/components/records/pull-state.jsx';
+import { useFresh } from '#src/hooks/use-fresh.js';
 import { useWords } from '#src/i18n/use-words.js';
+import { selectEventId } from '#src/store/account-slice.js';
 import { useEarlierCareQuery } from '#src/store/api/participants-api.js';
 import { confirmedTable } from '#src/store/tables.js';
 import { selectRow } from '#src/store/view.js';
 
 // Only the outbox changes with a keystroke, so the confirmed records are searched once.
-const confirmedIds = weakMapMemoize((table, participant) =>
-  table.list().flatMap((record) => (isCareOf(record, participant) ? record.id : [])),
+const confirmedIds = weakMapMemoize((table, id, bib) =>
+  table.list().flatMap((record) => (isCareOf(record, { bib, id }) ? record.id : [])),
 );
 
-function selectHeldRecords(state, participant) {
-  if (!participant) return [];
+function selectHeldRecords(state, patient) {
+  if (!patient.id && !patient.bib) return [];
 
   const ids = new Set([
-    ...confirmedIds(confirmedTable(state.rows, participant.eventId, 'intervention'), participant),
+    ...confirmedIds(confirmedTable(state.rows, selectEventId(state), 'intervention'), patient.id, patient.bib),
     ...state.outbox.entries.flatMap(({ item }) => (item.entity === 'intervention' ? item.payload.id : [])),
   ]);
 
   return [...ids]
     .map((id) => selectRow(state, 'intervention', id))
-    .filter((record) => record && isCareOf(record, participant));
+    .filter((record) => record && isCareOf(record, patient));
 }
 
-function reachOf({ currentData, isError }) {
+function reachOf({ currentData, isError, isFetching }) {
+  // An earlier answer stays on screen meanwhile, but it no longer vouches for what it lacks.
+  if (isFetching) return 'asking';
   if (isError) return currentData ? 'stale' : 'phone';
 
   return currentData ? 'server' : 'asking';
 }
 
 /**
- * A participant's `visits`, latest first: the server's, with this phone's own over them and `exceptId` left out.
- * `reach` is `asking`, `server`, `stale` or `phone`, and `caveat` words how far the list can be trusted. The server
- * audits each look-up, and is not asked while `wait` holds.
+ * The `visits` of a `patient`, latest first and without `exceptId`. A patient is a participant's `id`, a `bib`, or both.
+ * `reach` is `asking`, `server`, `stale`, `phone` or, with no id to ask about, `unlinked`; `caveat` words how far the
+ * list can be trusted. The server audits each look-up, and is not asked while `wait` holds.
  */
-export function useEarlierCare(participant, { exceptId, wait = false } = {}) {
+export function useEarlierCare(patient, { exceptId, wait = false } = {}) {
   const { t, format } = useWords();
-  const query = useEarlierCareQuery(participant?.id, { skip: !participant || wait });
+  const query = useFresh(useEarlierCareQuery(patient.id, { skip: !patient.id || wait }));
   const isCutOff = useSelector(selectIsCutOff);
   const held = useSelector(
-    (state) => selectHeldRecords(state, participant).filter(({ id }) => id !== exceptId),
+    (state) => selectHeldRecords(state, patient).filter(({ id }) => id !== exceptId),
     shallowEqual,
   );
 
@@ -54,12 +58,11 @@ export function useEarlierCare(participant, { exceptId, wait = false } = {}) {
   }, [isCutOff]);
 
   const { at, visits = [] } = query.currentData ?? {};
-  const elsewhere = visits.filter(({ id }) => id !== exceptId && !held.some((record) => record.id === id));
-  const reach = reachOf(query);
+  const reach = patient.id ? reachOf(query) : 'unlinked';
 
   return {
     caveat: t(`care.reach.${reach}`, { time: at && format.time(at) }),
     reach,
-    visits: latestFirst([...held.map((record) => ({ ...visitOf(record), isHeld: true })), ...elsewhere]),
+    visits: withHeldRecords(visits, held).filter(({ id }) => id !== exceptId),
   };
 }

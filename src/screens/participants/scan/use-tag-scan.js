@@ -1,11 +1,12 @@
+import { findByTag } from '@staffetta/domain/participants/roster-search';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useRoster } from '#src/components/participants/use-roster.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectEventId } from '#src/store/account-slice.js';
 import { useLazyParticipantByTagQuery } from '#src/store/api/participants-api.js';
-import { selectRows } from '#src/store/view.js';
 
 /**
  * Scans while mounted, and hands the tag's participant to `onFound`. Gives `[stage, scanAgain]`. A stage is `waiting`,
@@ -15,8 +16,7 @@ export function useTagScan({ onAbsent, onFound }) {
   const { t } = useTranslation();
   const { services, sync } = useWorkspace();
   const eventId = useSelector(selectEventId);
-  // Selected while waiting, so that a large roster's list is built before the tag arrives.
-  const roster = useSelector((state) => selectRows(state, 'participant'));
+  const roster = useRoster();
   const [askServer] = useLazyParticipantByTagQuery();
   const [step, setStep] = useState({ stage: 'waiting' });
 
@@ -26,7 +26,7 @@ export function useTagScan({ onAbsent, onFound }) {
   const scan = useEffectEvent(() => nfc.scan({ prompt: t('scan.waiting.title') }));
 
   const takeTag = useEffectEvent((uid) => {
-    const participant = roster.find(({ nfcUid }) => nfcUid === uid);
+    const participant = findByTag(roster, uid);
 
     if (participant) onFound(participant);
     else setStep({ stage: 'asking', uid });

@@ -22,7 +22,7 @@ export function ParticipantsScreen({ event, navigation }) {
   const roster = useRoster();
   const [query, setQuery] = useState('');
   const sought = useDeferredValue(query.trim());
-  const everyone = useMemo(() => inBibOrder(roster), [roster]);
+  const everyone = useMemo(() => inBibOrder(roster.flat()), [roster]);
   const found = useMemo(() => (sought ? searchRoster(roster, sought, MOST_FOUND) : null), [roster, sought]);
   const open = useCallback(
     (participantId) => navigation.navigate(ROUTES.setupParticipant, { participantId }),
@@ -55,7 +55,7 @@ export function ParticipantsScreen({ event, navigation }) {
       }
       gap={2}
       list={isEmpty ? null : list}
-      subtitle={isEmpty ? event.name : t('setup.participants.count', counted(roster.length, format))}
+      subtitle={isEmpty ? event.name : t('setup.participants.count', counted(everyone.length, format))}
       title={t('setup.participants.title')}
     >
       {isEmpty ? (

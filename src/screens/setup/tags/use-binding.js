@@ -1,9 +1,10 @@
 import { nextWithoutTag } from '@staffetta/domain/participants/bib-order';
 import { findByBib } from '@staffetta/domain/participants/roster-search';
 import { dotted } from '@staffetta/domain/records/describe';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRoster } from '#src/components/participants/use-roster.js';
 import { confirm } from '#src/confirm/confirm.js';
 import { describeError } from '#src/errors/describe-error.js';
 import { toast } from '#src/toast/toast.js';
@@ -19,7 +20,7 @@ export function useBinding(roster) {
   const [bib, setBib] = useState(() => nextWithoutTag(roster)?.bib ?? '');
   const [last, setLast] = useState(null);
   const justBound = useRef(null);
-  const participant = useMemo(() => findByBib(roster, bib), [bib, roster]);
+  const participant = findByBib(useRoster(), bib);
 
   function setTag({ id }, nfcUid) {
     const { error } = write('participant', 'put', { id, nfcUid });
