@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { radius, size, space } from '#src/theme/metrics.js';
+import { maxFontScale } from '#src/theme/typography.js';
 
 export function Segmented({ label, onChange, options, value }) {
   const styles = useStyles();
@@ -24,7 +25,13 @@ export function Segmented({ label, onChange, options, value }) {
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.face, selected && styles.selected]}>
-              <Text align="center" tone={selected ? 'primary' : 'secondary'} variant="label" weight="semibold">
+              <Text
+                align="center"
+                maxFontSizeMultiplier={maxFontScale.segment}
+                tone={selected ? 'primary' : 'secondary'}
+                variant="label"
+                weight="semibold"
+              >
                 {option.label}
               </Text>
             </View>

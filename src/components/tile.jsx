@@ -1,11 +1,18 @@
+import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '#src/components/card.jsx';
 import { IconDisc } from '#src/components/icon.jsx';
+import { Grid } from '#src/components/layout/grid.jsx';
 import { Row } from '#src/components/layout/row.jsx';
+import { ListGroup } from '#src/components/list-group.jsx';
+import { ListRow } from '#src/components/list-row.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
-export function Tile({ badge, icon, subtitle, title, tone, ...props }) {
+const InList = createContext(false);
+
+function TileCard({ badge, icon, subtitle, title, tone, ...props }) {
   return (
     <Card gap={1.5} style={styles.tile} {...props}>
       <Row align="flex-start" gap={2} justify="space-between">
@@ -18,6 +25,22 @@ export function Tile({ badge, icon, subtitle, title, tone, ...props }) {
       </View>
     </Card>
   );
+}
+
+export function Tile({ badge, ...props }) {
+  return use(InList) ? <ListRow chevron trailing={badge} {...props} /> : <TileCard badge={badge} {...props} />;
+}
+
+/** Draws its tiles as the rows of one card, for the places that are visited less often. */
+export const TileList = ({ children }) => (
+  <InList value>
+    <ListGroup>{children}</ListGroup>
+  </InList>
+);
+
+/** Two tiles to a row, or a list when large text would break their words. */
+export function TileGrid({ children }) {
+  return useLargeText() ? <TileList>{children}</TileList> : <Grid>{children}</Grid>;
 }
 
 const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

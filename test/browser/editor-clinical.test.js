@@ -169,3 +169,30 @@ test('readings on the night the clocks go back keep their order and times when r
     },
   ]);
 });
+
+test('the keypad’s Next key leads from sign to sign', async ({ race, openPhone }) => {
+  const phone = await openPhone(race.giulia);
+
+  await startRecord(phone, race);
+  await tierChip(phone, 2).click();
+  await signField(phone, 'hr').click();
+
+  for (const sign of ['sbp', 'dbp', 'spo2', 'tempC', 'rr', 'gcs', 'glucoseMgDl']) {
+    await phone.keyboard.press('Enter');
+    await expect(signField(phone, sign)).toBeFocused();
+  }
+});
+
+test('the drugs that a search finds show in the room that a keyboard leaves', async ({ race, openPhone }) => {
+  const phone = await openPhone(race.giulia);
+
+  await startRecord(phone, race);
+  await fillRecord(phone, { bib: '377', tier: 3 });
+  await button(phone, 'editor.medications.add').click();
+  await phone.setViewportSize({ width: 360, height: 400 });
+  await expect(phone.getByText('Allergies not recorded')).toBeInViewport();
+  await phone.getByRole('searchbox').pressSequentially('keto');
+
+  await expect(phone.getByRole('radio', { name: /Ketorolac/ })).toBeInViewport({ ratio: 1 });
+  await expect(phone.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
+});

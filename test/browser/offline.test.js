@@ -72,3 +72,17 @@ test('all three tiers recorded in airplane mode survive a reload, and the coordi
   await button(coordinator, 'Marco Bellini').click();
   await expect(coordinator.getByText(TIER_3.notes)).toBeVisible();
 });
+
+test('a patient still in care shows on home without scrolling, under the offline banner too', async ({
+  race,
+  openPhone,
+}) => {
+  await race.addRecord({ bib: '1284', lasted: null });
+
+  // What a phone of 390 x 844 has between its status bar and its home bar.
+  const phone = await openPhone(race.giulia, { locale: 'it', viewport: { width: 390, height: 763 } });
+
+  await goOfflineAtPost(phone, race);
+  await expect(button(phone, /^Senza rete/)).toBeVisible();
+  await expect(phone.getByText('1284 · Marco Bellini')).toBeInViewport({ ratio: 1 });
+});

@@ -11,7 +11,7 @@ import { Touchable } from '#src/components/touchable.jsx';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 
-const ONE_LINE = { maxFontSizeMultiplier: maxFontScale.compact, numberOfLines: 1 };
+const ONE_LINE = { maxFontSizeMultiplier: maxFontScale.header, numberOfLines: 1 };
 
 export function Header({ actions = [], onBack, onSubtitlePress, subtitle, subtitleLabel, title, trailing }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function Header({ actions = [], onBack, onSubtitlePress, subtitle, subtit
         </View>
       )}
       <View style={styles.titles}>
-        <Text {...ONE_LINE} role="heading" tone="onFill" variant="title">
+        <Text {...ONE_LINE} ellipsizeMode="middle" role="heading" tone="onFill" variant="title">
           {title}
         </Text>
         {subtitle ? (

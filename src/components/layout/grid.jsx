@@ -1,15 +1,14 @@
 import { Children } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { space } from '#src/theme/metrics.js';
-
-const LARGE_TEXT = 1.15;
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 /** Cells of equal width. Large text folds it to two columns, so that no word breaks, unless it is `fixed`. */
 export function Grid({ children, columns = 2, fixed, gap = 2, ...props }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useLargeText();
 
-  const count = fontScale > LARGE_TEXT && !fixed ? Math.min(columns, 2) : columns;
+  const count = isLargeText && !fixed ? Math.min(columns, 2) : columns;
   const gutter = space(gap) / 2;
   // Rounded down, since three exact thirds can add up to a hair more than the row and wrap.
   const cell = { paddingHorizontal: gutter, width: `${Math.floor(10_000 / count) / 100}%` };

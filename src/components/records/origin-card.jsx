@@ -38,7 +38,7 @@ export function OriginCard({ record }) {
         }
       />
       {!record.locationMissing && record.accuracyM != null ? (
-        <ValueRow label={t('interventions.page.accuracy')} value={`± ${format.distance(record.accuracyM)}`} />
+        <ValueRow label={t('interventions.page.accuracy')} value={`±${format.distance(record.accuracyM)}`} />
       ) : null}
     </Card>
   );

@@ -13,6 +13,7 @@ import { useWords } from '#src/i18n/use-words.js';
 
 const LEVEL_ICONS = { high: 'triangle', low: 'triangle-down' };
 const MOST_IN_A_ROW = 5;
+const TELLING_SIGNS = { altitude: 'spo2', breathing: 'spo2', cold: 'tempC', head_injury: 'gcs', heat: 'tempC' };
 
 const pointsOf = ({ series }) => series.flatMap(({ points }) => points);
 const shareOutOfRange = (chart) => pointsOf(chart).filter(({ level }) => level).length / pointsOf(chart).length;
@@ -62,10 +63,10 @@ function SignChoice({ signs, ...choice }) {
   return <ChoiceGrid options={options} spokenLabel={label} {...choice} />;
 }
 
-/** Opens on the sign that was most often out of range. */
+/** Opens on the sign that the complaint is followed by, or else on the one that was most often out of range. */
 export function TrendCard({ record }) {
   const words = useWords();
-  const [chosen, setChosen] = useState(null);
+  const [chosen, setChosen] = useState(TELLING_SIGNS[record.complaint]);
 
   const { t } = words;
   const charts = chartsOf(record);

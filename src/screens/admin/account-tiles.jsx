@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Grid } from '#src/components/layout/grid.jsx';
-import { Tile } from '#src/components/tile.jsx';
+import { Tile, TileGrid } from '#src/components/tile.jsx';
 import { isNoSignal } from '#src/errors/no-signal.js';
 import { useFresh } from '#src/hooks/use-fresh.js';
 import { useWords } from '#src/i18n/use-words.js';
@@ -43,11 +42,11 @@ export function AccountTiles() {
   const events = useFresh(useUncoordinatedEventsQuery());
 
   return (
-    <Grid>
+    <TileGrid>
       <CountTile backlog area="registrations" icon="account-clock-outline" pick={applicantsAmong} query={accounts} />
       <CountTile area="users" icon="account-group-outline" query={accounts} />
       <CountTile backlog area="erasureRequests" icon="account-remove-outline" pick={stillOpen} query={erasures} />
       <CountTile backlog area="uncoordinatedEvents" icon="calendar-account-outline" query={events} />
-    </Grid>
+    </TileGrid>
   );
 }

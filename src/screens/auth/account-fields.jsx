@@ -4,13 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FormText } from '#src/forms/form-fields.jsx';
 
-/** The props of a field whose Enter key moves on to the field called `name`. */
-export const leadingTo = ({ setFocus }, name) => ({
-  enterKeyHint: 'next',
-  submitBehavior: 'submit',
-  onSubmitEditing: () => setFocus(name),
-});
-
 export function NameField(props) {
   const { t } = useTranslation();
 

@@ -7,12 +7,13 @@ import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Text } from '#src/components/text.jsx';
 import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
+import { leadingTo } from '#src/forms/leading-to.js';
 import { ServerSubmit } from '#src/forms/server-submit.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useServerForm } from '#src/forms/use-server-form.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
-import { EmailField, leadingTo, NameField, NewPasswordField } from './account-fields.jsx';
+import { EmailField, NameField, NewPasswordField } from './account-fields.jsx';
 import { useSignedOutPost } from './use-signed-out-post.js';
 
 export function RegisterScreen({ navigation, route }) {

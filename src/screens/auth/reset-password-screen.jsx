@@ -5,13 +5,14 @@ import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { leadingTo } from '#src/forms/leading-to.js';
 import { ServerSubmit } from '#src/forms/server-submit.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useServerForm } from '#src/forms/use-server-form.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { toast } from '#src/toast/toast.js';
 
-import { EmailField, leadingTo, NewPasswordField } from './account-fields.jsx';
+import { EmailField, NewPasswordField } from './account-fields.jsx';
 import { useSignedOutPost } from './use-signed-out-post.js';
 
 export function ResetPasswordScreen({ navigation, route }) {

@@ -5,10 +5,11 @@ import { Button } from '#src/components/button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { leadingTo } from '#src/forms/leading-to.js';
 import { FailureNotice } from '#src/forms/server-submit.jsx';
 import { ROUTES } from '#src/navigation/routes.js';
 
-import { EmailField, leadingTo } from './account-fields.jsx';
+import { EmailField } from './account-fields.jsx';
 import { EndedNotice } from './ended-notice.jsx';
 
 export function SignInForm({ busy, failure, form, onSubmit }) {

@@ -19,7 +19,8 @@ export function useEndings(editor, readingRef) {
   const navigation = useNavigation();
   const store = useStore();
   const { form, record } = editor;
-  const [original] = useState(() => contentOf(selectRow(store.getState(), 'intervention', record.id) ?? {}));
+  const stored = () => selectRow(store.getState(), 'intervention', record.id);
+  const [original] = useState(() => contentOf(stored() ?? {}));
   const ended = useRef(false);
 
   const isDraft = record.mode === 'draft';
@@ -49,9 +50,12 @@ export function useEndings(editor, readingRef) {
     // An open entry answers the back button itself.
     if (ended.current || editor.openEntry.get()) return;
 
-    if (editor.keep() && editor.attempt(record.leave)) {
+    // A runner that the editor opened with is nobody's work, and is not kept until something is added.
+    const isUntouched = !editor.failure.get() && record.isNew && !stored();
+
+    if ((isUntouched || editor.keep()) && editor.attempt(record.leave)) {
       ended.current = true;
-      if (!holdsWork()) dismissToast();
+      if (isUntouched || !holdsWork()) dismissToast();
       else if (isDraft) toast(t('editor.done.saved'));
       else toast(t(`editor.unfinished.${record.mode}`), { tone: 'warning' });
     } else {

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Caption } from '#src/components/text.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { leadingTo } from '#src/forms/leading-to.js';
 import { ServerFormSheet } from '#src/forms/server-submit.jsx';
 import { useServerForm } from '#src/forms/use-server-form.js';
-import { leadingTo, NewPasswordField } from '#src/screens/auth/account-fields.jsx';
+import { NewPasswordField } from '#src/screens/auth/account-fields.jsx';
 import { useChangePasswordMutation } from '#src/store/api/account-api.js';
 import { toast } from '#src/toast/toast.js';
 

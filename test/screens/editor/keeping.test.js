@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../support/memory-device.js';
+import { openHome, scan } from '../field/steps.js';
 import { addReading, assess, choose, leaveBy, openNewRecord, press, type } from '../support/editor.js';
 
 test('a note still being typed survives a kill', async () => {
@@ -160,4 +161,20 @@ test('a draft that the server has is discarded after a question', async () => {
   await leaveBy('Discard draft');
 
   expect(await phone.sent()).toEqual([]);
+});
+
+test('an editor opened from a runner’s card leaves nothing when left untouched, but can be saved as it is', async () => {
+  const { phone, race } = await openHome();
+
+  await scan(phone, 902);
+
+  for (const [way, records] of [
+    ['Back', []],
+    ['Save draft', [{ bib: '902', status: 'draft' }]],
+  ]) {
+    await press('New intervention');
+    await leaveBy(way);
+    await phone.advance(5000);
+    expect(await race.records()).toMatchObject(records);
+  }
 });

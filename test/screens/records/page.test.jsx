@@ -42,14 +42,15 @@ test('the page shows all that a record holds', async () => {
   }
 });
 
-test('the trend follows the chosen sign, and is spoken with its highs and lows', async () => {
+test('the trend opens on the sign that tells most about the complaint, follows a choice, and is spoken with its highs and lows', async () => {
   const race = await stageFakeRace();
 
   await addHeatStroke(race);
   await openRecord(race, race.giulia, '902');
-  await press(/Temperature/, 'radio');
-
   expect(screen.getByLabelText(/^Temperature: \S+ 41.2 high; .* 39.3 high; \S+ 38.6$/)).toBeOnTheScreen();
+
+  await press(/Heart rate/, 'radio');
+  expect(screen.getByLabelText(/^Heart rate: \S+ 152 high; .* 104$/)).toBeOnTheScreen();
 });
 
 test('a version shows its author, its reason, and the old value struck beside the new', async () => {

@@ -25,6 +25,7 @@ export const home = {
   open_other: '{{count}} open',
   nothingOpen: 'Nothing open',
   unfinished: 'To finish',
+  more: 'More',
   showAll: 'Show all {{total}}',
   unassigned: {
     title: 'You are no longer on this event’s staff',

@@ -17,8 +17,8 @@ export const auth = {
   register: {
     title: 'Richiedi un account',
     intro: 'Riservato al personale sanitario. Un amministratore verifica ogni richiesta.',
-    profession: 'Professione',
-    professionMissing: 'Scegli la tua professione.',
+    profession: 'Qualifica',
+    professionMissing: 'Scegli la tua qualifica.',
     licenceHint: 'Indica anche l’ordine o la provincia.',
     licenceMissing: 'Medici e infermieri devono indicare il numero di iscrizione.',
     send: 'Invia la richiesta',

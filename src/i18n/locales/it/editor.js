@@ -54,7 +54,7 @@ export const editor = {
   amend: {
     save: 'Salva rettifica',
     prompt: 'Es. esito errato',
-    hint: 'Crei una nuova versione. La precedente resta agli atti.',
+    hint: 'La versione precedente resta agli atti.',
     unchanged: 'Non hai modificato alcun dato: non c’è nulla da rettificare.',
   },
 
@@ -81,7 +81,7 @@ export const editor = {
     unlisted: 'Non in elenco',
     nowListed: 'Ora è in elenco',
     link: 'Tocca per collegare',
-    keptAsTyped: 'Resta come lo scrivi',
+    keptAsTyped: 'Si salva comunque',
     removed: 'Il pettorale resta in scheda',
     descriptionPrompt: 'Es. uomo sui 50 anni, giacca rossa',
     linkLater: 'Potrai collegare la scheda a un pettorale in seguito.',
@@ -112,7 +112,7 @@ export const editor = {
       searching: 'ricerca posizione…',
       fix: 'posizione ±{{accuracy}}',
       taken: 'posizione rilevata',
-      denied: 'posizione negata',
+      denied: 'GPS non autorizzato',
       disabled: 'GPS disattivato',
       unavailable: 'GPS non disponibile',
       timeout: 'nessun segnale GPS',
@@ -135,7 +135,7 @@ export const editor = {
     time: 'Ora della rilevazione',
     tapToEdit: 'Tocca per modificare',
     afterEffort: 'Subito dopo lo sforzo i valori possono essere alterati. Ripeti a riposo.',
-    mark: 'Assente o altro…',
+    mark: 'Non rilevabile…',
     marks: 'Al posto del valore',
     marksHint: 'Tocca i parametri interessati.',
     invalid: {
@@ -162,8 +162,8 @@ export const editor = {
   },
 
   pathologies: {
-    add: 'Aggiungi sospetto',
-    edit: 'Modifica sospetto',
+    add: 'Aggiungi sospetto clinico',
+    edit: 'Modifica sospetto clinico',
     removed: 'Sospetto diagnostico rimosso',
     regionPrompt: 'Facoltativa',
   },
@@ -174,7 +174,7 @@ export const editor = {
     removed: 'Farmaco rimosso',
     allergiesUnknown: 'Allergie non registrate',
     askAllergies: 'Chiedile al paziente e annotale',
-    search: 'Principio attivo, marchio o ATC',
+    search: 'Nome, principio attivo o ATC',
     choose: 'Scegli un farmaco dall’elenco o inseriscine un altro con il codice ATC di 7 caratteri.',
     notFound: 'Non è nel prontuario',
     notFoundHint: 'Puoi registrarlo comunque come altro farmaco.',

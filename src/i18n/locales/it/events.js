@@ -25,6 +25,7 @@ export const home = {
   open_other: '{{count}} in sospeso',
   nothingOpen: 'Niente in sospeso',
   unfinished: 'Da completare',
+  more: 'Altre funzioni',
   showAll: 'Mostra tutte ({{total}})',
   unassigned: {
     title: 'Non fai più parte del personale di questa gara',

@@ -16,15 +16,15 @@ export const interventions = {
   quoted: '«{{text}}»',
 
   pull: {
-    downloading: 'Download della gara…',
+    downloading: 'Scaricamento della gara…',
     notDownloaded: 'Dati della gara non ancora scaricati',
-    partial: 'Elenco parziale: il download non è finito',
+    partial: 'Elenco parziale: scaricamento non concluso',
     asOf: 'Ultimo aggiornamento: {{time}}',
   },
 
   list: {
     title: 'Interventi',
-    scope: { all: 'Tutte le postazioni', post: 'I miei e quelli di {{post}}', own: 'I miei' },
+    scope: { all: 'Tutte le postazioni', post: '{{post}} e i miei', own: 'I miei' },
     search: 'Pettorale o nome',
     byStatus: 'Filtra per stato',
     byClass: 'Filtra per classe',

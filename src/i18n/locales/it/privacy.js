@@ -9,7 +9,7 @@ export const privacy = {
   topics: {
     account: {
       title: 'Il tuo account',
-      text: 'Nome, e-mail, professione, numero di iscrizione all’albo, lingua e modello dei telefoni da cui accedi.\nGli amministratori vedono tutti questi dati. Coordinatori, squadra e revisori vedono il tuo nome e la tua qualifica.',
+      text: 'Nome, e-mail, qualifica, numero di iscrizione all’albo, lingua e modello dei telefoni da cui accedi.\nGli amministratori vedono tutti questi dati. Coordinatori, squadra e revisori vedono il tuo nome e la tua qualifica.',
     },
     location: {
       title: 'La tua posizione',

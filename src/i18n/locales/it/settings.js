@@ -22,7 +22,7 @@ export const settings = {
   erasure: {
     title: 'Cancellazione dati',
     goesTitle: 'Cosa viene cancellato',
-    goes: 'Nome, e-mail, professione, numero di iscrizione, password, telefoni, ultima posizione e coordinate dei turni. Esci da ogni squadra e non puoi più accedere.',
+    goes: 'Nome, e-mail, qualifica, numero di iscrizione, password, telefoni, ultima posizione e coordinate dei turni. Esci da ogni squadra e non puoi più accedere.',
     staysTitle: 'Cosa resta per legge',
     stays:
       'Le tue schede e i tuoi allarmi, con il loro luogo; gli orari dei turni, le checklist e le voci dei registri. Non saranno più collegati al tuo account.',

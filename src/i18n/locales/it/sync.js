@@ -28,7 +28,7 @@ export const sync = {
     notReady: 'Non ancora pronto per l’uso senza rete',
     notReadyHint:
       'Resta dove c’è segnale finché la gara non è scaricata. Se il segnale cade, si riprende dallo stesso punto.',
-    downloading: 'Scaricamento gara…',
+    downloading: 'Scaricamento della gara…',
     paused: 'Gara scaricata in parte',
     progress: '{{received}} di {{total}}',
     participants: 'Partecipanti sul telefono',
@@ -36,7 +36,7 @@ export const sync = {
     never: 'Mai',
   },
 
-  sections: { held: 'Non accettati', waiting: 'In attesa di invio', decided: 'Esiti' },
+  sections: { held: 'Non accettati', waiting: 'In attesa di invio', decided: 'Risolti' },
   state: {
     waiting: 'Da inviare',
     refused: 'Invio rifiutato · resta su questo telefono',

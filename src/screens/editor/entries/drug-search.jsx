@@ -1,8 +1,11 @@
 import { formularyDrug, searchFormulary } from '@staffetta/domain/clinical/formulary';
+import { use, useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Badge } from '#src/components/badge.jsx';
 import { Button } from '#src/components/button.jsx';
+import { ScrollContext } from '#src/components/frame/scroll-area.jsx';
+import { Column } from '#src/components/layout/column.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
@@ -18,6 +21,8 @@ export const NO_DRUG = { atcCode: '', dose: '', drugName: '', formularyId: null,
 /** Finds a drug in the formulary. `onChange` gets the fields to set. */
 export function DrugSearch({ form, onChange }) {
   const { format, t } = useWords();
+  const scroll = use(ScrollContext);
+  const searchRef = useRef(null);
   const { control } = form;
   const [typed, formularyId] = useWatch({ control, name: ['query', 'formularyId'] });
   const code = useFormField({ control, messages: { default: t('editor.medications.choose') }, name: 'atcCode' });
@@ -28,6 +33,9 @@ export function DrugSearch({ form, onChange }) {
   const rows = chosen
     ? [found.find(({ drug }) => drug === chosen) ?? { drug: chosen, name: chosen.names[format.locale] }]
     : found.slice(0, query.trim().length > 1 ? Infinity : SHOWN);
+
+  // The cautions above are read first. From the first letter they give way, or the keyboard would cover every match.
+  useEffect(() => (query && !chosen ? scroll.keepInView(searchRef) : undefined), [chosen, query, scroll]);
 
   function choose({ atcCode, id, units }, drugName) {
     // The unit is filled in only where there is no choice to make, and the route never is.
@@ -42,7 +50,7 @@ export function DrugSearch({ form, onChange }) {
   }
 
   return (
-    <>
+    <Column ref={searchRef} collapsable={false} gap={3}>
       <SearchField
         ref={code.ref}
         autoFocus={!chosen}
@@ -67,6 +75,6 @@ export function DrugSearch({ form, onChange }) {
         ) : null}
         <Button size="compact" title={t('editor.medications.byHand')} variant="text" onPress={enterByHand} />
       </ListGroup>
-    </>
+    </Column>
   );
 }

@@ -13,6 +13,7 @@ import { SeverityBadge } from '#src/components/severity-badge.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { size, space } from '#src/theme/metrics.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { useEditor, useFields, usePatient } from '../editor-context.js';
 import { BibField } from './bib-field.jsx';
@@ -44,6 +45,7 @@ function linesOf(
 export function PatientCard() {
   const { t } = useTranslation();
   const { form, showSheet } = useEditor();
+  const isLargeText = useLargeText();
   const patient = usePatient();
   const roster = useRoster();
   const [tier, startedAt, schwellnus] = useFields('tier', 'startedAt', 'schwellnus');
@@ -62,30 +64,34 @@ export function PatientCard() {
   const showsClass = tier > 1;
   const subtitle = dotted([detail, showsClass && schwellnus && t(`vocabulary.severity.${schwellnus}`)]);
 
+  const name = (
+    <Touchable
+      aria-label={t('common.labelled', { label: t('record.field.patient'), value: dotted([title, subtitle]) })}
+      style={styles.name}
+      onPress={() => showSheet('patient')}
+    >
+      <Column grow>
+        <Text numberOfLines={1} tone={lines ? 'text' : 'primary'} variant="heading">
+          {title}
+        </Text>
+        <Caption numberOfLines={1}>{subtitle}</Caption>
+      </Column>
+    </Touchable>
+  );
+
   return (
-    <Card padding={1}>
+    <Card gap={0} padding={1}>
       <Row gap={0.5}>
         <BibField bib={patient.bib} roster={roster} />
-        <Touchable
-          aria-label={t('common.labelled', { label: t('record.field.patient'), value: dotted([title, subtitle]) })}
-          style={styles.name}
-          onPress={() => showSheet('patient')}
-        >
-          <Column grow>
-            <Text numberOfLines={1} tone={lines ? 'text' : 'primary'} variant="heading">
-              {title}
-            </Text>
-
-            <Caption numberOfLines={1}>{subtitle}</Caption>
-          </Column>
-        </Touchable>
-        <PatientAction compact={showsClass} participant={patient.participant} />
+        {isLargeText ? <Column grow /> : name}
+        <PatientAction compact={showsClass} patient={patient} />
         {showsClass ? (
           <Touchable style={styles.severity} onPress={() => showSheet('classes')}>
             <SeverityBadge severity={schwellnus} />
           </Touchable>
         ) : null}
       </Row>
+      {isLargeText ? <Row>{name}</Row> : null}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { isHalfTyped } from '@staffetta/domain/records/typed-entry';
 import { Fragment, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
 import { Chip } from '#src/components/chip.jsx';
@@ -11,6 +11,8 @@ import { Field } from '#src/components/field.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
+import { leadingTo } from '#src/forms/leading-to.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { readUnnumbered } from '../entries/use-entry-form.js';
 import { optionsOf } from '../quick-choice.jsx';
@@ -18,7 +20,6 @@ import { MarksSheet } from './marks-sheet.jsx';
 import { RowError } from './row-error.jsx';
 
 const VALUE_LENGTH = 6;
-const LARGE_TEXT = 1.15;
 
 const ROWS_OF_THREE = [
   ['hr', 'sbp', 'dbp'],
@@ -30,14 +31,15 @@ const ROWS_OF_TWO = [['hr', 'spo2'], ['sbp', 'dbp'], ['tempC', 'rr'], ['gcs', 'g
 /** A reading's signs, each refused under its own row as it is typed. `error` is about the reading as a whole. */
 export function ReadingFields({ error, form }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useLargeText();
   const { control } = form;
   const values = useWatch({ control });
   const { submitCount } = useFormState({ control });
   const [keystroke, setKeystroke] = useState(null);
   const [marking, setMarking] = useState(false);
 
-  const rows = fontScale > LARGE_TEXT ? ROWS_OF_TWO : ROWS_OF_THREE;
+  const rows = isLargeText ? ROWS_OF_TWO : ROWS_OF_THREE;
+  const typable = rows.flat().filter((sign) => sign !== 'marks' && !values.marks?.[sign]);
   // More digits may yet mend the field being typed in, until it is left or the reading is submitted.
   const typingIn = keystroke?.submitCount === submitCount ? keystroke.sign : null;
   const mayMend = ({ code, path }) =>
@@ -64,6 +66,7 @@ export function ReadingFields({ error, form }) {
     const mark = values.marks?.[sign] && t(`vocabulary.mark.${values.marks[sign]}`);
     // On a narrow phone the unit would hide the last digit of a mistyped 1200.
     const isLong = values[sign]?.length > (VITALS[sign].decimal ? 4 : 3);
+    const next = typable[typable.indexOf(sign) + 1];
 
     return mark ? (
       <Field key={sign} label={label} style={{ flexGrow: 1 }}>
@@ -89,6 +92,7 @@ export function ReadingFields({ error, form }) {
         unit={isLong ? null : t(`vocabulary.vitalUnit.${sign}`)}
         onBlur={() => setKeystroke(null)}
         onChangeText={() => setKeystroke({ sign, submitCount })}
+        {...(next ? leadingTo(form, next) : { enterKeyHint: 'done' })}
       />
     );
   }

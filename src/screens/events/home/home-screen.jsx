@@ -4,6 +4,8 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
+import { Section } from '#src/components/section.jsx';
+import { TileGrid, TileList } from '#src/components/tile.jsx';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
@@ -26,7 +28,6 @@ import { DownloadCard } from './download-card.jsx';
 import { PostCard } from './post-card.jsx';
 import { RecordsTile } from './records-tile.jsx';
 import { ReviewsTile } from './reviews-tile.jsx';
-import { TileGrid } from './tile-grid.jsx';
 import { UnfinishedRecords } from './unfinished-records.jsx';
 
 export function HomeScreen({ navigation }) {
@@ -64,19 +65,23 @@ export function HomeScreen({ navigation }) {
       <RingRow />
       <ClockNotice />
       <TileGrid>
-        <ScanTile />
+        {isCoordinator ? <ReviewsTile /> : <ScanTile />}
         <RecordsTile now={now} />
         <MapTile />
-        <ChecklistTile />
-        <AlertsTile />
-        {isCoordinator ? <ReviewsTile /> : null}
-        {isCoordinator ? <CoverageTile /> : null}
-        {isCoordinator ? <SetupTile status={event.status} /> : null}
-        {isCoordinator ? <ReportTile /> : null}
-        <SyncTile />
+        {isCoordinator ? <CoverageTile /> : <ChecklistTile />}
       </TileGrid>
       <DownloadCard />
       <UnfinishedRecords />
+      <Section title={t('home.more')}>
+        <TileList>
+          {isCoordinator ? <SetupTile status={event.status} /> : null}
+          {isCoordinator ? <ReportTile /> : null}
+          {isCoordinator ? <ScanTile /> : null}
+          {isCoordinator ? <ChecklistTile /> : null}
+          <AlertsTile />
+          <SyncTile />
+        </TileList>
+      </Section>
     </Screen>
   );
 }

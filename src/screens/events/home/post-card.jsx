@@ -14,6 +14,7 @@ import { ROUTES } from '#src/navigation/routes.js';
 import { describeShift } from '#src/screens/shifts/describe-shift.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectOpenShift } from '#src/store/shift-selectors.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { EventStatusBadge } from '../event-status-badge.jsx';
 import { selectOwnPost } from './home-selectors.js';
@@ -28,6 +29,7 @@ function describePost({ station, vehicle }, t) {
 export function PostCard({ now, status }) {
   const words = useWords();
   const navigation = useNavigation();
+  const Layout = useLargeText() ? Column : Row;
   const post = useSelector(selectOwnPost, shallowEqual);
   const shift = useSelector((state) => selectOpenShift(state));
   const failure = useSelector((state) => selectLink(state).failure);
@@ -49,8 +51,8 @@ export function PostCard({ now, status }) {
           <Badge icon="clock-outline" label={t('shifts.off')} tone="neutral" />
         )}
       </Row>
-      <Row gap={3}>
-        <Column grow gap={0.5}>
+      <Layout gap={3}>
+        <Column gap={0.5} grow={Layout === Row}>
           <Text variant={post?.station || post?.vehicle ? 'title' : 'heading'}>{title}</Text>
           <Caption>{detail}</Caption>
         </Column>
@@ -62,7 +64,7 @@ export function PostCard({ now, status }) {
             onPress={() => navigation.navigate(ROUTES.clock)}
           />
         ) : null}
-      </Row>
+      </Layout>
     </Card>
   );
 }
