@@ -1,3 +1,5 @@
+// First, since it reaches only the schemas made after it. It halves the time that checking a record takes.
+import 'zod/compile';
 import { once } from 'node:events';
 
 import { openServices } from '#server/open-services.js';

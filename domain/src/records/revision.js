@@ -22,19 +22,18 @@ function placeAfter(payload, earlier) {
 
 /** The whole record that an item makes out of `base`, the revision it was edited from. */
 export function reviseRecord(item, { base, current = base, actorId, receivedAt }) {
-  const { stationId, lat, lon, accuracyM, closedAt, settles, ...fields } = item.payload;
-  const record = {
-    ...fields,
-    ...placeAfter(item.payload, base ?? current),
+  const { stationId, lat, lon, accuracyM, closedAt, settles, ...record } = item.payload;
+
+  Object.assign(record, placeAfter(item.payload, base ?? current), {
     authorId: current?.authorId ?? actorId,
     status: statusAfter(item, base),
     version: isClosed(base) ? base.version + 1 : 1,
     revision: item.id,
-    baseRevision: fields.baseRevision ?? null,
+    baseRevision: record.baseRevision ?? null,
     savedBy: actorId,
     savedAt: item.createdAt,
     receivedAt,
-  };
+  });
 
   if (isClosed(record)) record.closedAt = closedAt ?? base?.closedAt ?? item.createdAt;
   if (settles && item.op === 'settle') record.settles = settles;
@@ -46,5 +45,5 @@ export function reviseRecord(item, { base, current = base, actorId, receivedAt }
 export function followsFromItem(record, item) {
   const rebuilt = reviseRecord(item, { actorId: record.savedBy, receivedAt: record.receivedAt });
 
-  return Object.keys({ ...rebuilt, ...record }).every((field) => rebuilt[field] === record[field]);
+  return [...Object.keys(rebuilt), ...Object.keys(record)].every((field) => rebuilt[field] === record[field]);
 }

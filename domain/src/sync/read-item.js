@@ -17,20 +17,21 @@ export const eventIdOf = ({ entity, payload }) => (entity === 'event' ? payload?
 
 /** Why an item is not even digested. JSON.parse reads `1e999` as Infinity, which has no canonical form. */
 function flawOf(raw) {
-  let level = [raw];
   let room = LIMITS.itemValues;
 
-  for (let depth = 0; level.length > 0; depth += 1) {
-    const nested = level.filter((value) => value !== null && typeof value === 'object').map(Object.values);
+  function flawIn(value, depth) {
+    if (value === Infinity || value === -Infinity) return 'out_of_range';
+    if (value === null || typeof value !== 'object') return null;
+    if (depth === LIMITS.itemDepth) return 'too_deep';
 
-    if (level.includes(Infinity) || level.includes(-Infinity)) return 'out_of_range';
-    if (nested.length > 0 && depth === LIMITS.itemDepth) return 'too_deep';
-    if (nested.some(({ length }) => (room -= length) < 0)) return 'too_many';
+    const values = Object.values(value);
 
-    level = nested.flat();
+    if ((room -= values.length) < 0) return 'too_many';
+
+    return values.reduce((flaw, inner) => flaw ?? flawIn(inner, depth + 1), null);
   }
 
-  return JSON.stringify(raw).length > LIMITS.itemBytes ? 'too_long' : null;
+  return flawIn(raw, 0) ?? (JSON.stringify(raw).length > LIMITS.itemBytes ? 'too_long' : null);
 }
 
 /** A sender's own bookkeeping, such as a count of attempts, must not make a repeat look like another item. */
