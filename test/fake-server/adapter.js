@@ -1,12 +1,14 @@
 import axios, { AxiosError } from 'axios';
 import { gunzipSync } from 'node:zlib';
 
+import { readRequest } from '../support/read-request.js';
+
 function bodyOf({ data, headers }) {
   if (data == null) return undefined;
 
   const bytes = Buffer.from(data);
 
-  return JSON.parse(headers.get('Content-Encoding') === 'gzip' ? gunzipSync(bytes) : bytes);
+  return readRequest(headers.get('Content-Encoding') === 'gzip' ? gunzipSync(bytes) : bytes);
 }
 
 /** An axios adapter that hands each request to `router`, and notes it in `requests`. */

@@ -2,6 +2,8 @@ import { LEAST_LOAD_BYTES } from '@staffetta/domain/sync/request';
 import axios, { AxiosError } from 'axios';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
+import { readRequest } from './read-request.js';
+
 const overHttp = axios.getAdapter('http');
 
 const fail = (code, config) => Promise.reject(new AxiosError(code, code, config));
@@ -70,7 +72,7 @@ export function createFaultyLink(urlOf) {
     const { url: path, timeout } = config;
     const isSync = path === '/sync';
     let { data } = config;
-    const body = data && JSON.parse(isSync ? gunzipSync(data) : data);
+    const body = data && readRequest(isSync ? gunzipSync(data) : data);
 
     link.requests.push({ path, body, timeout });
     link.onRequest({ path, body });

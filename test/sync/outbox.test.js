@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
+import { gunzipSync } from 'node:zlib';
 
 import { selectLink } from '#src/store/link-slice.js';
 import { selectRefused, selectSyncState } from '#src/store/outbox-selectors.js';
 import { selectEvents } from '#src/store/view.js';
+import { packBatch } from '#src/sync/batch.js';
 
 import { decide, store } from '../support/bare-race.js';
 import { closeRecord, editorOn, idsOf, phonesAtARace, queueRecords } from './phones.js';
@@ -89,6 +91,19 @@ it('drains a backlog that is too large for one request in smaller batches, in or
   assert.equal(phone.pending(), 0);
   assert.ok(phone.link.requests.length > 3);
   assert.deepEqual(idsOf(await race.pulled('intervention')), ids);
+});
+
+it('takes a backlog sent as columns and the same items sent plainly as one delivery', async () => {
+  const phone = await phoneOf(race.giulia);
+  const ids = await queueRecords(phone, 40);
+  const items = phone.state().outbox.entries.map(({ item }) => item);
+
+  assert.deepEqual(Object.keys(JSON.parse(gunzipSync(packBatch(items, {}, Infinity).body))), ['columns']);
+  await store(race.giulia, ...items);
+  await phone.sync();
+  assert.deepEqual([phone.pending(), selectRefused(phone.state())], [0, []]);
+  assert.deepEqual(idsOf(phone.rows('intervention')), ids);
+  assert.equal((await revisionsOf(ids[0])).length, 1);
 });
 
 it('never puts more items in a request than the server takes', async () => {
