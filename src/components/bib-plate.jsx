@@ -1,16 +1,16 @@
 import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '#src/components/icon.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 
 const LONG_BIB = 6;
 
 export function BibPlate({ bib }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
 
   return (

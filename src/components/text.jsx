@@ -1,13 +1,23 @@
 import { Text as NativeText } from 'react-native';
 
+import { sharedStyle } from '#src/theme/shared-style.js';
 import { fonts, maxFontScale, typography } from '#src/theme/typography.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+const blockOf = sharedStyle((variant, textAlign, grow) => ({
+  ...typography[variant],
+  ...(grow && { flex: 1 }),
+  flexShrink: 1,
+  textAlign,
+}));
+const inkOf = sharedStyle((color) => ({ color }));
+const faceOf = sharedStyle((weight) => ({ fontFamily: fonts[weight] }));
 
 export function Text({ align, grow, style, tone = 'text', variant = 'body', ...props }) {
   return (
     <Span
       maxFontSizeMultiplier={maxFontScale.content}
-      style={[typography[variant], { flexShrink: 1, textAlign: align }, grow && { flex: 1 }, style]}
+      style={[blockOf(variant, align, grow), style]}
       tone={tone}
       {...props}
     />
@@ -21,9 +31,9 @@ export function Span({ struck, style, tone, weight, ...props }) {
   return (
     <NativeText
       style={[
-        tone && { color: colors[tone] },
+        tone && inkOf(colors[tone]),
         style,
-        weight && { fontFamily: fonts[weight] },
+        weight && faceOf(weight),
         struck && { textDecorationLine: 'line-through' },
       ]}
       {...props}

@@ -1,9 +1,3 @@
-import { createFormat } from '@staffetta/domain/words/format';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from './use-words.js';
 
-export function useFormat() {
-  const { language } = useTranslation().i18n;
-
-  return useMemo(() => createFormat(language), [language]);
-}
+export const useFormat = () => useWords().format;

@@ -1,10 +1,11 @@
 import { configureStore, createAction } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { FLUSH, persistReducer, persistStore } from 'redux-persist';
 
 import { accountSlice } from './account-slice.js';
 import { serverApi } from './api/server-api.js';
 import { checklistsSlice } from './checklists-slice.js';
 import { cursorsSlice } from './cursors-slice.js';
+import { lastSeenSlice } from './last-seen-slice.js';
 import { linkSlice } from './link-slice.js';
 import { liveSlice } from './live-slice.js';
 import { outboxSlice } from './outbox-slice.js';
@@ -18,6 +19,7 @@ const PERSISTED = {
   account: accountSlice.reducer,
   checklists: checklistsSlice.reducer,
   cursors: cursorsSlice.reducer,
+  lastSeen: lastSeenSlice.reducer,
   outbox: outboxSlice.reducer,
   pager: pagerSlice.reducer,
   rows: rowsReducer,
@@ -38,9 +40,16 @@ function persisted(key, reducer, storage) {
     timeout: 0,
   };
 
-  return persistReducer(config, (state, action) =>
+  const persisting = persistReducer(config, (state, action) =>
     rolledBack.match(action) ? action.payload[key] : reducer(state, action),
   );
+
+  // redux-persist answers a flush with a copy of the slice, and all that is derived from it would be worked out again.
+  return (state, action) => {
+    const next = persisting(state, action);
+
+    return action.type === FLUSH ? state : next;
+  };
 }
 
 /**

@@ -1,3 +1,4 @@
+import { remembered } from '@staffetta/domain/pages';
 import { shallowEqual } from 'react-redux';
 
 /** `code` is `storage_unreadable`, `storage_newer` or `storage_write_failed`. */
@@ -6,6 +7,17 @@ export class StorageFailure extends Error {
     super(code, { cause });
     this.code = code;
   }
+}
+
+const entryText = remembered(JSON.stringify);
+
+/** JSON. Each keystroke writes the whole outbox, so the text of an entry is made only once. */
+function serialise(value) {
+  if (!Array.isArray(value.entries)) return JSON.stringify(value);
+
+  const { entries, ...others } = value;
+
+  return `${JSON.stringify({ ...others, entries: [] }).slice(0, -']}'.length)}${entries.map(entryText)}]}`;
 }
 
 /**
@@ -23,7 +35,7 @@ export function openSliceStorage(disk, paged) {
   function write(key, value) {
     if (shallowEqual(onDisk.get(key), value)) return;
 
-    disk.set(key, JSON.stringify(value));
+    disk.set(key, serialise(value));
     onDisk.set(key, value);
   }
 

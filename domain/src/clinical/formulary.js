@@ -1,3 +1,4 @@
+import { remembered } from '../pages.js';
 import { fold } from '../search-text.js';
 import { FORMULARY } from './formulary-drugs.js';
 
@@ -25,13 +26,17 @@ function matchOf(text, query) {
   return query.length >= SHORTEST_INSIDE && text.includes(query) ? MATCH.inside : MATCH.none;
 }
 
+const foldedNamesOf = remembered(
+  ({ aliases, names }) => new Map([...aliases, ...Object.values(names)].map((text) => [text, fold(text)])),
+);
+
 function bestMatch(drug, name, query) {
   const code = query.replaceAll(' ', '').toUpperCase();
 
   if (code.length > 1 && drug.atcCode.startsWith(code)) return { match: MATCH.start, alias: null };
 
   return [name, ...drug.aliases, ...Object.values(drug.names)]
-    .map((text) => ({ match: matchOf(fold(text), query), alias: text === name ? null : text }))
+    .map((text) => ({ match: matchOf(foldedNamesOf(drug).get(text), query), alias: text === name ? null : text }))
     .reduce((best, next) => (next.match < best.match ? next : best));
 }
 

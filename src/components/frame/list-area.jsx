@@ -1,16 +1,28 @@
-import { FlatList } from 'react-native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { FlatList, View } from 'react-native';
 
 import { contentStyle } from '#src/components/frame/content-style.js';
 import { Column } from '#src/components/layout/column.jsx';
 import { space } from '#src/theme/metrics.js';
 
+// Not the `gap` style: a FlatList whose window ends between two cells takes it to be endless, and mounts every row.
+const spacerOf = weakMapMemoize(
+  (height) =>
+    function Spacer() {
+      return <View style={{ height }} />;
+    },
+);
+
 /** A `FlatList` in the page's margins, with `children` scrolling above its rows. */
 export function ListArea({ children, gap = 2.5, ...list }) {
   return (
     <FlatList
-      contentContainerStyle={[contentStyle, { gap: space(gap) }]}
+      contentContainerStyle={contentStyle}
+      ItemSeparatorComponent={spacerOf(space(gap))}
       keyboardShouldPersistTaps="handled"
+      ListFooterComponentStyle={{ marginTop: space(gap) }}
       ListHeaderComponent={children ? <Column gap={gap}>{children}</Column> : null}
+      ListHeaderComponentStyle={{ marginBottom: space(gap) }}
       {...list}
     />
   );

@@ -1,5 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { Column } from '#src/components/layout/column.jsx';
 
 export function Row({ align = 'center', style, wrap, ...props }) {
-  return <Column align={align} style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]} {...props} />;
+  return <Column align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });

@@ -1,13 +1,13 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { findByBib, searchRoster } from '@staffetta/domain/participants/roster-search';
-import { memo, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { BibPlate } from '#src/components/bib-plate.jsx';
-import { Divider } from '#src/components/divider.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Column } from '#src/components/layout/column.jsx';
+import { Divided } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
 import { Caption } from '#src/components/text.jsx';
@@ -18,11 +18,6 @@ import { useRoster } from './use-roster.js';
 
 const SHOWN = 10;
 const BIB_LIKE = /^\S*\d\S*$/;
-
-const Separator = () => <Divider inset />;
-
-// Each letter changes most of the rows, and rewording one is far quicker than replacing it.
-const byPosition = (_participant, index) => String(index);
 
 function Nobody({ query, roster }) {
   const { t } = useTranslation();
@@ -44,7 +39,7 @@ function Nobody({ query, roster }) {
   );
 }
 
-const Results = memo(function Results({ onPick, onUnlisted, query }) {
+function Results({ onPick, onUnlisted, query }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const roster = useRoster();
@@ -53,41 +48,37 @@ const Results = memo(function Results({ onPick, onUnlisted, query }) {
   const bib = query.trim();
   const isUnlisted = onUnlisted && BIB_LIKE.test(bib) && bib.length <= LIMITS.bib && !findByBib(roster, bib);
 
+  // Keyed by place: each letter changes most of the rows, and rewording one is far quicker than replacing it.
   return (
-    <FlatList
-      data={found.slice(0, SHOWN)}
-      ItemSeparatorComponent={Separator}
-      keyboardShouldPersistTaps="handled"
-      keyExtractor={byPosition}
-      ListEmptyComponent={isUnlisted ? null : <Nobody query={query} roster={roster} />}
-      ListFooterComponent={
-        <>
-          {isUnlisted ? (
-            <ListRow
-              icon="pencil-outline"
-              subtitle={t('rosterSearch.unlistedHint')}
-              title={t('rosterSearch.unlisted', { bib })}
-              onPress={() => onUnlisted(bib)}
-            />
-          ) : null}
-          {found.length > SHOWN ? (
-            <Column padding={4}>
-              <Caption align="center">{t('rosterSearch.more')}</Caption>
-            </Column>
-          ) : null}
-        </>
-      }
-      renderItem={({ item }) => (
-        <ListRow
-          leading={<BibPlate bib={item.bib} />}
-          subtitle={describeSexAndAge(item, clock.now(), t)}
-          title={item.name}
-          onPress={() => onPick(item)}
-        />
-      )}
-    />
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <Divided inset>
+        {found.slice(0, SHOWN).map((participant, place) => (
+          <ListRow
+            key={place}
+            leading={<BibPlate bib={participant.bib} />}
+            subtitle={describeSexAndAge(participant, clock.now(), t)}
+            title={participant.name}
+            onPress={() => onPick(participant)}
+          />
+        ))}
+        {isUnlisted ? (
+          <ListRow
+            icon="pencil-outline"
+            subtitle={t('rosterSearch.unlistedHint')}
+            title={t('rosterSearch.unlisted', { bib })}
+            onPress={() => onUnlisted(bib)}
+          />
+        ) : null}
+      </Divided>
+      {found.length === 0 && !isUnlisted ? <Nobody query={query} roster={roster} /> : null}
+      {found.length > SHOWN ? (
+        <Column padding={4}>
+          <Caption align="center">{t('rosterSearch.more')}</Caption>
+        </Column>
+      ) : null}
+    </ScrollView>
   );
-});
+}
 
 /**
  * Searches the open event's roster by bib or name, and scrolls by itself. `onPick` gets the participant. With
@@ -96,7 +87,6 @@ const Results = memo(function Results({ onPick, onUnlisted, query }) {
 export function RosterSearch({ autoFocus = true, initialQuery = '', onPick, onUnlisted }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState(initialQuery);
-  const settledQuery = useDeferredValue(query);
 
   return (
     <Column grow>
@@ -108,7 +98,7 @@ export function RosterSearch({ autoFocus = true, initialQuery = '', onPick, onUn
           onChangeText={setQuery}
         />
       </Column>
-      <Results query={settledQuery} onPick={onPick} onUnlisted={onUnlisted} />
+      <Results query={query} onPick={onPick} onUnlisted={onUnlisted} />
     </Column>
   );
 }

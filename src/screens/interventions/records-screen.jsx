@@ -7,23 +7,16 @@ import { EmptyState } from '#src/components/empty-state.jsx';
 import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/records/pull-state.jsx';
 import { RecordCard } from '#src/components/records/record-card.jsx';
 import { Screen } from '#src/components/screen.jsx';
+import { SearchField } from '#src/components/search-field.jsx';
+import { searchedRows } from '#src/components/searched-rows.jsx';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectOwnAssignment, selectRow } from '#src/store/view.js';
 
-import { ClassFilter, PatientFilter, StatusFilter } from './record-filters.jsx';
+import { ClassFilter, StatusFilter } from './record-filters.jsx';
 import { searchRecords, selectRecordIndex } from './record-search.js';
 
-// A search changes every card that is mounted. So few are, and they are keyed by place: it rewrites their text,
-// where keys by id would build each one anew.
-const CARDS = {
-  initialNumToRender: 5,
-  keyboardDismissMode: 'on-drag',
-  keyExtractor: (_record, place) => String(place),
-  maxToRenderPerBatch: 4,
-  renderItem: ({ item }) => <RecordCard record={item} />,
-  windowSize: 3,
-};
+const CARDS = { ...searchedRows(4, (record) => <RecordCard record={record} />), keyboardDismissMode: 'on-drag' };
 
 const selectOwnPost = (state) => selectRow(state, 'station', selectOwnAssignment(state)?.stationId)?.name;
 
@@ -36,7 +29,6 @@ export function RecordsScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('all');
   const [classes, setClasses] = useState([]);
-  const [clearings, setClearings] = useState(0);
   const { counts, records } = useMemo(
     () => searchRecords(index, { query, status, classes }),
     [classes, index, query, status],
@@ -49,7 +41,6 @@ export function RecordsScreen({ navigation }) {
     setQuery('');
     setStatus('all');
     setClasses([]);
-    setClearings(clearings + 1);
   }
 
   const emptyState = hasRecords ? (
@@ -80,7 +71,7 @@ export function RecordsScreen({ navigation }) {
     >
       {hasRecords ? (
         <>
-          <PatientFilter key={clearings} defaultValue={query} onChange={setQuery} />
+          <SearchField placeholder={t('interventions.list.search')} value={query} onChangeText={setQuery} />
           <StatusFilter counts={counts} total={index.length} value={status} onChange={setStatus} />
           <ClassFilter value={classes} onChange={setClasses} />
         </>

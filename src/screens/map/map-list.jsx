@@ -1,21 +1,24 @@
+import { remembered } from '@staffetta/domain/pages';
 import { fold } from '@staffetta/domain/search-text';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import { Card } from '#src/components/card.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { ListArea } from '#src/components/frame/list-area.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
+import { searchedRows } from '#src/components/searched-rows.jsx';
 import { SectionHeading } from '#src/components/section.jsx';
 import { Caption } from '#src/components/text.jsx';
 
 import { ThingRow } from './thing-row.jsx';
 
-// So that a search rewrites the rows that are mounted, where keys by id would build each one anew.
-const byPlace = (_entry, place) => String(place);
+const IN_VIEW = 9;
+
+const foldedName = remembered(({ name }) => fold(name));
 
 function entriesOf(sections, query) {
   const wanted = fold(query);
-  const matches = ({ name }) => name && fold(name).includes(wanted);
+  const matches = (thing) => thing.name && foldedName(thing).includes(wanted);
 
   return sections.flatMap(({ things, title }) => {
     const found = wanted ? things.filter(matches) : things;
@@ -37,8 +40,7 @@ const Entry = memo(function Entry({ entry, ...row }) {
 /** The map in words. `sections` are `{ title, things }`, and distances are from `origin`. */
 export function MapList({ filters, notice, onPick, origin, sections, words }) {
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
-  const entries = useMemo(() => entriesOf(sections, sought), [sections, sought]);
+  const entries = useMemo(() => entriesOf(sections, query), [sections, query]);
 
   const { t } = words;
 
@@ -47,10 +49,8 @@ export function MapList({ filters, notice, onPick, origin, sections, words }) {
       data={entries}
       gap={2}
       keyboardDismissMode="on-drag"
-      keyExtractor={byPlace}
       ListEmptyComponent={<EmptyState icon="magnify" message={t('map.noMatchHint')} title={t('common.noResults')} />}
-      renderItem={({ item }) => <Entry entry={item} origin={origin} words={words} onPick={onPick} />}
-      windowSize={2}
+      {...searchedRows(IN_VIEW, (entry) => <Entry entry={entry} origin={origin} words={words} onPick={onPick} />)}
     >
       {notice}
       <SearchField placeholder={t('map.search')} value={query} onChangeText={setQuery} />

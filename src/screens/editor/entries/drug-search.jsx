@@ -60,9 +60,9 @@ export function DrugSearch({ form, onChange }) {
         onChangeText={(text) => onChange({ ...(chosen && NO_DRUG), query: text })}
       />
       <ListGroup>
-        {rows.map(({ alias, drug, name }) => (
+        {rows.map(({ alias, drug, name }, place) => (
           <ListRow
-            key={drug.id}
+            key={place}
             selected={drug === chosen}
             subtitle={name.includes(alias) ? null : alias}
             title={name}
