@@ -10,6 +10,7 @@ import { encryptedStorage } from '#src/device/encrypted-storage.js';
 import { GoogleMap } from '#src/device/google-map.jsx';
 import { keychainSecrets } from '#src/device/keychain-secrets.js';
 import { networkLink } from '#src/device/network-link.js';
+import { phoneClock } from '#src/device/phone-clock.js';
 import { phoneDialler } from '#src/device/phone-dialler.js';
 import { phoneLocation } from '#src/device/phone-location.js';
 import { phoneNfc } from '#src/device/phone-nfc.js';
@@ -19,7 +20,6 @@ import { preferredLanguages } from '#src/device/preferred-languages.js';
 import { secureRandomBytes } from '#src/device/secure-random.js';
 import { parseServerUrl } from '#src/device/server-url.js';
 import { appLifecycle } from '#src/services/app-lifecycle.js';
-import { systemClock } from '#src/services/system-clock.js';
 
 import app from './app.json';
 
@@ -30,7 +30,7 @@ const App = createApp({
   serverUrl: parseServerUrl(Config.SERVER_URL, { allowHttp: __DEV__ }),
   transport: axios.getAdapter('xhr'),
   openSocket: (url) => new WebSocket(url),
-  clock: systemClock,
+  clock: phoneClock,
   randomBytes: secureRandomBytes,
   secrets: keychainSecrets,
   storage: encryptedStorage,

@@ -13,18 +13,27 @@ function createSignal() {
   };
 }
 
-/** Stands still until it is moved. `advance` runs the timers that fall due; `set` is the user changing the date. */
+/**
+ * Stands still until it is moved. `advance` runs the timers that fall due, `sleep` passes time that no timer counts,
+ * and `set` is the user changing the date.
+ */
 export function createManualClock(start = Date.now()) {
   const timers = new Set();
   let elapsed = 0;
+  let slept = 0;
   let offset = new Date(start).getTime();
 
   const nextDue = (until) => [...timers].filter(({ due }) => due <= until).sort((a, b) => a.due - b.due)[0];
 
   return {
     now: () => offset + elapsed,
-    steady: () => elapsed,
+    steady: () => elapsed + slept,
     set: (time) => (offset = new Date(time).getTime() - elapsed),
+
+    sleep(ms) {
+      slept += ms;
+      offset += ms;
+    },
 
     after(ms, task) {
       const timer = { due: elapsed + ms, task };

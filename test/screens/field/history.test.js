@@ -24,13 +24,17 @@ async function justify() {
   await press('Open history');
 }
 
-async function breakGlass(bib = 1284, options) {
-  const home = await openHome('giulia', options);
-
-  await scan(home.phone, bib);
+async function askFor(phone, bib) {
+  await scan(phone, bib);
   await press(/^Medical history/);
   await choose('Other');
   await justify();
+}
+
+async function breakGlass(bib = 1284, options) {
+  const home = await openHome('giulia', options);
+
+  await askFor(home.phone, bib);
 
   return { ...home, clock: home.race.server.clock };
 }
@@ -76,22 +80,40 @@ test('a history reopens offline, counts down, and is gone at 15 minutes', async 
   expectNoText(SECRETS);
 });
 
-test.each([
-  ['the app slept through its 15 minutes', 15 * MINUTE_MS],
-  ['the clock was set back', -5 * MINUTE_MS],
-])('a history is veiled in the background, and gone if %s', async (_, jumpMs) => {
-  const { clock, phone } = await breakGlass();
+test.each([0, 5, 15, 60])(
+  'offline, a history lasts 15 minutes of sleep and no more, with the clock set back by %i minutes',
+  async (minutes) => {
+    const { clock, phone } = await breakGlass();
 
-  await leaveApp(phone);
+    await phone.setAirplaneMode(true);
+    await leaveApp(phone);
+    expectNoText(SECRETS);
+    clock.set(clock.now() - minutes * MINUTE_MS);
+    clock.sleep(14 * MINUTE_MS);
+    await returnToApp(phone);
+    await expectText('1:00');
+    await expectText('Lattice');
+
+    await leaveApp(phone);
+    clock.sleep(MINUTE_MS);
+    await returnToApp(phone);
+    await expectText(/The access has expired/);
+    expectNoText(SECRETS);
+  },
+);
+
+test('a history that arrives after the app was left shows only on the return', async () => {
+  const race = await stageFakeRace();
+  const link = interceptable(race.server);
+  const { phone } = await openHome('giulia', { race, services: { transport: link.transport } });
+
+  link.answer = ({ url }) => url === '/access-logs' && phone.services.lifecycle.emit(false);
+  await askFor(phone, 1284);
+  await phone.advance(1000);
   expectNoText(SECRETS);
+
   await returnToApp(phone);
   await expectText('Lattice');
-
-  await leaveApp(phone);
-  clock.set(clock.now() + jumpMs);
-  await returnToApp(phone);
-  await expectText(/The access has expired/);
-  expectNoText(SECRETS);
 });
 
 test('a history does not outlive a sign-out, even for the same user', async () => {
@@ -117,10 +139,7 @@ test('an empty history reads "nothing declared", and one never supplied "not col
   await expectText('Needs a justification');
 
   await press('Back');
-  await scan(phone, 58);
-  await press(/^Medical history/);
-  await choose('Other');
-  await justify();
+  await askFor(phone, 58);
   await expectText('No history was collected');
 });
 

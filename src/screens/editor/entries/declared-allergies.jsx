@@ -16,7 +16,7 @@ export function DeclaredAllergies({ participant }) {
 
   const open = () => navigation.navigate(ROUTES.history, { participant, reasonCategory: 'allergy_check' });
 
-  if (!opened || opened.isVeiled) {
+  if (!opened) {
     const lock = <Icon name="shield-lock-outline" tone="secondary" />;
 
     return <ListRow dense leading={lock} title={t('history.check')} onPress={open} />;

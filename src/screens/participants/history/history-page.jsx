@@ -89,7 +89,7 @@ export function HistoryPage({ onClose, onDone, opened, participant }) {
       <Countdown leftMs={opened.leftMs} />
       {opened.history ? (
         <>
-          {(opened.isVeiled ? [] : Object.keys(LISTS)).map((list) => (
+          {Object.keys(LISTS).map((list) => (
             <ListCard key={list} list={list} opened={opened} />
           ))}
           <Caption>{t('history.source')}</Caption>

@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { TapShield } from '#src/components/frame/tap-shield.jsx';
+import { Screen } from '#src/components/screen.jsx';
+import { useSharedState } from '#src/hooks/shared-state.js';
 import { useWorkspace } from '#src/session/session-context.js';
 
 import { AccessPage } from './access-page.jsx';
@@ -9,12 +12,15 @@ import { useOpenHistory } from './use-open-history.js';
 
 export function HistoryScreen({ navigation, route }) {
   const { participant, reasonCategory } = route.params;
+  const { t } = useTranslation();
   const { histories } = useWorkspace();
   const opened = useOpenHistory(participant.id);
+  const isOpen = participant.id in useSharedState(histories.state);
   const [wasOpen, setWasOpen] = useState(false);
 
-  if (opened && !wasOpen) setWasOpen(true);
-  if (!opened) return <AccessPage hasExpired={wasOpen} participant={participant} reasonCategory={reasonCategory} />;
+  if (isOpen && !wasOpen) setWasOpen(true);
+  if (!isOpen) return <AccessPage hasExpired={wasOpen} participant={participant} reasonCategory={reasonCategory} />;
+  if (!opened) return <Screen title={t('history.title')} />;
 
   function close() {
     histories.close(participant.id);
