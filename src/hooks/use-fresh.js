@@ -7,9 +7,11 @@ import { useServices } from '#src/services/services-context.js';
 export function useFresh(query) {
   const navigation = useNavigation();
   const { lifecycle, network } = useServices();
-  const { refetch } = query;
+  const { isUninitialized, refetch } = query;
 
   useEffect(() => {
+    if (isUninitialized) return;
+
     const renew = (isBack) => isBack && navigation.isFocused() && refetch();
     const subscriptions = [
       navigation.addListener('focus', renew),
@@ -18,7 +20,7 @@ export function useFresh(query) {
     ];
 
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [lifecycle, navigation, network, refetch]);
+  }, [isUninitialized, lifecycle, navigation, network, refetch]);
 
   return query;
 }

@@ -1,5 +1,5 @@
 import { HISTORY_ACCESS_MS, historyAccessSchema } from '@staffetta/domain/accounts/history-access';
-import { isCareOf, latestFirst, visitOf } from '@staffetta/domain/participants/earlier-care';
+import { visitsOf } from '@staffetta/domain/participants/earlier-care';
 import { normaliseTagUid } from '@staffetta/domain/participants/tag-uid';
 import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { presentRow } from '@staffetta/domain/sync/feed';
@@ -22,14 +22,12 @@ export function participantRoutes(app, { tables, logs, now }) {
 
   app.get('/participants/:id/care', ({ params, user }, response) => {
     const participant = requireRow(tables, 'participant', params.id);
-    const records = tables.where('intervention', participant.eventId, 'eventId', participant.eventId);
+    const rowsOf = (entity) => tables.where(entity, participant.eventId, 'eventId', participant.eventId);
+    const reviews = rowsOf('review').filter(({ entity, status }) => entity === 'intervention' && status === 'open');
 
     requireAssignment(tables, user, participant.eventId);
     logs.audit({ actorId: user.id, action: 'participant.readCare', entityId: participant.id });
-    response.json({
-      at: now(),
-      visits: latestFirst(records.filter((record) => isCareOf(record, participant)).map(visitOf)),
-    });
+    response.json({ at: now(), visits: visitsOf(participant, { records: rowsOf('intervention'), reviews }) });
   });
 
   app.post('/access-logs', ({ body, user }, response) => {

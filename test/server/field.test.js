@@ -6,6 +6,7 @@ import { gave } from '../../dev/demo/case-notation.js';
 import { createFakePushGateway } from '../../dev/fake-push-gateway.js';
 import { minutesAgo, resumption, suspension } from '../support/alert-items.js';
 import { foundInDump } from '../support/database-dump.js';
+import { closeAnother, revise, unassign } from '../support/race-disputes.js';
 import { addChecklist, pulledBy, runItem, shiftItem } from '../support/race-duty.js';
 import { stageSmallRace } from '../support/small-race.js';
 import { startTestServer } from '../support/test-server.js';
@@ -129,5 +130,29 @@ it('gives another post the outline of earlier care, drafts and typed bibs includ
     visits.map(({ status, medications }) => `${status} ${medications.map(({ atcCode }) => atcCode)}`),
     ['draft ', 'closed M01AE01'],
   );
-  assert.equal(Object.keys(visits[1]).join(' '), 'id startedAt stationId status complaint schwellnus medications');
+  assert.equal(
+    Object.keys(visits[1]).join(' '),
+    'id startedAt receivedAt stationId status complaint schwellnus medications',
+  );
+});
+
+it('counts a drug that waits for a coordinator, in a conflict or in a held record, once', async () => {
+  const treated = { tier: 3, vitals: [{ at: 0, hr: 90 }], medications: [gave(0, 'paracetamol', 1, 'g', 'oral')] };
+  const draft = await race.addRecord({ by: 'luca', bib: '902', ago: 90, lasted: null, ...treated });
+  const [paracetamol] = draft.medications;
+  const another = (atcCode, drugName) => ({ ...paracetamol, id: 9, formularyId: null, atcCode, drugName });
+  const closing = { closedAt: draft.startedAt, outcome: 'withdrawn' };
+
+  await revise(race.elena, 'close', draft, closing);
+  await revise(race.luca, 'save', draft, { medications: [paracetamol, another('M01AE01', 'Brufen')] });
+  await unassign(race, race.luca);
+  await closeAnother(race.luca, draft, { ...closing, medications: [another('M01AB15', 'Toradol')] });
+  await closeAnother(race.luca, draft, { ...closing, medications: 'malformed' });
+
+  const { visits } = await race.giulia.api.get(`/participants/${draft.participantId}/care`);
+
+  assert.deepEqual(
+    visits.map(({ status, medications }) => `${status} ${medications.map(({ atcCode }) => atcCode)}`),
+    ['closed N02BE01,M01AE01', 'closed M01AB15'],
+  );
 });

@@ -26,7 +26,7 @@ export const PATHOLOGIES = keys(`eac eamc dehydration gi_distress heat_exhaustio
 
 export const TREATMENTS = keys(`rest blister_care dressing oral_fluids legs_raised ice taping stretching rewarming
   cooling immersion closure pressure tourniquet splint spinal iv_access oxygen ecg recovery_position airway cpr
-  defibrillation other`);
+  defibrillation drug other`);
 
 export const ROUTES = keys(
   'oral iv im sc io intranasal sublingual buccal rectal inhaled nebulised topical infiltration',

@@ -1,5 +1,7 @@
 import { FORMULARY } from '../clinical/formulary.js';
-import { describeEntry } from '../records/describe.js';
+import { indexBy } from '../pages.js';
+import { describeEntry, dotted } from '../records/describe.js';
+import { isUncodedDrug } from '../records/drugs-given.js';
 import { reviseRecord } from '../records/revision.js';
 import { isHidden } from '../sync/feed.js';
 import { plainBib } from './plain-bib.js';
@@ -12,6 +14,18 @@ export function isCareOf(record, { bib, id }) {
   return Boolean(record.bib && bib) && plainBib(record.bib) === plainBib(bib);
 }
 
+const byParticipant = indexBy(({ participantId }) => participantId);
+const byBib = indexBy(({ bib }) => bib && plainBib(bib));
+
+export const prepareCare = (page) => [byParticipant, byBib].map(({ prepare }) => prepare(page));
+
+/** A patient's records among `pages` of them. */
+export function careIn(pages, { bib, id }) {
+  const found = [...(id ? byParticipant.find(pages, id) : []), ...(bib ? byBib.find(pages, plainBib(bib)) : [])];
+
+  return [...new Set(found)].filter((record) => isCareOf(record, { bib, id }));
+}
+
 const doseOf = ({ at, atcCode, formularyId, drugName, dose, unit, route }) => ({
   at,
   atcCode,
@@ -22,7 +36,8 @@ const doseOf = ({ at, atcCode, formularyId, drugName, dose, unit, route }) => ({
   route,
 });
 
-const uncodedDoseOf = ({ at, description, kind }) => (kind === 'drug' ? { at, drugName: description } : []);
+const uncodedDoseOf = (treatment) =>
+  isUncodedDrug(treatment) ? { at: treatment.at, drugName: treatment.description } : [];
 
 /** All that staff at other posts may know of a record. A drug that was recorded as a treatment has no `atcCode`. */
 export const visitOf = (record) => ({
@@ -87,7 +102,9 @@ export const dosesOf = (visits) =>
     .sort((a, b) => b.at.localeCompare(a.at));
 
 export const describeGiven = (dose, words) =>
-  dose.atcCode ? describeEntry('medications', dose, words) : dose.drugName;
+  dose.atcCode
+    ? describeEntry('medications', dose, words)
+    : dotted([dose.drugName, words.t('vocabulary.treatment.drug')]);
 
 // The ATC groups of systemic and topical NSAIDs and of analgesic salicylates, then opioids combined with an NSAID.
 const NSAID_CODES = [

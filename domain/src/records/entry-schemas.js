@@ -47,7 +47,7 @@ export const ENTRY_SCHEMAS = {
   }),
 
   treatments: entry({ at: instant, kind: z.enum(TREATMENTS).nullish(), description }).refine(
-    (treatment) => treatment.description || (treatment.kind && treatment.kind !== 'other'),
+    (treatment) => treatment.description || (treatment.kind && !['drug', 'other'].includes(treatment.kind)),
     { message: 'required', path: ['description'] },
   ),
 

@@ -1,5 +1,5 @@
 import { FIELD_ROLES } from '@staffetta/domain/accounts/roles';
-import { isCareOf, latestFirst, visitOf } from '@staffetta/domain/participants/earlier-care';
+import { visitsOf } from '@staffetta/domain/participants/earlier-care';
 import { Router } from 'express';
 
 import { auditAlone } from '#server/audit/trail.js';
@@ -9,7 +9,7 @@ import { ApiError } from '#server/http/api-error.js';
 import { parseId } from '#server/http/parse.js';
 import { loadRows } from '#server/sync/row-queries.js';
 
-import { findPossibleCare } from './queries.js';
+import { findOpenRecordReviews, findPossibleCare } from './queries.js';
 
 export function careRoutes(context) {
   const { pool, keyring, clock } = context;
@@ -23,8 +23,10 @@ export function careRoutes(context) {
     response.locals.subject = { entity: 'participant', entityId: participant.id };
     await requireEventStaff(pool, user, participant.eventId);
 
+    // Reviews first: one that is settled meanwhile is then among the records.
+    const reviews = await loadRows(store, 'review', await findOpenRecordReviews(pool, participant.eventId));
     const records = await loadRows(store, 'intervention', await findPossibleCare(pool, participant));
-    const visits = latestFirst(records.filter((record) => isCareOf(record, participant)).map(visitOf));
+    const visits = visitsOf(participant, { records, reviews });
 
     await auditAlone(context, { actorId: user.id, action: 'participant.readCare', entityId: participant.id });
     response.json({ at: new Date(clock.now()).toISOString(), visits });

@@ -7,3 +7,14 @@ export async function findPossibleCare(db, { id, eventId }) {
 
   return rows.map((row) => row.id);
 }
+
+/** The open reviews that hold a version of a record. Whose record it is, is sealed. */
+export async function findOpenRecordReviews(db, eventId) {
+  const { rows } = await db.query(
+    `SELECT id FROM reviews
+     WHERE event_id = $1 AND status = 'open' AND entity = 'intervention' AND kind IN ('conflict', 'refused')`,
+    [eventId],
+  );
+
+  return rows.map((row) => row.id);
+}

@@ -40,10 +40,7 @@ export function ParticipantScreen({ navigation }) {
       <HistoryRow participant={participant} />
       {isNamed ? (
         <Section title={t('care.title')}>
-          <EarlierCare
-            participant={participant}
-            onOpen={(recordId) => navigation.navigate(ROUTES.record, { recordId })}
-          />
+          <EarlierCare patient={participant} onOpen={(recordId) => navigation.navigate(ROUTES.record, { recordId })} />
         </Section>
       ) : null}
     </Screen>

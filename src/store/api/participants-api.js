@@ -7,6 +7,10 @@ export const { useEarlierCareQuery, useLazyParticipantByTagQuery } = serverApi.i
       transformResponse: ({ participant }) => participant,
     }),
 
-    earlierCare: build.query({ query: (participantId) => ({ url: `/participants/${participantId}/care` }) }),
+    earlierCare: build.query({
+      query: (participantId) => ({ url: `/participants/${participantId}/care` }),
+      // In seconds. The signal that there was at the scan may be gone by the time a drug is given.
+      keepUnusedDataFor: 3600,
+    }),
   }),
 });

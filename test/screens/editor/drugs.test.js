@@ -83,7 +83,9 @@ test('a drug whose code is unknown is recorded as a timed treatment', async () =
   await press('Add');
   await leaveBy('Save draft');
 
-  expect(await phone.sent()).toMatchObject([{ medications: [], treatments: [{ at, description: 'Arnica 2 PO' }] }]);
+  expect(await phone.sent()).toMatchObject([
+    { medications: [], treatments: [{ at, description: 'Arnica 2 PO', kind: 'drug' }] },
+  ]);
 });
 
 test('the drug screen says that allergies are not recorded until the patient has told them', async () => {

@@ -144,6 +144,7 @@ export const vocabulary = {
     airway: 'Airway/ventilation',
     cpr: 'CPR',
     defibrillation: 'Defibrillation',
+    drug: 'Drug without a code',
     other: 'Other',
   },
   route: {

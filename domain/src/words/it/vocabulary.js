@@ -144,6 +144,7 @@ export const vocabulary = {
     airway: 'Vie aeree/ventilazione',
     cpr: 'RCP',
     defibrillation: 'Defibrillazione',
+    drug: 'Farmaco senza codice',
     other: 'Altro',
   },
   route: {

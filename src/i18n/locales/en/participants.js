@@ -44,6 +44,7 @@ export const care = {
     server: 'Other posts may not have sent their records yet.',
     stale: 'As of {{time}}. Records from other posts may be missing.',
     phone: 'Only the records on this phone: those of other posts may be missing.',
+    unlinked: 'Not linked to a participant, so other posts cannot be checked.',
   },
 
   given: {
@@ -51,9 +52,10 @@ export const care = {
     none: 'No earlier drug on record',
     unknown: 'Earlier drugs: not checked',
     partial: 'Already given (partial list)',
-    unidentified: 'This record only: the patient is not linked to a participant.',
     more: '+{{more}}',
     nsaid: 'Has already had an NSAID',
+    maybeNsaid: 'Check that this was not an NSAID',
+    askNsaid: 'Ask if they have had an NSAID',
     same: 'Has already had this drug',
   },
 };

@@ -44,6 +44,7 @@ export const care = {
     server: 'Altre postazioni potrebbero non aver ancora inviato le loro schede.',
     stale: 'Dati delle {{time}}. Potrebbero mancare schede di altre postazioni.',
     phone: 'Solo le schede su questo telefono: quelle di altre postazioni possono mancare.',
+    unlinked: 'Paziente non collegato a un iscritto: altre postazioni non consultate.',
   },
 
   given: {
@@ -51,9 +52,10 @@ export const care = {
     none: 'Non risultano farmaci già dati',
     unknown: 'Farmaci già dati: da verificare',
     partial: 'Già dato (elenco parziale)',
-    unidentified: 'Solo questa scheda: il paziente non è collegato a un iscritto.',
     more: '+{{more}}',
     nsaid: 'Ha già ricevuto un FANS',
+    maybeNsaid: 'Verifica che non fosse un FANS',
+    askNsaid: 'Chiedi se ha già assunto FANS',
     same: 'Ha già ricevuto questo farmaco',
   },
 };

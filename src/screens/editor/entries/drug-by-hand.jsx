@@ -22,7 +22,7 @@ export function DrugByHand({ form, onChange }) {
     const parts = [drugName, dose, unit && t(`vocabulary.unit.${unit}`), route && t(`vocabulary.routeShort.${route}`)];
     const description = parts.filter(Boolean).join(' ');
 
-    startEntry('treatments', { at, description }, Boolean(description));
+    startEntry('treatments', { at, description, kind: 'drug' }, Boolean(description));
   }
 
   const search = () => onChange({ ...NO_DRUG, byHand: false, query: form.getValues('drugName') });

@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { dosesRepeatedBy, isNsaid } from '@staffetta/domain/participants/earlier-care';
+import { dosesRepeatedBy, isNsaid, possibleNsaids } from '@staffetta/domain/participants/earlier-care';
 import { dotted } from '@staffetta/domain/records/describe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,10 @@ function DoseList({ doses, tone }) {
 }
 
 function Digest({ caveat, doses, tone }) {
-  const [first, second] = doses;
+  const [first, ...earlier] = doses;
+  // The latest NSAID is never among those folded away.
+  const nsaid = doses.find(({ atcCode }) => isNsaid(atcCode));
+  const second = earlier.includes(nsaid) ? nsaid : earlier[0];
   const inBrief = ({ ago, what }) => dotted([ago, what]);
 
   if (!first) return <Caption numberOfLines={LINES}>{caveat}</Caption>;
@@ -47,24 +50,20 @@ export function GivenSummary({ given }) {
   const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
 
-  const { doses, isIdentified, reach } = given;
+  const { caveat, doses, reach } = given;
   const hasDoses = doses.length > 0;
-
-  if (!hasDoses && !isIdentified) return null;
-
   const Surface = hasDoses ? Touchable : View;
-  const isPartial = reach === 'phone' || reach === 'stale';
+  const isCutOff = reach === 'phone' || reach === 'stale';
   const tone = hasDoses ? 'warning' : 'secondary';
   const none = reach === 'server' ? 'care.given.none' : 'care.given.unknown';
-  const some = isPartial ? 'care.given.partial' : 'care.given.title';
-  const caveat = isIdentified ? given.caveat : t('care.given.unidentified');
+  const some = reach === 'server' ? 'care.given.title' : 'care.given.partial';
 
   return (
     <Surface
       style={[styles.summary, hasDoses && styles.given]}
       {...(hasDoses && { 'aria-expanded': isOpen, onPress: () => setIsOpen(!isOpen) })}
     >
-      <Icon name={isPartial ? 'cloud-off-outline' : 'history'} tone={tone} />
+      <Icon name={isCutOff ? 'cloud-off-outline' : 'history'} tone={tone} />
       <Column grow gap={isOpen ? 1.5 : 0} justify="center" style={{ minHeight: TEXT_HEIGHT * fontScale }}>
         <Text numberOfLines={1} tone={hasDoses ? tone : 'text'} variant="heading">
           {t(hasDoses ? some : none)}
@@ -92,24 +91,36 @@ export function GivenSummary({ given }) {
   );
 }
 
-/** What to weigh before giving the chosen drug. It informs, and never stops the entry. */
-export function DrugCautions({ atcCode, doses, formularyId }) {
+function NsaidCaution({ doses }) {
   const { t } = useTranslation();
 
-  const isCautioned = isNsaid(atcCode);
-  const repeated = dosesRepeatedBy({ atcCode, formularyId }, doses);
-  const tone = isCautioned ? 'danger' : 'warning';
-
-  if (repeated.length === 0) {
-    return isCautioned ? <Notice message={t('editor.medications.nsaid')} tone="warning" /> : null;
-  }
+  const suspects = possibleNsaids(doses);
+  const isKnown = suspects.some(({ atcCode }) => atcCode);
+  const tone = isKnown ? 'danger' : 'warning';
+  // With nothing on record it still asks: posts can be out of touch, and runners carry their own.
+  const doubt = suspects.length > 0 ? 'care.given.maybeNsaid' : 'care.given.askNsaid';
 
   return (
-    <Notice title={t(isCautioned ? 'care.given.nsaid' : 'care.given.same')} tone={tone}>
-      <DoseList doses={repeated} tone={tone} />
-      {isCautioned ? <Text variant="caption">{t('editor.medications.nsaid')}</Text> : null}
+    <Notice title={t(isKnown ? 'care.given.nsaid' : doubt)} tone={tone}>
+      <DoseList doses={suspects} tone={tone} />
+      <Text variant="caption">{t('editor.medications.nsaid')}</Text>
     </Notice>
   );
+}
+
+/** What to weigh before giving the chosen drug. It informs, and never stops the entry. */
+export function DrugCautions({ doses, ...drug }) {
+  const { t } = useTranslation();
+
+  if (isNsaid(drug.atcCode)) return <NsaidCaution doses={doses} />;
+
+  const repeated = dosesRepeatedBy(drug, doses);
+
+  return repeated.length > 0 ? (
+    <Notice title={t('care.given.same')} tone="warning">
+      <DoseList doses={repeated} tone="warning" />
+    </Notice>
+  ) : null;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,5 +1,4 @@
-import { dosesOf, visitOf } from '@staffetta/domain/participants/earlier-care';
-import { describeEntry } from '@staffetta/domain/records/describe';
+import { describeGiven, dosesOf, visitOf } from '@staffetta/domain/participants/earlier-care';
 import { useSelector } from 'react-redux';
 
 import { useNow } from '#src/hooks/use-now.js';
@@ -17,18 +16,19 @@ export function useGivenDoses(entryId) {
   const words = useWords();
   const now = useNow();
   const { record } = useEditor();
-  const { participant } = usePatient();
-  const [medications] = useFields('medications');
+  const { bib, participantId } = usePatient();
+  const [medications, treatments] = useFields('medications', 'treatments');
   const stations = useSelector((state) => selectTable(state, 'station'));
-  const care = useEarlierCare(participant, { exceptId: record.id });
+  const care = useEarlierCare({ bib, id: participantId }, { exceptId: record.id });
 
-  const here = visitOf({ ...record.place, id: record.id, medications: medications.filter(({ id }) => id !== entryId) });
+  const others = medications.filter(({ id }) => id !== entryId);
+  const here = visitOf({ ...record.place, id: record.id, medications: others, treatments });
   const doses = dosesOf([here, ...care.visits]).map((dose) => ({
     ...dose,
     ago: words.format.ago(dose.at, now),
-    what: describeEntry('medications', dose, words),
+    what: describeGiven(dose, words),
     where: stations.get(dose.stationId)?.name,
   }));
 
-  return { ...care, doses, isIdentified: Boolean(participant) };
+  return { ...care, doses };
 }

@@ -17,7 +17,7 @@ export function CareSheet({ onClose }) {
       title={words.t('care.title')}
       onClose={onClose}
     >
-      <EarlierCare exceptId={record.id} participant={patient.participant} />
+      <EarlierCare exceptId={record.id} patient={{ bib: patient.bib, id: patient.participantId }} />
     </Sheet>
   );
 }

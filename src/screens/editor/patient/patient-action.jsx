@@ -26,15 +26,15 @@ function useIsSettled(participantId) {
 }
 
 /** The end of the patient's card: that they were seen before, or else the scan button. `compact` is for a full card. */
-export function PatientAction({ compact, participant }) {
+export function PatientAction({ compact, patient: { bib, participantId } }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { record, showSheet } = useEditor();
-  const isSettled = useIsSettled(participant?.id);
-  const { visits } = useEarlierCare(participant, { exceptId: record.id, wait: !isSettled });
+  const isSettled = useIsSettled(participantId);
+  const { visits } = useEarlierCare({ bib, id: participantId }, { exceptId: record.id, wait: !isSettled });
 
   if (visits.length === 0) {
-    return compact && participant ? null : (
+    return compact && participantId ? null : (
       <IconButton icon="cellphone-nfc" label={t('scan.title')} tone="primary" onPress={() => showSheet('scan')} />
     );
   }

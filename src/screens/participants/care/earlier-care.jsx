@@ -10,10 +10,10 @@ import { useEarlierCare } from './use-earlier-care.js';
 import { VisitCard } from './visit-card.jsx';
 
 /** With `onOpen`, the records that this phone holds can be pressed. */
-export function EarlierCare({ exceptId, onOpen, participant }) {
+export function EarlierCare({ exceptId, onOpen, patient }) {
   const { t } = useTranslation();
   const now = useNow();
-  const { caveat, reach, visits } = useEarlierCare(participant, { exceptId });
+  const { caveat, reach, visits } = useEarlierCare(patient, { exceptId });
 
   const isPartial = reach === 'phone' || reach === 'stale';
 

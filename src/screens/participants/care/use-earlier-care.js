@@ -1,5 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { isCareOf, withHeldRecords } from '@staffetta/domain/participants/earlier-care';
+import { careIn, isCareOf, withHeldRecords } from '@staffetta/domain/participants/earlier-care';
 import { useEffect, useEffectEvent } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -11,16 +10,10 @@ import { useEarlierCareQuery } from '#src/store/api/participants-api.js';
 import { confirmedTable } from '#src/store/tables.js';
 import { selectRow } from '#src/store/view.js';
 
-// Only the outbox changes with a keystroke, so the confirmed records are searched once.
-const confirmedIds = weakMapMemoize((table, id, bib) =>
-  table.list().flatMap((record) => (isCareOf(record, { bib, id }) ? record.id : [])),
-);
-
 function selectHeldRecords(state, patient) {
-  if (!patient.id && !patient.bib) return [];
-
+  const confirmed = confirmedTable(state.rows, selectEventId(state), 'intervention');
   const ids = new Set([
-    ...confirmedIds(confirmedTable(state.rows, selectEventId(state), 'intervention'), patient.id, patient.bib),
+    ...careIn(confirmed.pages(), patient).map(({ id }) => id),
     ...state.outbox.entries.flatMap(({ item }) => (item.entity === 'intervention' ? item.payload.id : [])),
   ]);
 

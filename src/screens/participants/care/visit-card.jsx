@@ -1,5 +1,5 @@
-import { isNsaid } from '@staffetta/domain/participants/earlier-care';
-import { describeEntry, dotted } from '@staffetta/domain/records/describe';
+import { describeGiven, isNsaid } from '@staffetta/domain/participants/earlier-care';
+import { dotted } from '@staffetta/domain/records/describe';
 import { inTimeOrder } from '@staffetta/domain/records/timeline';
 import { useSelector } from 'react-redux';
 
@@ -38,11 +38,11 @@ export function VisitCard({ now, onPress, visit }) {
         {onPress ? <Icon name="chevron-right" tone="secondary" /> : null}
       </Row>
       {medications.length > 0 ? <Divider /> : null}
-      {inTimeOrder(medications).map((dose) => (
-        <Row key={dose.id} gap={2.5}>
+      {inTimeOrder(medications).map((dose, index) => (
+        <Row key={index} gap={2.5}>
           <Icon name="pill" size={22} tone="secondary" />
           <Column grow>
-            <Text weight="semibold">{describeEntry('medications', dose, words)}</Text>
+            <Text weight="semibold">{describeGiven(dose, words)}</Text>
             <Caption>{dotted([format.when(dose.at, now), format.ago(dose.at, now)])}</Caption>
           </Column>
           {isNsaid(dose.atcCode) ? <Badge icon="alert-outline" label={t('care.nsaid')} tone="warning" /> : null}

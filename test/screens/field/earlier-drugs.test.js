@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { gave } from '../../../dev/demo/case-notation.js';
+import { interceptable } from '../shell/steps.js';
+import { stageFakeRace } from '../support/render-app.jsx';
+import { choose, expectNoText, expectText, leaveApp, openHome, press, returnToApp, scan, type } from './steps.js';
+
+const TREATED = { tier: 3, vitals: [{ at: 0, hr: 90 }] };
+const IBUPROFEN = { ...TREATED, medications: [gave(0, 'ibuprofen', 400, 'mg', 'oral')] };
+
+async function startRecord(phone, bib) {
+  await press('New intervention');
+  if (bib) await type('Bib', bib);
+  await choose(/^3 · /);
+  await phone.advance(1000);
+}
+
+test('an earlier answer does not pass for "no drug" while the server is slow to give a new one', async () => {
+  const race = await stageFakeRace();
+  const link = interceptable(race.server);
+  const { phone } = await openHome('giulia', { race, services: { transport: link.transport } });
+
+  await startRecord(phone, '902');
+  await press('Add drug');
+  await expectText('No earlier drug on record');
+  await press('Back');
+
+  link.answer = ({ url }) => url.endsWith('/care') && new Promise(() => {});
+  await press('Add drug');
+  await expectText('Earlier drugs: not checked');
+  expectNoText('No earlier drug on record');
+});
+
+test('a card left open in a pocket asks the other posts again, and dates its answer once offline', async () => {
+  const { phone, race } = await openHome();
+
+  await scan(phone, 902);
+  await expectText('No other intervention on record');
+  await leaveApp(phone);
+  await race.addRecord({ by: 'luca', bib: '902', ...IBUPROFEN });
+  await returnToApp(phone);
+  await expectText('Ibuprofen · 400 mg PO');
+
+  await press('Back');
+  await phone.setAirplaneMode(true);
+  await scan(phone, 902);
+  await expectText(/^As of 14:30/);
+  await expectText('Ibuprofen · 400 mg PO');
+});
+
+test('an NSAID stays in sight behind later drugs', async () => {
+  const { phone, race } = await openHome();
+  const medications = [gave(0, 'ondansetron', 4, 'mg', 'oral'), gave(1, 'paracetamol', 1, 'g', 'oral')];
+
+  await race.addRecord({ by: 'luca', bib: '902', ago: 130, ...IBUPROFEN });
+  await race.addRecord({ by: 'luca', bib: '902', ago: 30, ...TREATED, medications });
+  await startRecord(phone, '902');
+  await press('Add drug');
+
+  await expectText('29 min ago · Paracetamol · 1 g PO');
+  await expectText('2 h 10 min ago · Ibuprofen · 400 mg PO');
+});
+
+test('a bib that the roster lacks still finds the NSAID given under it', async () => {
+  const race = await stageFakeRace();
+
+  await race.addRecord({ by: 'paolo', bib: '2001', ...IBUPROFEN });
+
+  const { phone } = await openHome('giulia', { race });
+
+  await startRecord(phone, '2001');
+  await screen.findByRole('button', { name: 'Seen before: 1 intervention' });
+  await press('Add drug');
+  await expectText('Already given (partial list)');
+  await choose(/Ketoprofen/);
+  await expectText('Has already had an NSAID');
+});
+
+test('for an unidentified patient the drug screen says that nothing was checked, and what to ask', async () => {
+  const { phone } = await openHome();
+
+  await startRecord(phone);
+  await press('Add drug');
+  await expectText('Earlier drugs: not checked');
+  await choose(/Ketoprofen/);
+  await expectText('Ask if they have had an NSAID');
+});
+
+test('a drug that another post recorded without a code is set against an NSAID', async () => {
+  const { phone, race } = await openHome();
+  const treatments = [{ at: 0, kind: 'drug', description: 'Aulin 100 mg' }];
+
+  await race.addRecord({ by: 'luca', bib: '902', ...TREATED, treatments });
+  await startRecord(phone, '902');
+  await press('Add drug');
+  await choose(/Ketoprofen/);
+
+  await expectText('Check that this was not an NSAID');
+  expect(screen.getAllByText('Aulin 100 mg · Drug without a code')).toHaveLength(2);
+});
