@@ -112,6 +112,10 @@ test('a new coordinator sets up a whole race, and an operator then finds a parti
     await expectAccessible(phone);
     await row('Aggiungi 1 persona').click();
     await expect(row(/^Giulia Ferri/)).toBeVisible();
+    await row(/^Elena Moretti/).click();
+    await row(/^Postazione:/).click();
+    await phone.getByRole('radio', { name: /^Scopa/ }).click();
+    await save();
     await back();
 
     await row(/^Checklist Nessuna/).click();

@@ -220,6 +220,7 @@ describe('rows', () => {
       '3,,',
       '4,Neri,Ugo,04A1B2C3',
       `5,${'a'.repeat(201)},`,
+      '#RIF!,Lia,',
     ];
 
     assert.deepEqual((await readList(`Bib,Name,NFC\n${rows.join('\n')}\n`)).skipped, [
@@ -228,6 +229,7 @@ describe('rows', () => {
       { row: 6, code: 'name_missing' },
       { row: 7, code: 'cells_shifted' },
       { row: 8, code: 'name_too_long' },
+      { row: 9, code: 'bib_missing' },
     ]);
   });
 });

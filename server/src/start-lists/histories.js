@@ -1,9 +1,13 @@
 import { HISTORY_FIELDS } from '@staffetta/domain/participants/start-list-columns';
 
-// A lookup that found no medical form leaves `#N/D`, which must never read as "no allergies".
-const UNKNOWN = /^(?:\?+|#n\/?[adv]|n\/d|n\.d\.?|tb[ad])$/i;
+import { isFormulaError } from './numbers.js';
+
+const UNKNOWN = /^(?:\?+|n\/d|n\.d\.?|tb[ad])$/i;
 const NOTHING =
   /^(?:[-–—/.0]+|n\/a|n\.a\.?|null|nil|no|non|none|nein|keine|nessun[ao]|niente|nulla|aucune?|n[ée]ant|ras|ningun[ao]|fals[eo]|faux|falsch)\.?$/i;
+
+// A lookup that found no medical form must never read as "no allergies".
+const isUnknown = (text) => UNKNOWN.test(text) || isFormulaError(text);
 
 /** Undefined when the cells say that nobody knows. */
 function listOf(cells) {
@@ -12,9 +16,9 @@ function listOf(cells) {
   if (filled.length === 0) return [];
 
   const parts = filled.flatMap((cell) => cell.split(/[;|\r\n]/)).map((part) => part.trim());
-  const entries = [...new Set(parts)].filter((part) => part && !UNKNOWN.test(part) && !NOTHING.test(part));
+  const entries = [...new Set(parts)].filter((part) => part && !isUnknown(part) && !NOTHING.test(part));
 
-  return entries.length === 0 && parts.some((part) => UNKNOWN.test(part)) ? undefined : entries;
+  return entries.length === 0 && parts.some(isUnknown) ? undefined : entries;
 }
 
 /** The lists that a row gives, or undefined when it gives none. */

@@ -4,17 +4,17 @@ import { tagUid } from '@staffetta/domain/participants/tag-uid';
 import { birthYearReader } from './birth-years.js';
 import { kindOf } from './headings.js';
 import { declaresAnything, historyOf } from './histories.js';
-import { plainNumber } from './numbers.js';
+import { isFormulaError, plainNumber } from './numbers.js';
 import { sexReader } from './sexes.js';
 
-const NO_VALUE = /^(?:[-–—?/.]+|#?n\/[ad]|n\.[ad]\.?|null|tb[ad])$/i;
+const NO_VALUE = /^(?:[-–—?/.]+|n\/[ad]|n\.[ad]\.?|null|tb[ad])$/i;
 const TOTAL = /^(?:total[ei]?|totaux|summe|gesamt)\b/i;
 
 /** A cell without the marks that keep a spreadsheet from eating its zeros: `="007"`, `'007`. */
 function valueAt(cells, at) {
   const cell = cells[at];
 
-  return !cell || NO_VALUE.test(cell) ? '' : cell.replace(/^(?:="(.*)"$|'(?=\d))/, '$1');
+  return !cell || NO_VALUE.test(cell) || isFormulaError(cell) ? '' : cell.replace(/^(?:="(.*)"$|'(?=\d))/, '$1');
 }
 
 const nameIn = (cells, columns) =>

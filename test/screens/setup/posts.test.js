@@ -72,6 +72,16 @@ test('deleting a station shows its staff as without one, until they are moved', 
   await expectStored(race, 'assignment', { userId: race.luca.id, vehicleId: race.vehicles.alfa2.id });
 });
 
+test('the hub counts the active stations that nobody staffs, but for AED points', async () => {
+  const race = await stageFakeRace();
+
+  for (const station of [{ type: 'backpack' }, { type: 'aed' }, { type: 'base', active: false }])
+    await race.setUp('station', 'put', { name: 'Forcella', lat: 46.5, lon: 12.1, ...station });
+  await openSetup(null, { race });
+
+  expect(await screen.findByRole('button', { name: /^Staff/ })).toHaveTextContent(/1 station with no staff.*To do/);
+});
+
 test('the hub counts vehicles by type, in whichever language they were entered', async () => {
   await openSetup(/^Vehicles/);
 

@@ -26,6 +26,8 @@ export const setup = {
     staff_other: '{{count}} people',
     unposted_one: '{{count}} without a station',
     unposted_other: '{{count}} without a station',
+    unmanned_one: '{{count}} station with no staff',
+    unmanned_other: '{{count}} stations with no staff',
     noStaff: 'Nobody posted',
     noTags: 'None linked',
     untagged: '{{total}} to link',

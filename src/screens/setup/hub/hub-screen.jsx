@@ -30,6 +30,8 @@ export function HubScreen({ event, navigation }) {
 
   return (
     <Screen
+      // Closing is done at the foot of the page, and what follows it is at the top.
+      key={isClosed ? 'closed' : 'open'}
       footer={
         phaseOf(event) === 'planned' ? (
           <Button title={t('setup.activate.action')} onPress={() => actions.activate(missing)} />

@@ -38,10 +38,11 @@ export const STEPS = {
   staff: {
     icon: 'account-group-outline',
     route: ROUTES.setupStaff,
-    describe({ count, isManned, unposted }, { t }) {
+    describe({ count, isManned, unmanned, unposted }, { t }) {
       if (unposted > 0) return t('setup.hub.unposted', { count: unposted });
+      if (!isManned) return t('setup.hub.noStaff');
 
-      return isManned ? t('setup.hub.staff', { count }) : t('setup.hub.noStaff');
+      return unmanned > 0 ? t('setup.hub.unmanned', { count: unmanned }) : t('setup.hub.staff', { count });
     },
   },
   participants: {

@@ -1,5 +1,5 @@
 import { dotted } from '@staffetta/domain/records/describe';
-import { lacksPost } from '@staffetta/domain/setup/readiness';
+import { lacksPost, lacksStaff } from '@staffetta/domain/setup/readiness';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -20,11 +20,12 @@ import { MemberSheet } from './member-sheet.jsx';
 /** Who still needs a post comes first. An active station shows even when empty, since that is a gap in the cover. */
 function groupsOf(team, stations, t) {
   const group = (key, belongs) => ({ key, title: t(`setup.staff.group.${key}`), members: team.filter(belongs) });
-  const atStation = ({ active, id, name }) => ({
-    key: id,
-    title: name,
-    members: team.filter(({ stationId }) => stationId === id),
-    needsStaff: active,
+  const atStation = (station) => ({
+    key: station.id,
+    title: station.name,
+    members: team.filter(({ stationId }) => stationId === station.id),
+    isActive: station.active,
+    isGap: lacksStaff(station, team),
   });
 
   return [
@@ -32,7 +33,7 @@ function groupsOf(team, stations, t) {
     ...stations.map(atStation),
     group('crews', ({ station, vehicle }) => vehicle && !station),
     group('coordination', ({ role, station, vehicle }) => role === 'coordinator' && !station && !vehicle),
-  ].filter(({ members, needsStaff }) => needsStaff || members.length > 0);
+  ].filter(({ isActive, members }) => isActive || members.length > 0);
 }
 
 export function StaffScreen({ event, navigation }) {
@@ -43,7 +44,7 @@ export function StaffScreen({ event, navigation }) {
 
   const add = (stationId) => navigation.navigate(ROUTES.setupAddStaff, { stationId });
 
-  const renderItem = ({ item: { key, members, title } }) => (
+  const renderItem = ({ item: { isGap, key, members, title } }) => (
     <Section title={title}>
       <ListGroup>
         {members.map((member) => (
@@ -61,7 +62,7 @@ export function StaffScreen({ event, navigation }) {
             icon="account-plus-outline"
             subtitle={t('setup.staff.nobodyHint')}
             title={t('setup.staff.nobody')}
-            tone="neutral"
+            tone={isGap ? 'warning' : 'neutral'}
             onPress={() => add(key)}
           />
         ) : null}
