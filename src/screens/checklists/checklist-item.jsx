@@ -8,7 +8,7 @@ import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { TextField } from '#src/components/text-field.jsx';
-import { space } from '#src/theme/metrics.js';
+import { size, space } from '#src/theme/metrics.js';
 
 export const ChecklistItem = memo(function ChecklistItem({ answer, item: { id, label }, onAnswer }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export const ChecklistItem = memo(function ChecklistItem({ answer, item: { id, l
 
   return (
     <Column style={styles.item}>
-      <Row gap={1}>
+      <Row gap={1} style={showsNote ? styles.withoutButton : null}>
         <Column grow>
           <CheckboxRow checked={answer?.ok} label={label} onChange={(ok) => onAnswer(id, { ok })} />
         </Column>
@@ -48,5 +48,6 @@ export const ChecklistItem = memo(function ChecklistItem({ answer, item: { id, l
 
 const styles = StyleSheet.create({
   item: { paddingLeft: space(3), paddingRight: space(1), paddingVertical: space(0.5) },
+  withoutButton: { paddingRight: size.target + space(1) },
   note: { marginBottom: space(2.5), marginRight: space(2) },
 });

@@ -15,8 +15,11 @@ import { FormText } from '#src/forms/form-fields.jsx';
 import { FailureNotice } from '#src/forms/server-submit.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useWords } from '#src/i18n/use-words.js';
+import { commitIfPossible } from '#src/pager/follow-store.js';
 import { useServerNow } from '#src/realtime/use-server-now.js';
 import { OnCallButton } from '#src/screens/alerts/on-call-button.jsx';
+import { useWorkspace } from '#src/session/session-context.js';
+import { draftDropped } from '#src/store/checklists-slice.js';
 import { selectOpenShift, selectOwnStation } from '#src/store/shift-selectors.js';
 import { selectEvent } from '#src/store/view.js';
 import { toast } from '#src/toast/toast.js';
@@ -29,6 +32,7 @@ import { useFix } from './use-fix.js';
 
 function ClockForm({ kind, shift, station }) {
   const { t, format } = useWords();
+  const workspace = useWorkspace();
   const now = useServerNow();
   const [{ fix, missing, searching }, retake] = useFix();
   const [submit, failure] = useDutySubmit('shift');
@@ -44,6 +48,8 @@ function ClockForm({ kind, shift, station }) {
     if (zone.outOfZone && !note) return form.setError('note', { message: 'required' }, { shouldFocus: true });
 
     submit({ ...fix, kind, knownZone: station, note, stationId: station?.id }, (at) => {
+      // Ticks left unsubmitted say nothing of the equipment at the next shift.
+      if (kind === 'out') commitIfPossible(workspace, draftDropped(station?.id));
       allowLeaving();
       toast(t(`shifts.${kind}.done`, { time: format.time(at) }));
     });

@@ -32,6 +32,20 @@ test('a checklist is due on shift, survives a restart, and a double press submit
   ]);
 });
 
+test('ticks that were never submitted do not carry over to the next shift', async () => {
+  const race = await stageFakeRace();
+
+  await addChecklist(race);
+  await race.giulia.api.send([shiftItem(race, race.giulia)]);
+  await openHome('giulia', { race });
+  await press(/To do/);
+  await fireEventAsync.press(box('Oxygen'));
+
+  for (const name of ['Back', 'Clock out', 'End shift', 'Clock in', 'Start shift', /To do/]) await press(name);
+
+  expect(box('Oxygen')).not.toBeChecked();
+});
+
 test('an incomplete checklist made offline says to use the radio', async () => {
   const race = await stageFakeRace();
 

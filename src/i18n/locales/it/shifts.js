@@ -26,7 +26,7 @@ export const shifts = {
   },
 
   mend: {
-    denied: 'Concedilo nelle impostazioni, con la posizione precisa.',
+    denied: 'Concedilo nelle impostazioni, con la posizione esatta.',
     disabled: 'Attivala nelle impostazioni e torna qui.',
     unavailable: 'Controlla che la localizzazione sia attiva e riprova all’aperto.',
     timeout: 'Spostati dove si vede il cielo e riprova. La rete non serve.',
@@ -42,7 +42,7 @@ export const shifts = {
     outside: 'Sei fuori postazione',
     outsideHint: 'Scrivi il motivo: lo leggerà il coordinatore.',
     approximate: 'Posizione approssimativa',
-    approximateHint: 'Non basta a mostrare dove sei. Consenti a Staffetta la posizione precisa.',
+    approximateHint: 'Non basta a mostrare dove sei. Consenti a Staffetta la posizione esatta.',
     none: 'Non hai una postazione assegnata: si registrano solo l’ora e il luogo.',
   },
 
