@@ -8,12 +8,12 @@ const CHOICES = [
 ];
 
 export function PagerSection() {
-  const { awake, dialled, ringing } = useConditions();
+  const { awake, dialled, ringing, told } = useConditions();
 
   return (
     <PanelSection icon="cellphone-sound" title="Notifications and calls">
       <ConditionChoices choices={CHOICES} name="notifications" />
-      {[...ringing, awake].filter(Boolean).map(({ body, id = 'awake', title }) => (
+      {[...ringing, ...told, awake].filter(Boolean).map(({ body, id = 'awake', title }) => (
         <p key={id}>
           <code>{title}</code> {body}
         </p>

@@ -1,11 +1,13 @@
-export const QUIET_PHONE = { notifications: true, ringing: [], rings: 0, awake: null, dialled: null };
+export const QUIET_PHONE = { notifications: true, ringing: [], rings: 0, told: [], awake: null, dialled: null };
 
 /**
  * The `notifications` and `dialler` services, which only note what they were asked in `conditions`: what is `ringing`,
- * how many `rings` there have been, the notice that keeps the app `awake`, and what was last `dialled`.
+ * how many `rings` there have been, what the user is `told`, the notice that keeps the app `awake`, and what was last
+ * `dialled`.
  */
 export function createPretendPager({ get, set }) {
   const isAllowed = async () => get().notifications;
+  const without = (id, shown) => shown.filter((notification) => notification.id !== id);
 
   return {
     notifications: {
@@ -14,7 +16,8 @@ export function createPretendPager({ get, set }) {
       // As if the user had allowed them there and come back.
       openSettings: async () => set({ notifications: true }),
       ring: (notification) => set({ ringing: [...get().ringing, notification], rings: get().rings + 1 }),
-      silence: (id) => set({ ringing: get().ringing.filter((notification) => notification.id !== id) }),
+      tell: (notification) => set({ told: [...get().told, notification] }),
+      silence: (id) => set({ ringing: without(id, get().ringing), told: without(id, get().told) }),
       async keepAwake(awake) {
         set({ awake });
 

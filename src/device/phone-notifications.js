@@ -12,8 +12,10 @@ import { lightColors } from '#src/theme/colors.js';
 
 // Android fixes a channel's sound and importance when it is first made, so changing either takes a new id.
 const ALERTS = 'alerts';
+const FOLLOW_UPS = 'follow-ups';
 const AWAKE = 'awake';
 const SMALL_ICON = 'ic_notification';
+const ON_LOCK_SCREEN = { lightUpScreen: true, smallIcon: SMALL_ICON, visibility: AndroidVisibility.PUBLIC };
 const BUZZ = [400, 600];
 const LONG_BUZZ = Array(20).fill(BUZZ).flat();
 
@@ -51,15 +53,13 @@ async function show({ body, channel, id, title }) {
     title: asText(title),
     body: asText(body),
     android: {
+      ...ON_LOCK_SCREEN,
       channelId: ALERTS,
       category: AndroidCategory.ALARM,
       color: lightColors.dangerFill,
       importance: AndroidImportance.HIGH,
-      lightUpScreen: true,
       loopSound: true,
-      smallIcon: SMALL_ICON,
       sound: 'alarm',
-      visibility: AndroidVisibility.PUBLIC,
     },
     ios: { interruptionLevel: 'timeSensitive', sound: 'alarm.wav' },
   });
@@ -69,6 +69,19 @@ function ring(notification) {
   // This needs no permission, so an open app is felt even when the notification is forbidden or fails.
   Vibration.vibrate(LONG_BUZZ);
   ringing.set(notification.id, Promise.allSettled([show(notification)]));
+}
+
+async function showFollowUp({ body, channel, id, title }) {
+  const sounding = { importance: AndroidImportance.HIGH, sound: 'default' };
+
+  await notifee.createChannel({ ...sounding, id: FOLLOW_UPS, name: channel, vibrationPattern: [...BUZZ, ...BUZZ] });
+  await notifee.displayNotification({
+    id,
+    title: asText(title),
+    body: asText(body),
+    android: { ...sounding, ...ON_LOCK_SCREEN, channelId: FOLLOW_UPS },
+    ios: { interruptionLevel: 'timeSensitive', sound: 'default' },
+  });
 }
 
 async function silence(id) {
@@ -116,6 +129,7 @@ export const phoneNotifications = {
   isAllowed: async () => allows(await notifee.getNotificationSettings()),
   openSettings: () => (Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings()),
   ring,
+  tell: (notification) => Promise.allSettled([showFollowUp(notification)]),
   silence,
   keepAwake,
 };

@@ -1,6 +1,7 @@
 import { createSharedState } from '#src/hooks/shared-state.js';
 
 import { startDuty } from './duty.js';
+import { startFollowUps } from './follow-ups.js';
 import { startRinger } from './ringer.js';
 
 /** All that a phone does in a pocket, for whoever is signed in. No screen needs to be mounted for any of it. */
@@ -15,10 +16,12 @@ export function createPager(session, i18n) {
     if (workspace === current.workspace) return;
 
     current.ringer?.stop();
+    current.followUps?.stop();
     current.duty?.stop();
     current = {
       workspace,
       ringer: workspace && startRinger(workspace, { calling, i18n }),
+      followUps: workspace && startFollowUps(workspace, { i18n }),
       duty: workspace && startDuty(workspace, { i18n, obstacles }),
     };
   });

@@ -1,11 +1,16 @@
 import { NEWS_FIELDS } from '@staffetta/domain/alerts/news';
 import { shownStatusOf } from '@staffetta/domain/setup/event-phase';
 
+import { commitIfPossible } from '#src/pager/follow-store.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
+import { positionsKept } from '#src/store/last-seen-slice.js';
 import { liveChanged, positionsHeard, rowsHeard } from '#src/store/live-slice.js';
 import { selectEvents, selectRow } from '#src/store/view.js';
 
 import { createConnection } from './connection.js';
+
+// Positions arrive every second, which is too often for the disk.
+const KEEP_POSITIONS_MS = 10_000;
 
 const isUnderWay = (event) => ['active', 'suspended'].includes(shownStatusOf(event));
 
@@ -15,8 +20,9 @@ const isFollowed = (state, id) =>
 
 /** What the phone does with its socket. A frame is only a fast path: whatever one says, a pull says too. */
 export function createRealtime(workspace) {
-  const { store, sync } = workspace;
+  const { services, store, sync } = workspace;
   const watches = new Set();
+  let cancelKeeping = null;
 
   const sendWatch = () => connection.send({ type: 'watch', eventId: [...watches].at(-1)?.eventId ?? null });
 
@@ -43,6 +49,14 @@ export function createRealtime(workspace) {
     sync.pullEvent(frame.eventId);
   }
 
+  function showPositions(frame) {
+    store.dispatch(positionsHeard(frame));
+    cancelKeeping ??= services.clock.after(KEEP_POSITIONS_MS, () => {
+      cancelKeeping = null;
+      commitIfPossible(workspace, positionsKept(store.getState().live.positions));
+    });
+  }
+
   const onFrame = {
     alert: showAndKeep,
     suspend: showAndKeep,
@@ -50,7 +64,7 @@ export function createRealtime(workspace) {
     ended: showAndKeep,
     // A whole team answers within seconds, and must not pull once for each answer.
     answer: show,
-    position: (frame) => store.dispatch(positionsHeard(frame)),
+    position: showPositions,
     changed(frame) {
       if (frame.catchUp) catchUp();
       else if (isFollowed(store.getState(), frame.eventId)) sync.pullEvent(frame.eventId);
@@ -62,7 +76,9 @@ export function createRealtime(workspace) {
 
     onReady() {
       store.dispatch(liveChanged({ connected: true }));
+      connection.send({ type: 'missed' });
       if (watches.size > 0) sendWatch();
+      sync.reconnect();
       catchUp();
     },
 
@@ -75,8 +91,12 @@ export function createRealtime(workspace) {
 
   return {
     start: connection.start,
-    stop: connection.stop,
     renewToken: connection.renewToken,
+
+    stop() {
+      connection.stop();
+      cancelKeeping?.();
+    },
 
     /** Shares a fix from the location service, and gives whether it left. An old position is never sent later. */
     sendPosition({ lat, lon, at }, eventId = store.getState().account.eventId) {

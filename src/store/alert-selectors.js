@@ -37,6 +37,7 @@ const describeAlerts = weakMapMemoize((alerts, answerRows, people, user, ...rais
       senderName: (isOwn ? user : people.get(alert.senderId))?.fullName ?? null,
       isOwn,
       delivery,
+      deliveredAt: alert.receivedAt ?? entry?.acceptedAt ?? null,
       error: delivery === 'refused' ? entry.error : null,
       answers: Object.values(answers[alert.id] ?? {}).sort((a, b) => newestFirst(b, a)),
       ownAnswer: answers[alert.id]?.[user?.id]?.answer ?? null,
@@ -48,7 +49,7 @@ const describeAlerts = weakMapMemoize((alerts, answerRows, people, user, ...rais
 
 /**
  * An event's alerts, newest first. Each is its row with `senderName`, `isOwn`, `answers`, `ownAnswer` and `delivery`:
- * 'undelivered' until the server has stored it, then 'delivered'; or 'refused', with the `error`.
+ * 'undelivered' until the server has stored it, then 'delivered', with `deliveredAt`; or 'refused', with the `error`.
  */
 export const selectAlerts = (state, eventId = state.account.eventId) =>
   describeAlerts(

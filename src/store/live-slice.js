@@ -54,6 +54,7 @@ export const selectAlertFailure = (state) => state.live.alertFailure;
 export const selectHeard = (state, eventId) => state.live.heard.filter((entry) => entry.eventId === eventId);
 
 /** The last position heard of each person in the open event, however old. */
-export const selectPositions = createSelector([(state) => state.live.positions[state.account.eventId]], (byUser) =>
-  Object.values(byUser ?? {}),
+export const selectPositions = createSelector(
+  [({ account, lastSeen, live }) => live.positions[account.eventId] ?? lastSeen.positions[account.eventId]],
+  (byUser) => Object.values(byUser ?? {}),
 );

@@ -50,8 +50,8 @@ export const outboxSlice = createSlice({
       );
     },
 
-    /** `confirmed` lists the items whose rows the phone now holds. */
-    verdictsReceived(state, { payload: { results, confirmed } }) {
+    /** `confirmed` lists the items whose rows the phone now holds. A `serverTime` is kept as `acceptedAt`. */
+    verdictsReceived(state, { payload: { results, confirmed, serverTime } }) {
       const verdicts = new Map(results.map((result) => [result.id, result]));
       const done = new Set(confirmed);
 
@@ -63,7 +63,7 @@ export const outboxSlice = createSlice({
           if (!verdict) return entry;
 
           return verdict.status === 200
-            ? { ...entry, state: 'accepted' }
+            ? { ...entry, state: 'accepted', acceptedAt: serverTime }
             : { ...entry, state: 'refused', error: verdict.error, held: verdict.held };
         });
     },

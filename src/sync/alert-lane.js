@@ -42,9 +42,9 @@ export function createAlertLane(workspace) {
     travelling = ready;
 
     try {
-      const { results } = await postBatch(workspace, batch);
+      const { results, serverTime } = await postBatch(workspace, batch);
 
-      workspace.commit(verdictsReceived({ results, confirmed: [] }));
+      workspace.commit(verdictsReceived({ results, confirmed: [], serverTime }));
       for (const item of batch.items) workspace.sync.pullEvent(eventIdOf(item));
     } catch (failure) {
       alertFailure = failure.code ?? 'unexpected_answer';

@@ -152,6 +152,8 @@ export function createSyncRunner(workspace) {
     pull,
     /** The same, and lists the user's events again. */
     refresh,
+    /** For when the server is known to be in reach again: tries at once, and forgets how long it had been waiting. */
+    reconnect,
 
     /** Pulls an event, open or not. */
     pullEvent(eventId) {

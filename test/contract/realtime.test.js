@@ -91,6 +91,23 @@ onBothServers('the socket', (server) => {
     );
   });
 
+  it('repeats, to a phone that asks, the open alerts that still await its user', async () => {
+    const [luca, outsider] = await listen(race.luca, await race.enrol({ role: 'operator' }));
+    const [awaited, answered, over, own] = Array.from({ length: 4 }, () => emergency(eventId));
+
+    await race.giulia.api.send([awaited, answered, over, ending(over)]);
+    await race.luca.api.send([own, answerTo(answered, 'seen')]);
+    await race.elena.api.send([answerTo(awaited, 'going'), suspension(eventId)]);
+    await luca.next('suspend');
+    await luca.drain();
+    for (const ear of [luca, outsider]) ear.send({ type: 'missed' });
+
+    const frames = (await luca.drain()).filter(({ alert }) => alert);
+
+    assert.deepEqual([typesOf(frames), frames[0].alert.id], [['alert', 'suspend'], awaited.payload.id]);
+    assert.deepEqual(await outsider.drain(), []);
+  });
+
   it('says `changed` to those who can read a record, but for the phone that pulled as it sent it', async () => {
     const [giulia, paolo, luca, elena] = await listen(race.giulia, race.paolo, race.luca, race.elena);
 

@@ -8,6 +8,9 @@ const soon = (task) => Promise.resolve().then(task);
 function storeOver({ tables, sessions }, announce) {
   const postsOf = (userId) => tables.all('event').flatMap(({ id }) => findAssignment(tables, id, userId) ?? []);
   const keyOf = ({ eventId, userId }) => eventId + userId;
+  const loadRows = (entity, ids) => ids.map((id) => tables.get(entity, id));
+  const hasAnswered = (userId, id) =>
+    tables.all('alertAnswer').some((row) => row.userId === userId && row.alertId === id);
 
   return {
     readToken: sessions.readToken,
@@ -20,7 +23,14 @@ function storeOver({ tables, sessions }, announce) {
           role: tables.get('account', userId).role,
           assignments: postsOf(userId),
         })),
-    loadRows: (entity, ids) => ids.map((id) => tables.get(entity, id)),
+    loadRows,
+    loadRowsAtOnce: loadRows,
+
+    findUnanswered: ({ userId, eventIds, since }) =>
+      tables
+        .all('alert')
+        .filter((alert) => eventIds.includes(alert.eventId) && !alert.endedAt && alert.receivedAt > since)
+        .filter(({ id, senderId }) => senderId !== userId && !hasAnswered(userId, id)),
 
     async savePositions(positions) {
       const newer = positions.filter((given) => !(tables.get('position', keyOf(given))?.at > given.at));

@@ -44,6 +44,15 @@ async function liveThrough(phone, beats) {
   }
 }
 
+/** Cuts the link for `missed()`, and brings it back with no word from the system, as a weak signal does. */
+async function throughADeadSpot(phone, missed) {
+  phone.link.offline = true;
+  await missed();
+  await until(() => !selectIsLive(phone.state()));
+  await phone.rest();
+  phone.link.offline = false;
+}
+
 it('shows an alert, its answers and its ending from frames alone, even on a full disk', async () => {
   const nicolo = await server.signedIn('operator', { fullName: "Nicolò D'Amico" });
   const phone = await livePhoneOf(race.luca);
@@ -74,11 +83,7 @@ it('rings for an event that is not the open one, whether the alert was heard or 
   await store(other.giulia, emergency(other.eventId));
   assert.equal((await ringing(phone)).eventId, other.eventId);
 
-  phone.link.offline = true;
-  await store(other.paolo, emergency(other.eventId));
-  await until(() => !selectIsLive(phone.state()));
-  await phone.rest();
-  phone.link.offline = false;
+  await throughADeadSpot(phone, () => store(other.paolo, emergency(other.eventId)));
   await phone.wait(1000);
   await until(() => selectRingingAlerts(phone.state()).length === 2);
 });
@@ -148,6 +153,32 @@ for (const [sign, waitMs, notice] of [
     assert.deepEqual([phone.sockets.length, statusOn(phone)], [2, 'suspended']);
   });
 }
+
+it('rings for a missed alert as soon as the socket is back, while its requests still hang', async () => {
+  const phone = await livePhoneOf(race.luca);
+  const item = emergency(race.eventId);
+
+  await throughADeadSpot(phone, () => store(race.giulia, item));
+  stallRequests(phone);
+  await phone.wait(1000);
+
+  assert.equal((await ringing(phone)).id, item.payload.id);
+});
+
+it('catches up within seconds of a long outage, even when its first request is lost', async () => {
+  const phone = await livePhoneOf(race.elena);
+
+  await throughADeadSpot(phone, async () => {
+    await store(race.giulia, race.record('close'));
+    for (let tries = 0; tries < 10; tries += 1) await phone.workspace().sync.pull();
+  });
+  phone.link.faults = ['lostRequest'];
+  await phone.wait(1000);
+  await untilLive(phone);
+  await phone.wait(2000);
+
+  assert.equal(phone.rows('intervention').length, 1);
+});
 
 it('polls seldom while the socket is up', async () => {
   const phone = await livePhoneOf(race.luca);

@@ -8,13 +8,16 @@ const written = (writes, entity) => [...(writes.get(entity)?.values() ?? [])];
 /** The alerts of a batch that ring. An alert is written again only to end it, so an open one is new. */
 export const raisedAlerts = (writes) => written(writes, 'alert').filter(({ endedAt }) => !endedAt);
 
-/** What a batch has to tell the team at once, as `{ type, eventId, id }`, where `type` is that of the frame. */
+/** `{ type, eventId, id }`, where `type` is that of the frame. */
+export const newsOfAlert = ({ id, eventId, type, endedAt }) => ({
+  type: endedAt ? 'ended' : RINGING_FRAMES[type],
+  eventId,
+  id,
+});
+
+/** What a batch has to tell the team at once. */
 export const newsOf = (writes) => [
-  ...written(writes, 'alert').map(({ id, eventId, type, endedAt }) => ({
-    type: endedAt ? 'ended' : RINGING_FRAMES[type],
-    eventId,
-    id,
-  })),
+  ...written(writes, 'alert').map(newsOfAlert),
   ...written(writes, 'alertAnswer').map(({ id, eventId }) => ({ type: 'answer', eventId, id })),
 ];
 

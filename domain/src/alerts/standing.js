@@ -2,7 +2,8 @@ import { SEVERITY_CLASSES } from '../clinical/vocabulary.js';
 import { isEventClosed } from '../setup/event-phase.js';
 
 const SENDING_MS = 3000;
-const ANSWER_WITHIN_MS = 60_000;
+
+export const ANSWER_WITHIN_MS = 60_000;
 const OLD_NEWS_MS = 60 * 60_000;
 
 const since = (at, now) => now - Date.parse(at);
@@ -12,7 +13,7 @@ const since = (at, now) => now - Date.parse(at);
  * `waiting`, `unanswered` or `answered`; at last `ended`, or `withdrawn` if it ended before it could ring.
  */
 export function standingOf(alert, { hasFailed, hasTeam, now }) {
-  const { answers, at, delivery, endedAt, receivedAt } = alert;
+  const { answers, at, deliveredAt, delivery, endedAt } = alert;
 
   if (endedAt) return delivery === 'delivered' ? 'ended' : 'withdrawn';
   if (delivery === 'refused') return 'refused';
@@ -20,7 +21,7 @@ export function standingOf(alert, { hasFailed, hasTeam, now }) {
     return hasFailed || Math.abs(since(at, now)) >= SENDING_MS ? 'undelivered' : 'sending';
   if (answers.length > 0) return 'answered';
 
-  return hasTeam && (!receivedAt || since(receivedAt, now) < ANSWER_WITHIN_MS) ? 'waiting' : 'unanswered';
+  return hasTeam && since(deliveredAt, now) < ANSWER_WITHIN_MS ? 'waiting' : 'unanswered';
 }
 
 export const needsRadio = (standing) => ['undelivered', 'refused', 'unanswered'].includes(standing);

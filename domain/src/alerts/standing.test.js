@@ -5,8 +5,8 @@ import { isOldNews, needsRadio, offersAlert, standingOf } from './standing.js';
 
 const at = '2027-06-12T12:00:00.000Z';
 const after = (seconds) => Date.parse(at) + seconds * 1000;
-const delivered = { type: 'emergency', at, receivedAt: at, delivery: 'delivered', answers: [] };
-const undelivered = { ...delivered, receivedAt: null, delivery: 'undelivered' };
+const delivered = { type: 'emergency', at, receivedAt: at, deliveredAt: at, delivery: 'delivered', answers: [] };
+const undelivered = { ...delivered, deliveredAt: null, delivery: 'undelivered' };
 
 for (const [name, alert, circumstances, standing, radio] of [
   ['just sent', undelivered, { now: after(1) }, 'sending', false],

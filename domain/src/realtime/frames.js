@@ -17,6 +17,7 @@ export const CLOSE_CODES = {
 export const phoneFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string() }),
   z.object({ type: z.literal('ping') }),
+  z.object({ type: z.literal('missed') }),
   z.object({ type: z.literal('watch'), eventId: uuid.nullable() }),
   z.object({ type: z.literal('position'), eventId: uuid, lat: latitude, lon: longitude, at: instant }),
 ]);

@@ -4,6 +4,7 @@ import { CLOSE_CODES, phoneFrameSchema, readFrame } from '@staffetta/domain/real
 import { catchUpFrame, createAudience } from './audience.js';
 import { createChangeHints } from './change-hints.js';
 import { broadcast, createListener } from './listener.js';
+import { repeatMissed } from './missed-alerts.js';
 import { newsFrame } from './news-frame.js';
 import { createPositionRelay } from './position-relay.js';
 
@@ -16,7 +17,7 @@ function createQueue(onFailure) {
 
 /**
  * What one process does with its sockets' frames and with every process's notices. The context has `clock`, `log`,
- * `after(ms, task)` and a `store`: `readToken`, `findListeners`, `loadRows`, `savePositions` and `findPositions`.
+ * `after(ms, task)` and the `store` that serve-realtime.js makes.
  */
 export function createHub(context) {
   const { store, clock, log } = context;
@@ -43,6 +44,7 @@ export function createHub(context) {
   const onFrame = {
     auth: signIn,
     ping: (listener) => listener.send({ type: 'pong' }),
+    missed: (listener) => repeatMissed(context, listener),
     position: positions.report,
     watch: positions.watch,
   };
@@ -64,7 +66,7 @@ export function createHub(context) {
   async function spread(news) {
     if (audience.of(news.eventId).length === 0) return;
 
-    const frame = await newsFrame(store, news).catch((err) => {
+    const frame = await newsFrame(store.loadRowsAtOnce, news).catch((err) => {
       log.warn({ err }, 'Could not read an alert, so phones are asked to pull it');
 
       return catchUpFrame(news.eventId);

@@ -3,9 +3,10 @@ import { CLOSE_CODES } from '@staffetta/domain/realtime/frames';
 const TIME_TO_SIGN_IN_MS = 20_000;
 const WINDOW_MS = 10_000;
 const WINDOW_POINTS = 1000;
-// These two ask the database. Any other frame costs one point.
+// These ask the database. Any other frame costs one point.
 const POINTS = new Map([
   ['auth', 25],
+  ['missed', 25],
   ['watch', 25],
 ]);
 

@@ -1,8 +1,8 @@
 import { presentRow } from '@staffetta/domain/sync/feed';
 
 /** A notice holds ids alone. Its frame has every row that a phone needs to show it without a pull. */
-export async function newsFrame(store, { type, eventId, id }) {
-  const load = async (entity, rowId) => presentRow(entity, (await store.loadRows(entity, [rowId]))[0]);
+export async function newsFrame(loadRows, { type, eventId, id }) {
+  const load = async (entity, rowId) => presentRow(entity, (await loadRows(entity, [rowId]))[0]);
 
   if (type === 'answer') {
     const answer = await load('alertAnswer', id);

@@ -53,3 +53,17 @@ export async function findPositions(db, eventId) {
 
   return rows;
 }
+
+/** The open alerts that others have raised in these events `since` an instant, and that the user has not answered. */
+export async function findUnanswered(db, { userId, eventIds, since }) {
+  const { rows } = await db.query(
+    `SELECT id, event_id AS "eventId", type FROM alerts
+     WHERE event_id = ANY($2) AND ended_at IS NULL AND sender_id <> $1 AND received_at > $3
+       AND NOT EXISTS (SELECT FROM alert_answers
+                       WHERE event_id = alerts.event_id AND user_id = $1 AND alert_id = alerts.id)
+     ORDER BY received_at`,
+    [userId, eventIds, since],
+  );
+
+  return rows;
+}

@@ -7,7 +7,7 @@ import { loadRows } from '#server/sync/row-queries.js';
 import { createHub } from './hub.js';
 import { openNoticeLine } from './notice-line.js';
 import { positionNotices } from './notices.js';
-import { announce, findListeners, findPositions, savePositions } from './queries.js';
+import { announce, findListeners, findPositions, findUnanswered, savePositions } from './queries.js';
 
 const HEARTBEAT_MS = 30_000;
 // A phone that has lost its signal never answers a close, and must not hold up a shutdown.
@@ -42,7 +42,9 @@ function start(server, context, isAllowed) {
     store: {
       readToken: createAccessTokens(context).read,
       findListeners: (sessionIds) => findListeners(line, sessionIds),
-      loadRows: (entity, ids) => loadRows({ db: line, keyring }, entity, ids),
+      loadRowsAtOnce: (entity, ids) => loadRows({ db: line, keyring }, entity, ids),
+      loadRows: (entity, ids) => loadRows({ db: pool, keyring }, entity, ids),
+      findUnanswered: (wanted) => findUnanswered(pool, wanted),
       savePositions: async (positions) => announce(pool, positionNotices(await savePositions(pool, positions))),
       findPositions: (eventId) => findPositions(pool, eventId),
     },

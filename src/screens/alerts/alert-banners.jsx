@@ -48,11 +48,12 @@ export function AlertBanners() {
 
   if (name === ROUTES.alert || name === ROUTES.alerts) return null;
 
-  const open = alerts.filter((alert) => !alert.endedAt && (alert.type === 'emergency' || isUnheard(alert)));
+  // A suspension has its red banner only once its row has come back, and the signal may not last that long.
+  const open = alerts.filter(({ endedAt, receivedAt, type }) => !endedAt && (type === 'emergency' || !receivedAt));
   const own = open.find(isUnheard) ?? open.find(({ isOwn }) => isOwn);
   const isEditing = name === ROUTES.editor;
   // In the editor, someone else ending their alert would move the choices under a finger.
-  const others = isEditing ? [] : open.filter((alert) => alert !== own && !isUnheard(alert));
+  const others = isEditing ? [] : open.filter((alert) => alert !== own && alert.receivedAt);
   const show = ({ id }) => navigation.navigate(ROUTES.alert, { alertId: id });
 
   return (

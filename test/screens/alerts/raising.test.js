@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { withAirplaneMode } from '../../../dev/stand-ins/airplane-mode.js';
 import { answerTo, emergency } from '../../support/alert-items.js';
 import { expectNoText, expectText, openHome, press, startDraft, type } from '../shell/steps.js';
+import { stageFakeRace } from '../support/render-app.jsx';
 import { openLiveHome, pressLast, rowsOnServer, secondsAgo, sendAs } from './steps.js';
 
 const expectAlerts = (race, alerts) =>
@@ -38,7 +40,7 @@ test('class III offers the alert once and IV again, with the latest fix and noth
   phone.setGps('timeout');
   await phone.advance(180_000);
   await press(/^Class IV,/, 'radio');
-  await expectText('With your position of 3 min ago');
+  await expectText('With your position from 3 min ago');
   await press('Send alert');
   await expectAlerts(race, [
     { message: 'Class IV, Arrest or death · Blisters', lat: race.stations.rifugio.lat, fixAt: secondsAgo(race, 180) },
@@ -68,6 +70,45 @@ test('a suspension needs a reason, shows no red banner until delivered, and can 
   await phone.setAirplaneMode(false);
   await expectAlerts(race, [{ message: 'Lightning', endedBy: race.elena.id }]);
   expect(await rowsOnServer(race, 'event')).toMatchObject([{ status: 'active' }]);
+});
+
+/** A home whose signal lasts for one more request. */
+async function openFadingHome(person) {
+  const race = await stageFakeRace();
+  let requestsLeft = Infinity;
+
+  const transport = (config) => {
+    const isCut = (requestsLeft -= 1) < 0;
+
+    return withAirplaneMode(race.server.adapter, () => isCut)(config);
+  };
+  const { phone } = await openHome(person, { race, services: { transport } });
+
+  await phone.advance(1000);
+  requestsLeft = 1;
+
+  return phone;
+}
+
+test('an alert that got through on the last of the signal still says to use the radio after a minute', async () => {
+  const phone = await openFadingHome('giulia');
+
+  await press('Alert');
+  await press('Send alert');
+  await expectText('Delivered, no answer yet');
+  await phone.advance(63_000);
+  await expectText('Nobody has answered: use the radio');
+});
+
+test('a suspension that got through on the last of the signal stays in sight of its sender', async () => {
+  await openFadingHome('elena');
+  await press('Alert');
+  await press('Suspend event');
+  await type('Reason', 'Lightning');
+  await press('Suspend event');
+  await expectText('Delivered, no answer yet');
+  await press('Back');
+  await expectText('Your suspension');
 });
 
 test('"seen" is not taken for help on its way', async () => {

@@ -43,6 +43,15 @@ test('vibrates even when the notification fails', async () => {
   await phoneNotifications.silence('third');
 });
 
+test('a follow-up sounds once, and cannot be taken for another alarm', async () => {
+  await phoneNotifications.tell({ ...WORDS, id: 'news' });
+
+  const [{ android, ios }] = notifee.displayNotification.mock.lastCall;
+
+  expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({ id: android.channelId, sound: 'default' });
+  expect([android.loopSound, ios.sound]).toEqual([undefined, 'default']);
+});
+
 test('a name stays text on Android, where the library would read it as HTML', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   phoneNotifications.ring({ ...WORDS, body: 'Sci & corsa <21 km', id: 'fourth' });

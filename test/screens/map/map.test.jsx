@@ -1,9 +1,10 @@
 import { shifted } from '@staffetta/domain/geo';
-import { act, fireEventAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
 import { STATIONS } from '../../../dev/demo/places.js';
 import { outboxItem } from '../../../dev/race-client.js';
 import { addSeenAlert, reportPosition } from '../../support/race-whereabouts.js';
+import { pressLast } from '../alerts/steps.js';
 import { expectNoText, expectText, openHome, press, type } from '../shell/steps.js';
 import { MapWithoutTiles } from '../support/plain-map.jsx';
 import { stageFakeRace } from '../support/render-app.jsx';
@@ -61,6 +62,29 @@ test('offline, a position turns grey after two minutes and carries its time', as
   expect(marker('Luca Conti')).toMatchObject({ tone: 'stale', label: 'L. Conti · 2 min ago' });
   await expectText('Doctor · last seen 2 min ago');
   await expectText('Last update: 14:30');
+});
+
+test('after a relaunch with no signal, the team is where it was last seen, until the user signs out', async () => {
+  const place = { lat: 46.564321, lon: STATIONS.rifugio.lon };
+  const isOnDisk = () =>
+    [...phone.services.disks.values()].some(({ values }) => [...values.values()].join().includes(place.lat));
+
+  await report('luca', place, 5 * 60_000);
+
+  const phone = await openMap();
+
+  await phone.advance(10_000);
+  await phone.setAirplaneMode(true);
+  await phone.relaunch();
+  await press(/^Map/);
+  await expectText('Doctor · last seen 5 min ago');
+  expect([marker('Luca Conti'), isOnDisk()]).toMatchObject([{ ...place, tone: 'stale' }, true]);
+
+  await press('Back');
+  await press('Settings');
+  await press('Sign out');
+  await pressLast(/^Sign out/);
+  await waitFor(() => expect(isOnDisk()).toBe(false));
 });
 
 test('a vehicle is where its crew is, and stands for them among the nearest to an alert', async () => {

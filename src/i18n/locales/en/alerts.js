@@ -39,7 +39,7 @@ export const alerts = {
   notNow: 'Not now',
   fix: {
     fresh: 'With your position, ±{{accuracy}}',
-    old: 'With your position of {{ago}}',
+    old: 'With your position from {{ago}}',
     none: 'No position yet: write where you are. You can send now.',
   },
 
@@ -109,6 +109,12 @@ export const alerts = {
     action: 'Withdraw',
     title: 'Withdraw it?',
     message: 'It stays in the list, and does not ring when the signal returns.',
+  },
+
+  followUp: {
+    channel: 'News of an alert',
+    ended: 'Alert ended',
+    standDown: 'The alert from {{name}} is no longer open.',
   },
 
   banner: {

@@ -7,7 +7,7 @@ export const alerts = {
   raise: {
     emergency: {
       title: 'Dare l’allarme?',
-      hint: 'Tutta la squadra saprà chi sei e dove.',
+      hint: 'Tutta la squadra saprà chi sei e dove ti trovi.',
       field: 'Messaggio (facoltativo)',
       placeholder: 'Cosa ti serve. Niente nomi.',
       send: 'Invia allarme',
@@ -55,7 +55,7 @@ export const alerts = {
     sending: 'Non ancora inviato',
     undelivered: 'Non inviato: usa la radio',
     refused: 'Rifiutato: usa la radio',
-    waiting: 'Inviato, attendi risposta',
+    waiting: 'Inviato, in attesa di risposta',
     unanswered: 'Nessuno ha risposto: usa la radio',
     ended: 'Non più in corso',
     withdrawn: 'Invio annullato',
@@ -79,17 +79,17 @@ export const alerts = {
   answered: { going: 'In arrivo', seen: 'Ricevuto', silent: 'Non risponde' },
   going: {
     you: 'Stai intervenendo tu',
-    youAndOthers_one: 'Intervenite tu e {{count}} altra persona',
+    youAndOthers_one: 'Intervenite tu e un’altra persona',
     youAndOthers_other: 'Intervenite tu e altre {{count}} persone',
     named: '{{name}} sta arrivando',
-    namedAndOthers_one: '{{name}} e {{count}} altra persona stanno arrivando',
+    namedAndOthers_one: '{{name}} e un’altra persona stanno arrivando',
     namedAndOthers_other: '{{name}} e altre {{count}} persone stanno arrivando',
   },
   seenBy: 'Ricevuto da {{seen}} su {{team}}',
   noAnswers: 'Nessuna risposta',
   answers: 'Risposte',
   rollCall: 'Chi ha dato il ricevuto',
-  waiting_one: '{{count}} altro allarme',
+  waiting_one: 'Un altro allarme',
   waiting_other: 'Altri {{count}} allarmi',
 
   place: {
@@ -109,6 +109,12 @@ export const alerts = {
     action: 'Non inviare più',
     title: 'Rinunciare all’invio?',
     message: 'Resta nell’elenco, ma non suonerà al ritorno della rete.',
+  },
+
+  followUp: {
+    channel: 'Aggiornamenti sugli allarmi',
+    ended: 'Allarme rientrato',
+    standDown: 'L’allarme di {{name}} non è più in corso.',
   },
 
   banner: {
@@ -144,7 +150,7 @@ export const alerts = {
     about: {
       onDuty: 'In turno o in reperibilità il telefono suona anche a schermo spento e la squadra ti vede sulla mappa.',
       onCall: 'Renditi reperibile se non puoi iniziare il turno: non viene registrato alcun turno.',
-      deaf: 'Fuori servizio a schermo spento, o se forzi la chiusura dell’app, non arriva nessun allarme.',
+      deaf: 'Senza turno né reperibilità, a schermo spento gli allarmi non arrivano. Lo stesso se forzi la chiusura dell’app.',
       volume: 'Tieni alto il volume e disattiva Silenzioso e Non disturbare.',
     },
     channel: 'Turno e reperibilità',

@@ -38,7 +38,7 @@ export const map = {
   },
   straightLine: 'Distanze in linea d’aria',
   distancesFrom: { alert: 'Distanze dall’allarme, in linea d’aria', person: 'Distanze da te, in linea d’aria' },
-  moreNearby_one: '{{count}} altro nelle vicinanze',
+  moreNearby_one: 'un altro nelle vicinanze',
   moreNearby_other: 'altri {{count}} nelle vicinanze',
 
   you: 'Tu',
@@ -49,7 +49,7 @@ export const map = {
   fromYou: 'A {{distance}} da te, verso {{direction}}',
   withYou: 'Dove sei tu',
   noCrew: 'Nessuna persona assegnata',
-  crewAndMore_one: '{{names}} e {{count}} altra persona',
+  crewAndMore_one: '{{names}} e un’altra persona',
   crewAndMore_other: '{{names}} e altre {{count}} persone',
   onShift: '{{total}} in turno',
   uncovered: 'nessuno in turno',
@@ -57,7 +57,7 @@ export const map = {
 
   alert: 'Allarme',
   alertEnded: 'Allarme terminato',
-  undelivered: 'non consegnato',
+  undelivered: 'non inviato',
   doubt: {
     unlocated: 'L’allarme è senza posizione. Chiedila via radio.',
     borrowed: 'L’allarme è senza posizione: questa è l’ultima di chi lo ha lanciato ({{ago}}).',
