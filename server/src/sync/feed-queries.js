@@ -13,8 +13,9 @@ export async function publishChanges(db, changes, puller) {
       .filter((change) => change.eventId === eventId)
       .map(({ entity, id, readers, size }, index) => ({ entity, id, readers, size, seq: index + 1 }));
 
-    await db.query(
-      `WITH feed AS (
+    await db.query({
+      name: 'publish-changes',
+      text: `WITH feed AS (
          INSERT INTO feeds (event_id, head, stamp) VALUES ($1, $2, $3)
          ON CONFLICT (event_id) DO UPDATE SET head = feeds.head + excluded.head, stamp = excluded.stamp
          RETURNING event_id, head, stamp
@@ -26,8 +27,8 @@ export async function publishChanges(db, changes, puller) {
        FROM feed, json_populate_recordset(NULL::feed_changes, $4)
        ON CONFLICT (id, entity, event_id)
        DO UPDATE SET seq = excluded.seq, readers = excluded.readers, size = excluded.size`,
-      [eventId, rows.length, randomBytes(4).toString('hex'), JSON.stringify(rows)],
-    );
+      values: [eventId, rows.length, randomBytes(4).toString('hex'), JSON.stringify(rows)],
+    });
   }
 }
 

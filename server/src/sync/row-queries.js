@@ -3,6 +3,7 @@ import { TABLES } from './tables.js';
 // Ids share this many locks, so that no number of batches can fill PostgreSQL's lock table.
 const ID_LOCKS = 4096;
 
+// Not a prepared statement: a plan made while a table was small would go on scanning it once it is large.
 async function select({ db, keyring }, entity, condition, values) {
   const table = TABLES[entity];
   const { rows } = await db.query(`${table.select} WHERE ${condition}`, values);
@@ -18,14 +19,16 @@ export const loadRowsWhere = (store, entity, eventId, field, values) =>
 
 export async function saveRows({ db, keyring }, entity, rows) {
   const table = TABLES[entity];
+  const stored = rows.map((row) => table.toStored(row, keyring));
 
-  await db.query(table.upsert, [JSON.stringify(rows.map((row) => table.toStored(row, keyring)))]);
+  await db.query({ name: `save-${entity}`, text: table.upsert, values: [JSON.stringify(stored)] });
 }
 
 /** Holds the named locks until the transaction ends. Everyone takes them in one order, so nobody deadlocks. */
 export async function takeLocks(db, exclusive, shared = []) {
-  await db.query(
-    `SELECT CASE WHEN exclusive THEN pg_advisory_xact_lock(class, key) ELSE pg_advisory_xact_lock_shared(class, key) END
+  await db.query({
+    name: 'take-locks',
+    text: `SELECT CASE WHEN exclusive THEN pg_advisory_xact_lock(class, key) ELSE pg_advisory_xact_lock_shared(class, key) END
      FROM (
        SELECT named::integer + 100 AS class, hashtext(name) & CASE WHEN named THEN -1 ELSE $3::integer END AS key,
               bool_or(position <= cardinality($1::text[])) AS exclusive
@@ -34,6 +37,6 @@ export async function takeLocks(db, exclusive, shared = []) {
        GROUP BY class, key
        ORDER BY class DESC, key
      ) sorted`,
-    [exclusive, shared, ID_LOCKS - 1],
-  );
+    values: [exclusive, shared, ID_LOCKS - 1],
+  });
 }
