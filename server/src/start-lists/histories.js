@@ -6,6 +6,9 @@ const UNKNOWN = /^(?:\?+|n\/d|n\.d\.?|tb[ad])$/i;
 const NOTHING =
   /^(?:[-–—/.0]+|n\/a|n\.a\.?|null|nil|no|non|none|nein|keine|nessun[ao]|niente|nulla|aucune?|n[ée]ant|ras|ningun[ao]|fals[eo]|faux|falsch)\.?$/i;
 
+// Most lists are empty, and one shared array is copied out of the reading thread once.
+const NO_ENTRIES = [];
+
 // A lookup that found no medical form must never read as "no allergies".
 const isUnknown = (text) => UNKNOWN.test(text) || isFormulaError(text);
 
@@ -13,7 +16,7 @@ const isUnknown = (text) => UNKNOWN.test(text) || isFormulaError(text);
 function listOf(cells) {
   const filled = cells.filter(Boolean);
 
-  if (filled.length === 0) return [];
+  if (filled.length === 0) return NO_ENTRIES;
 
   const parts = filled.flatMap((cell) => cell.split(/[;|\r\n]/)).map((part) => part.trim());
   const entries = [...new Set(parts)].filter((part) => part && !isUnknown(part) && !NOTHING.test(part));
