@@ -86,6 +86,10 @@ export const selectRows = (state, entity, eventId) => selectTable(state, entity,
 export const selectPages = (state, entity, eventId) => selectTable(state, entity, eventId).pages();
 export const selectRow = (state, entity, id, eventId) => selectTable(state, entity, eventId).get(id);
 
+// Inputs for createSelector, about the open event.
+export const rowsOf = (entity) => (state) => selectRows(state, entity);
+export const tableOf = (entity) => (state) => selectTable(state, entity);
+
 export const selectEvent = (state) => selectRow(state, 'event', state.account.eventId);
 
 export const selectOwnAssignment = (state, eventId) =>

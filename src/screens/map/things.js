@@ -4,14 +4,12 @@ import { coverageOf } from '@staffetta/domain/shifts/duty';
 import { latestOf, nearestTo } from '@staffetta/domain/whereabouts';
 
 import { selectEventId, selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
-import { selectRow, selectRows, selectTable } from '#src/store/view.js';
+import { rowsOf, selectRow, tableOf } from '#src/store/view.js';
 
 // A thing is whatever the map can show: `{ id, kind, row }`, with `lat` and `lon` when known and `at` when it moves.
 
 const ABOARD_M = 50;
 
-const rowsOf = (entity) => (state) => selectRows(state, entity);
-const tableOf = (entity) => (state) => selectTable(state, entity);
 const thingOf = (kind, row, details) => ({ id: row.id, kind, row, lat: row.lat, lon: row.lon, ...details });
 const placed = (thing, { lat, lon, at } = {}) => ({ ...thing, lat, lon, at });
 const byName = (a, b) => a.name.localeCompare(b.name);

@@ -2,10 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { readinessOf } from '@staffetta/domain/setup/readiness';
 
 import { selectDirectory, selectEventId, selectUser } from '#src/store/account-slice.js';
-import { selectRow, selectRows, selectTable } from '#src/store/view.js';
-
-const rowsOf = (entity) => (state) => selectRows(state, entity);
-const tableOf = (entity) => (state) => selectTable(state, entity);
+import { rowsOf, selectRow, tableOf } from '#src/store/view.js';
 
 const collator = new Intl.Collator('it', { numeric: true });
 const sortedBy = (field) => (rows) => [...rows].sort((a, b) => collator.compare(a[field] ?? '', b[field] ?? ''));

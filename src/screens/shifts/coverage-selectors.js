@@ -1,9 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { coverageOf, inOrderMade } from '@staffetta/domain/shifts/duty';
 
-import { selectRows } from '#src/store/view.js';
-
-const rowsOf = (entity) => (state) => selectRows(state, entity);
+import { rowsOf } from '#src/store/view.js';
 
 export const selectCoverage = createSelector(
   [rowsOf('assignment'), rowsOf('shift'), rowsOf('station')],
