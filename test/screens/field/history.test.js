@@ -143,6 +143,20 @@ test('an empty history reads "nothing declared", and one never supplied "not col
   await expectText('No history was collected');
 });
 
+test('lists that the start list never had read "not collected", beside one that was left empty', async () => {
+  const race = await stageFakeRace();
+  const link = interceptable(race.server);
+  const history = { allergies: [], pathologies: [], medications: [] };
+  const data = { accessLog: {}, history, notCollected: ['allergies', 'medications'] };
+
+  link.answer = ({ url }) => url === '/access-logs' && { status: 201, data };
+  await breakGlass(902, { race, services: { transport: link.transport } });
+
+  const lists = await screen.findAllByText(/^(Not collected|Nothing declared)$/);
+
+  expect(lists.map(({ props }) => props.children)).toEqual(['Not collected', 'Nothing declared', 'Not collected']);
+});
+
 test('neither a captive portal nor a dead link passes for an empty history, and the justification stays', async () => {
   const race = await stageFakeRace();
   const link = interceptable(race.server);

@@ -27,6 +27,7 @@ export function EarlierCare({ exceptId, onOpen, patient }) {
 
   return (
     <>
+      {isPartial ? <Notice icon="cloud-off-outline" message={caveat} tone="warning" /> : null}
       {visits.map((visit) => (
         <VisitCard
           key={visit.id}
@@ -35,7 +36,7 @@ export function EarlierCare({ exceptId, onOpen, patient }) {
           onPress={onOpen && visit.isHeld ? () => onOpen(visit.id) : undefined}
         />
       ))}
-      {isPartial ? <Notice icon="cloud-off-outline" message={caveat} tone="warning" /> : <Caption>{caveat}</Caption>}
+      {isPartial ? null : <Caption>{caveat}</Caption>}
     </>
   );
 }
