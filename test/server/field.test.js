@@ -51,6 +51,20 @@ it('flags, and does not refuse, a clock-in at a station that has since been move
   assert.deepEqual(await reviewKinds(), ['out_of_zone']);
 });
 
+it("measures a clock-in that names no station from its sender's own, and finds no zone without one", async () => {
+  assert.equal(await clock({ northM: 500, stationId: null }), 'stored');
+  await race.setUp('assignment', 'put', { id: race.assignments.giulia.id, stationId: null });
+  assert.equal(await clock({ northM: 500, stationId: null }), 'stored');
+
+  assert.deepEqual(
+    (await atBase('shift')).map(({ stationId, outOfZone }) => [stationId, outOfZone]),
+    [
+      [race.stations.rifugio.id, true],
+      [null, false],
+    ],
+  );
+});
+
 it('takes a clock-out without a fix for review, and no clock-in', async () => {
   const noFix = { lat: null, lon: null, accuracyM: null };
 

@@ -7,7 +7,7 @@ import { LIMITS } from '../limits.js';
 import { openReview } from '../reviews/review-rows.js';
 import { placeInZone } from '../shifts/zone.js';
 import { clash, invalid } from '../sync/verdicts.js';
-import { requireReferences, requireStaff } from './access.js';
+import { assignmentOf, requireReferences, requireStaff } from './access.js';
 
 const FIX = ['lat', 'lon', 'accuracyM'];
 
@@ -27,10 +27,12 @@ const schema = z.object({
 const isStored = ({ payload }, { ledger }) => Boolean(ledger.get('shift', payload.id));
 
 function rowOf({ payload: { knownZone, note, ...given } }, { ledger, actor, receivedAt }) {
+  const stationId = given.stationId ?? assignmentOf(ledger, given.eventId, actor.id)?.stationId ?? null;
+
   return {
     ...withoutNulls({ ...given, note: note || null }),
-    ...placeInZone(given, ledger.get('station', given.stationId)),
-    stationId: given.stationId ?? null,
+    ...placeInZone(given, ledger.get('station', stationId)),
+    stationId,
     locationMissing: !isLocated(given),
     userId: actor.id,
     receivedAt,
