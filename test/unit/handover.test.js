@@ -93,6 +93,16 @@ test('a drug given before midnight carries its day', () => {
   assert.match(handoverText(sceneOf({ medications }, { now: at('22:10') }), en), /12 Jun, 23:50 · Morphine/);
 });
 
+test('a drug recorded without its code is read among the drugs, in its turn', () => {
+  const treatments = [{ at: at('11:45'), kind: 'drug', description: 'Penthrox 3 mL' }];
+  const medications = [{ at: at('11:50'), drugName: 'Morfina', dose: 2, unit: 'mg', route: 'iv' }];
+
+  assert.match(
+    handoverText(sceneOf({ treatments, medications }), it),
+    /Trattamenti: Non registrato\nFarmaci somministrati:\n {2}13:45 · Penthrox 3 mL\n {2}13:50 · Morfina/,
+  );
+});
+
 test('no trend is claimed across a mark, or between temperatures from two sites', () => {
   const vitals = [
     { at: at('11:42'), hr: 40, gcs: 3, tempC: 41, tempSite: 'rectal' },
@@ -104,6 +114,20 @@ test('no trend is claimed across a mark, or between temperatures from two sites'
     lines.filter(({ direction }) => direction).map(({ sign, direction }) => [sign, direction]),
     [['gcs', 'steady']],
   );
+});
+
+test('a trend is that of the whole course, and none is claimed where the last reading goes against it', () => {
+  const trendOf = (scores) => {
+    const vitals = scores.map((gcs, index) => ({ at: at(`11:5${index}`), gcs }));
+
+    return handoverText(sceneOf({ vitals }), en).match(/Glasgow Coma Scale(?:, (\w+))?:/)[1];
+  };
+
+  assert.equal(trendOf([15, 13, 13]), 'falling');
+  assert.equal(trendOf([13, 15, 10]), 'falling');
+  assert.equal(trendOf([14, 14, 14]), 'unchanged');
+  assert.equal(trendOf([15, 8, 9]), undefined);
+  assert.equal(trendOf([15, 8, 15, 15]), undefined);
 });
 
 test('seconds of arc carry into the minute, in every hemisphere', () => {

@@ -2,6 +2,7 @@ import { drugNameIn } from '../clinical/formulary.js';
 import { isLocated } from '../geo.js';
 import { ageAt } from '../participants/age.js';
 import { describeDose, describeEntry, describeField, describePatient, dotted } from '../records/describe.js';
+import { drugsGiven, isUncodedDrug } from '../records/drugs-given.js';
 import { inTimeOrder } from '../records/timeline.js';
 import { signLines } from './signs.js';
 
@@ -54,26 +55,29 @@ function background({ record, participant }, words, timeOf) {
   };
 }
 
-function assessment({ record }, words, timeOf) {
+function assessment({ record, isDisputed }, words, timeOf) {
   const { t, format } = words;
   const untimed = (list) =>
     line(t(`record.field.${list}`), ...(record[list] ?? []).map((entry) => describeEntry(list, entry, words)));
-  const timed = (list, describe) => ({
+  const timed = (list, entries, describe) => ({
     label: t(`record.field.${list}`),
-    values: inTimeOrder(record[list]).map((entry) => ({ time: timeOf(entry.at), ...describe(entry) })),
+    values: entries.map((entry) => ({ time: timeOf(entry.at), ...describe(entry) })),
   });
   // The route is spelled out: over a bad line, IM and IV sound alike.
-  const drug = (entry) => ({
-    text: drugNameIn(format.locale, entry),
-    detail: dotted([describeDose(entry, words), t(`vocabulary.route.${entry.route}`)]),
-  });
+  const doseOf = (entry) => dotted([describeDose(entry, words), t(`vocabulary.route.${entry.route}`)]);
+  const drug = (entry) =>
+    isUncodedDrug(entry)
+      ? { text: entry.description }
+      : { text: drugNameIn(format.locale, entry), detail: doseOf(entry) };
+  const treatments = inTimeOrder(record.treatments).filter((entry) => !isUncodedDrug(entry));
 
   return {
     findings: [untimed('injuries'), untimed('pathologies')],
     signs: signLines(record, words, timeOf),
     care: [
-      timed('treatments', (entry) => ({ text: describeEntry('treatments', entry, words) })),
-      timed('medications', drug),
+      timed('treatments', treatments, (entry) => ({ text: describeEntry('treatments', entry, words) })),
+      timed('medications', drugsGiven(record), drug),
+      ...ifAny(t('handover.caution'), isDisputed && t('handover.disputed')),
       ...ifAny(t('record.field.careRefused'), record.careRefused && t('record.yes')),
     ],
     allergies: [line(t('record.field.allergies'), record.allergies)],

@@ -5,14 +5,22 @@ import { hasSign, readingLevel } from '../records/trend.js';
 // Breathing, circulation, consciousness, exposure: the order in which a dispatcher asks.
 const SIGNS = ['rr', 'spo2', 'hr', 'bp', 'gcs', 'glucoseMgDl', 'tempC'];
 
-/** How the last reading compares with the one before. Marks do not compare, nor do temperatures from two sites. */
+/**
+ * Which way a sign has gone, both since the first reading and since the one before the last: a GCS of 15, 13, 13 is
+ * not "unchanged". Null where the two disagree. Marks do not compare, nor do temperatures from two sites.
+ */
 function directionOf(sign, readings) {
-  const [previous, last] = readings.slice(-2);
-  const [from, to] = [previous, last].map((reading) => reading?.[sign === 'bp' ? 'sbp' : sign]);
+  const compares = ({ tempSite }) => sign !== 'tempC' || tempSite === readings.at(-1).tempSite;
+  const values = readings.map((reading) => (compares(reading) ? reading[sign === 'bp' ? 'sbp' : sign] : null));
+  const numbers = values.filter((value) => value != null);
+  const [previous, last] = values.slice(-2);
 
-  if (from == null || to == null || (sign === 'tempC' && previous.tempSite !== last.tempSite)) return null;
+  if (previous == null || last == null) return null;
+  if (values.every((value) => value === last)) return 'steady';
 
-  return (to > from && 'up') || (to < from && 'down') || 'steady';
+  const lean = Math.sign(last - numbers[0]) + Math.sign(last - previous);
+
+  return (lean > 0 && 'up') || (lean < 0 && 'down') || null;
 }
 
 /** A handover's line for each vital sign, with its readings as `points`, oldest first. */

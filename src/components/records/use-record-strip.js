@@ -16,7 +16,8 @@ const selectDisputedIds = createSelector(
 );
 
 /** A coordinator also knows of the conflicts between other people's phones. */
-const selectStanding = (state, id) => (selectDisputedIds(state).has(id) ? 'conflict' : selectSyncState(state, id));
+export const selectStanding = (state, id) =>
+  selectDisputedIds(state).has(id) ? 'conflict' : selectSyncState(state, id);
 
 /** The strip says everything, but has one colour: that of the most pressing thing it says. */
 function lookOf(record, syncState, unfinished) {

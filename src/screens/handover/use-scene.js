@@ -2,6 +2,7 @@ import { placeOf } from '@staffetta/domain/records/record-schema';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import { selectStanding } from '#src/components/records/use-record-strip.js';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { selectEventId, selectUser } from '#src/store/account-slice.js';
@@ -12,6 +13,7 @@ export function useScene({ recordId, typed }) {
   const { participantOf, rowOf } = useRowLookup();
   const caller = useSelector(selectUser);
   const eventId = useSelector(selectEventId);
+  const isDisputed = useSelector((state) => selectStanding(state, recordId) === 'conflict');
   // A change of station can take the record off this phone in the middle of a call.
   const [opened] = useState(() => rowOf('intervention', recordId));
 
@@ -21,6 +23,7 @@ export function useScene({ recordId, typed }) {
   return {
     caller,
     event: rowOf('event', eventId),
+    isDisputed,
     now,
     participant: participantOf(record.participantId),
     record,

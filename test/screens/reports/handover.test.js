@@ -1,4 +1,5 @@
-import { addHeatStroke } from '../../support/race-disputes.js';
+import { addHeatStroke, amend, withDose } from '../../support/race-disputes.js';
+import { leaveApp, returnToApp } from '../field/steps.js';
 import { openTile, see } from '../records/steps.js';
 import { expectNoText } from '../shell/steps.js';
 import { assess, choose, leaveBy, openNewRecord, press, type } from '../support/editor.js';
@@ -77,7 +78,7 @@ test("the language switches on the spot, for the shared text too, and the app's 
   await see('Exertional heat stroke');
 });
 
-test('a history shows only while its access lasts, and is never shared', async () => {
+test('a history shows only while its access lasts and the app is in front, and is never shared', async () => {
   const race = await stageFakeRace();
   const [allergy] = race.participants.find(({ bib }) => bib === '1284').history.allergies;
 
@@ -97,9 +98,29 @@ test('a history shows only while its access lasts, and is never shared', async (
   await see(allergy);
   expect(await sharedText(phone)).not.toContain(allergy);
 
+  await leaveApp(phone);
+  expectNoText(allergy);
+  await returnToApp(phone);
+  await see(allergy);
+
   await phone.advance(15 * 60_000);
   await see('Not opened');
   expectNoText(allergy);
+});
+
+test('a record in conflict warns that its other version may list other drugs', async () => {
+  const race = await stageFakeRace();
+  const record = await addHeatStroke(race);
+
+  await amend(race.giulia, record, { reason: 'Second bag', ...withDose(record, 1000) });
+  await amend(race.elena, record, { reason: 'Half a bag', ...withDose(record, 250) });
+  const phone = await openTile(race, race.elena, 'Interventions');
+
+  await press(/902 · /);
+  await press('Handover');
+
+  await see(/may list other drugs/);
+  expect(await sharedText(phone)).toMatch(/1000 mL.*\nCaution: A parallel version/);
 });
 
 test('a share that fails says so', async () => {

@@ -12,6 +12,8 @@ export const handover = {
   bibAndName: 'Bib and name',
   careBegan: 'In our care since',
   mechanism: 'Mechanism or circumstances',
+  caution: 'Caution',
+  disputed: 'A parallel version of this record may list other drugs.',
   direction: { up: 'rising', down: 'falling', steady: 'unchanged' },
   prompt: {
     caller: 'Give a call-back number.',

@@ -12,6 +12,8 @@ export const handover = {
   bibAndName: 'Pettorale e nome',
   careBegan: 'Ora della presa in carico',
   mechanism: 'Dinamica o circostanze',
+  caution: 'Attenzione',
+  disputed: 'Una versione parallela della scheda può riportare altri farmaci.',
   direction: { up: 'in aumento', down: 'in calo', steady: 'senza variazioni' },
   prompt: {
     caller: 'Lascia un numero da richiamare.',
