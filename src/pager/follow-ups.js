@@ -1,68 +1,80 @@
-import { ANSWER_WITHIN_MS } from '@staffetta/domain/alerts/standing';
+import { ANSWER_WITHIN_MS, isHeeded } from '@staffetta/domain/alerts/standing';
 
 import { selectAlert, selectOpenAlerts } from '#src/store/alert-selectors.js';
 
 import { followStore } from './follow-store.js';
 
+// The alert's own id belongs to its ringing.
+const noticeIdOf = (alertId) => `about-${alertId}`;
+
+function describeSilence({ answers, delivery }, t) {
+  if (delivery !== 'delivered') return t('alerts.standing.undelivered');
+
+  return t(answers.length === 0 ? 'alerts.standing.unanswered' : 'alerts.followUp.unhelped');
+}
+
 /**
- * Neither end of an emergency is watching a screen. This tells a sender whose alert nobody has answered in a minute,
- * and whoever is on their way to one that has ended.
+ * Neither end of an emergency is watching a screen. This tells a sender whose alert is unheeded after a minute, or whose
+ * last helper turns back, and whoever is on their way to an alert that has ended.
  */
-export function startFollowUps({ services, store }, { i18n }) {
+export function startFollowUps({ services, store }, { i18n: { t } }) {
   const { clock, notifications } = services;
-  const { t } = i18n;
-  // By alert, the function that takes its reminder back.
+  // By alert, the function that cancels its timer.
   const reminders = new Map();
   let open = [];
 
   const tell = (id, title, body) =>
-    notifications.tell({ id: `about-${id}`, title, body, channel: t('alerts.followUp.channel') });
+    notifications.tell({ id: noticeIdOf(id), title, body, channel: t('alerts.followUp.channel') });
 
-  function remindLater({ id, type }) {
-    const cancel = clock.after(ANSWER_WITHIN_MS, () => {
-      const standing = selectAlert(store.getState(), id).delivery === 'delivered' ? 'unanswered' : 'undelivered';
+  function remind({ id, type }, afterMs) {
+    const say = () => tell(id, describeSilence(selectAlert(store.getState(), id), t), t(`alerts.banner.own.${type}`));
 
-      tell(id, t(`alerts.standing.${standing}`), t(`alerts.banner.own.${type}`));
-    });
-
-    reminders.set(id, () => {
-      cancel();
-      reminders.delete(id);
-      notifications.silence(`about-${id}`);
-    });
+    reminders.set(id, clock.after(afterMs, say));
   }
 
-  function review(state) {
+  function takeBack(id) {
+    reminders.get(id)();
+    reminders.delete(id);
+    notifications.silence(noticeIdOf(id));
+  }
+
+  function remindSender(before) {
+    const unheeded = open.filter((alert) => alert.isOwn && !isHeeded(alert));
+
+    for (const id of reminders.keys()) if (!unheeded.some((alert) => alert.id === id)) takeBack(id);
+
+    // One that was already on the server, and unheeded, at launch gets no reminder.
+    for (const alert of unheeded.filter(({ id }) => !reminders.has(id))) {
+      if (!alert.receivedAt) remind(alert, ANSWER_WITHIN_MS);
+      else if (before.some((earlier) => earlier.id === alert.id && isHeeded(earlier))) remind(alert, 0);
+    }
+  }
+
+  function standDown(before, state) {
+    for (const { id, senderName } of before.filter(({ ownAnswer }) => ownAnswer === 'going')) {
+      const { endedBy } = selectAlert(state, id) ?? {};
+      const name = senderName ?? t('alerts.someone');
+
+      if (endedBy && endedBy !== state.account.user.id) {
+        tell(id, t('alerts.followUp.ended'), t('alerts.followUp.standDown', { name }));
+      }
+    }
+  }
+
+  const unfollow = followStore(store, (state) => {
     const before = open;
 
     open = selectOpenAlerts(state);
     if (open === before) return;
 
-    const unanswered = open.filter(({ answers, isOwn }) => isOwn && answers.length === 0);
-
-    // Only one that is leaving this phone: an old one would remind at every launch.
-    for (const alert of unanswered) if (!alert.receivedAt && !reminders.has(alert.id)) remindLater(alert);
-    for (const [id, takeBack] of reminders) if (!unanswered.some((alert) => alert.id === id)) takeBack();
-
-    for (const { id, senderName } of before.filter(({ ownAnswer }) => ownAnswer === 'going')) {
-      const { endedBy } = selectAlert(state, id) ?? {};
-
-      if (endedBy && endedBy !== state.account.user.id) {
-        tell(
-          id,
-          t('alerts.followUp.ended'),
-          t('alerts.followUp.standDown', { name: senderName ?? t('alerts.someone') }),
-        );
-      }
-    }
-  }
-
-  const unfollow = followStore(store, review);
+    remindSender(before);
+    standDown(before, state);
+  });
 
   return {
     stop() {
       unfollow();
-      for (const takeBack of reminders.values()) takeBack();
+      for (const id of reminders.keys()) takeBack(id);
     },
   };
 }

@@ -24,6 +24,11 @@ export function standingOf(alert, { hasFailed, hasTeam, now }) {
   return hasTeam && since(deliveredAt, now) < ANSWER_WITHIN_MS ? 'waiting' : 'unanswered';
 }
 
+export const goingTo = ({ answers }) => answers.filter(({ answer }) => answer === 'going');
+
+/** An emergency asks for someone to come. A suspension or a resume asks only to be seen. */
+export const isHeeded = (alert) => (alert.type === 'emergency' ? goingTo(alert) : alert.answers).length > 0;
+
 export const needsRadio = (standing) => ['undelivered', 'refused', 'unanswered'].includes(standing);
 
 /** Nobody ends a resume, or tidies up the alerts of a finished race, so after an hour these no longer ring. */

@@ -1,4 +1,4 @@
-import { needsRadio } from '@staffetta/domain/alerts/standing';
+import { goingTo, needsRadio } from '@staffetta/domain/alerts/standing';
 import { isLocated } from '@staffetta/domain/geo';
 import { dotted } from '@staffetta/domain/records/describe';
 import { isStale } from '@staffetta/domain/whereabouts';
@@ -14,8 +14,6 @@ const STANDING_ICONS = {
   ended: 'check',
   withdrawn: 'close',
 };
-
-export const goingTo = ({ answers }) => answers.filter(({ answer }) => answer === 'going');
 
 export const describeSender = ({ senderName }, post, t) => dotted([senderName ?? t('alerts.someone'), post]);
 

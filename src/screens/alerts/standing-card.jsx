@@ -1,4 +1,4 @@
-import { needsRadio } from '@staffetta/domain/alerts/standing';
+import { isHeeded, needsRadio } from '@staffetta/domain/alerts/standing';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { Card } from '#src/components/card.jsx';
@@ -10,7 +10,7 @@ import { selectEvent, selectRow } from '#src/store/view.js';
 import { useColors } from '#src/theme/use-colors.js';
 
 import { selectSenderPost } from './alert-facts.js';
-import { composeSms, goingTo } from './alert-words.js';
+import { composeSms } from './alert-words.js';
 import { DialButton } from './dial-button.jsx';
 import { useStanding } from './use-standing.js';
 
@@ -21,7 +21,7 @@ function describeAdvice(alert, { enderName, standing, teamSize }, { format, t })
   if (standing === 'ended')
     return t('alerts.advice.ended', { name: enderName ?? t('alerts.someone'), time: format.time(alert.endedAt) });
   if (standing !== 'answered') return alert.isOwn && t(`alerts.advice.${standing}`);
-  if (alert.type === 'emergency') return goingTo(alert).length === 0 && t('alerts.advice.nobodyGoing');
+  if (alert.type === 'emergency') return !isHeeded(alert) && t('alerts.advice.nobodyGoing');
 
   return alert.isOwn && alert.answers.length < teamSize && t('alerts.advice.radioThem');
 }

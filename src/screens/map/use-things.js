@@ -1,7 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useSharedState } from '#src/hooks/shared-state.js';
+import { lastFixOf } from '#src/location/last-fix.js';
 import { takeFix } from '#src/location/take-fix.js';
 import { useWatchPositions } from '#src/realtime/use-watch-positions.js';
 import { useServices } from '#src/services/services-context.js';
@@ -24,24 +26,24 @@ export function useThings(alertId) {
   const vehicles = useSelector(selectVehicles);
   const staff = useSelector(selectStaff);
   const records = useSelector(selectRecords);
-  const [ownFix, setOwnFix] = useState(null);
+  // With no signal the server's copy stands still, while its owner is walking to an alert.
+  const ownFix = useSharedState(lastFixOf(services));
 
   const things = useMemo(() => {
-    const teams = placeTeams(vehicles, staff, ownFix ? [...positions, ownFix] : positions);
+    const own = ownFix ? [{ ...ownFix, userId, at: new Date(ownFix.at - clockSkewMs).toISOString() }] : [];
+    const teams = placeTeams(vehicles, staff, [...positions, ...own]);
 
     return { alerts: placeAlerts(alerts, teams, alertId), stations, teams, records };
-  }, [alertId, alerts, ownFix, positions, records, staff, stations, vehicles]);
+  }, [alertId, alerts, clockSkewMs, ownFix, positions, records, staff, stations, userId, vehicles]);
 
   async function locate() {
     const { fix, missing } = await takeFix(services);
 
-    if (fix) {
-      setOwnFix({ ...fix, userId, at: new Date(services.clock.now() - clockSkewMs).toISOString() });
-    } else if (missing === 'denied' || missing === 'disabled') {
+    if (missing === 'denied' || missing === 'disabled') {
       const action = { onPress: () => services.location.openSettings(), title: t('map.settings') };
 
       toast(t('map.locationOff'), { action, tone: 'warning' });
-    } else {
+    } else if (missing) {
       toast(t('map.noFix'), { tone: 'warning' });
     }
 

@@ -24,6 +24,24 @@ test('a sender is told once that nobody has answered, until somebody does', asyn
   expect(phone.conditions).toMatchObject({ told: [], rings: 0 });
 });
 
+test.each([
+  ['told when it has only been seen for a minute', ['seen'], 60_000, 1],
+  ['told at once when the only helper turns back', ['going', 'seen'], 0, 1],
+  ['left in peace when help is coming', ['seen', 'going'], 60_000, 0],
+])('a sender is %s', async (_name, answers, waitMs, times) => {
+  const { phone, race } = await openLiveHome();
+
+  await raiseAlert();
+  await expectText('Delivered, no answer yet');
+
+  const [payload] = await rowsOnServer(race, 'alert');
+
+  for (const answer of answers) await sendAs(race, 'luca', answerTo({ payload }, answer));
+  await phone.advance(waitMs);
+
+  expect(phone.conditions.told).toMatchObject(Array(times).fill({ title: 'Nobody is on the way: use the radio' }));
+});
+
 test('a sender is told of an alert that has not left in a minute', async () => {
   const { phone } = await openLiveHome();
 

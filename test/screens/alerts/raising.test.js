@@ -96,7 +96,8 @@ test('an alert that got through on the last of the signal still says to use the 
   await press('Alert');
   await press('Send alert');
   await expectText('Delivered, no answer yet');
-  await phone.advance(63_000);
+  await phone.advance(60_000);
+  await phone.advance(3000);
   await expectText('Nobody has answered: use the radio');
 });
 

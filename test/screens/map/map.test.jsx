@@ -87,6 +87,20 @@ test('after a relaunch with no signal, the team is where it was last seen, until
   await waitFor(() => expect(isOnDisk()).toBe(false));
 });
 
+test('on duty with no signal, the map still follows its own user', async () => {
+  const { phone } = await openHome('giulia', { race, live: true });
+
+  await phone.setAirplaneMode(true);
+  await phone.advance(4000);
+  await press(/Alerts cannot reach you/);
+  await press('Go on call');
+  await press('Close');
+  await press(/^Map/);
+  await phone.advance(180_000);
+
+  await expectText(phone.t('map.nearestTo.person'));
+});
+
 test('a vehicle is where its crew is, and stands for them among the nearest to an alert', async () => {
   await race.setUp('assignment', 'put', { userId: race.luca.id, vehicleId: race.vehicles.alfa2.id });
   await report('luca', north(3420));

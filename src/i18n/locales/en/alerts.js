@@ -113,6 +113,7 @@ export const alerts = {
 
   followUp: {
     channel: 'News of an alert',
+    unhelped: 'Nobody is on the way: use the radio',
     ended: 'Alert ended',
     standDown: 'The alert from {{name}} is no longer open.',
   },

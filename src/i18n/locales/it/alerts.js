@@ -55,7 +55,7 @@ export const alerts = {
     sending: 'Non ancora inviato',
     undelivered: 'Non inviato: usa la radio',
     refused: 'Rifiutato: usa la radio',
-    waiting: 'Inviato, in attesa di risposta',
+    waiting: 'Inviato, attendi risposta',
     unanswered: 'Nessuno ha risposto: usa la radio',
     ended: 'Non più in corso',
     withdrawn: 'Invio annullato',
@@ -113,6 +113,7 @@ export const alerts = {
 
   followUp: {
     channel: 'Aggiornamenti sugli allarmi',
+    unhelped: 'Nessuno sta arrivando: usa la radio',
     ended: 'Allarme rientrato',
     standDown: 'L’allarme di {{name}} non è più in corso.',
   },
