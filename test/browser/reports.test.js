@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { pdfPages } from '../support/pdf-pages.js';
-import { addHeatStroke } from '../support/race-disputes.js';
+import { addHeatStroke, amend } from '../support/race-disputes.js';
 import { button, field } from './support/editor.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
@@ -61,6 +61,20 @@ test('the report says that it needs signal, and comes when that returns', async 
   await expect(phone.getByText('No encounters to count')).toBeVisible();
 });
 
+test('a record in conflict makes the report provisional, and leads to its review', async ({ race, openPhone }) => {
+  const record = await race.addRecord();
+
+  await amend(race.giulia, record, { reason: 'Stopped later', outcome: 'withdrawn' });
+  await amend(race.elena, record, { reason: 'Kept under care', schwellnus: 'II' });
+  const phone = await openPhone(race.elena);
+
+  await openTile(phone, race, 'report.title');
+  await expect(phone.getByText('1 record awaits a coordinator’s decision')).toBeVisible();
+
+  await button(phone, 'sharing.openReviews').click();
+  await expect(phone.getByRole('button', { name: /^Compare and settle · 377/ })).toBeVisible();
+});
+
 test('an operator shares a record as a PDF, and hands it over offline', async ({ race, openPhone }) => {
   await addHeatStroke(race);
   const phone = await openPhone(race.giulia, { colorScheme: 'dark' });
@@ -71,7 +85,7 @@ test('an operator shares a record as a PDF, and hands it over offline', async ({
   const pdf = await shareBy(phone, 'sharing.sharePdf');
 
   expect(pdf.name).toBe('record-902-v2.pdf');
-  expect((await pdfPages(pdf.bytes)).join()).toContain('from 50 mL to 500 mL');
+  expect((await pdfPages(pdf.bytes)).join()).toContain('– before 50 mL – after 500 mL');
 
   await button(phone, 'common.close').click();
   await phone.setAirplaneMode(true);

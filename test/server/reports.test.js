@@ -16,7 +16,7 @@ const RAW = /\b(print|record|report|vocabulary)\.[a-z]|undefined|null|NaN/;
 let server, scene;
 
 before(async () => (server = await startTestServer()));
-beforeEach(async () => (scene = await stageEvent(server, { fullName: 'Łukasz Şahin-Þórsson' })));
+beforeEach(async () => (scene = await stageEvent(server, { fullName: 'Łukasz Şahin-Þórsson', licenceNo: 'BZ-4471' })));
 after(() => server.stop());
 
 const ofRace = (path, query) => scene.coordinator.get(`/events/${scene.event.id}/${path}`, query);
@@ -44,6 +44,38 @@ describe('the race report', () => {
       [0, 1, 0, 0],
     );
     assert.deepEqual(body.byStation, [{ key: scene.station.id, name: 'Rifugio', count: 1 }]);
+  });
+
+  it('warns of each record that is in conflict or was refused, until it is decided', async () => {
+    const record = await scene.addRecord('close');
+
+    for (const schwellnus of ['II', 'III', 'IV']) await amend(scene.operator, record, { schwellnus, reason: 'Worse' });
+    await scene.store(scene.coordinator, 'assignment', 'delete', { id: scene.assignment.id });
+    await scene.submit(scene.operator, 'intervention', 'close', scene.recordFields);
+
+    const { body } = await ofRace('report');
+
+    assert.deepEqual([body.records, body.undecided], [1, 2]);
+    assertPrints(await pdfPages((await ofRace('report.pdf')).body), '2 records await a coordinator’s decision');
+
+    const { changes } = await scene.pull(scene.coordinator);
+    const { id, entityId } = changes.find(({ data }) => data?.kind === 'refused').data;
+
+    await scene.store(scene.coordinator, 'review', 'accept', { id, entityId });
+
+    const { records, undecided } = (await ofRace('report')).body;
+
+    assert.deepEqual([records, undecided], [2, 1]);
+  });
+
+  it('counts a drug with no code, here and in the export, without the words that describe it', async () => {
+    const treatments = [{ id: 1, at: startedAt, kind: 'drug', description: 'Oki, from his wife Anna' }];
+
+    await scene.addRecord('close', { ...full, treatments: [...treatments, { id: 2, at: startedAt, kind: 'splint' }] });
+
+    assert.deepEqual((await ofRace('report')).body.drugs, [{ atcCode: null, drugName: null, count: 1, totals: {} }]);
+    assertPrints(await pdfPages((await ofRace('report.pdf')).body), 'Drug without a code');
+    assert.match((await ofRace('export.csv')).body.toString(), /discharged,Drug without a code\r\n$/);
   });
 
   it('divides by starters once entered, and by entrants again once cleared', async () => {
@@ -82,7 +114,7 @@ describe('the race report', () => {
     const { body, headers } = await ofRace('report.pdf', { locale: 'it' });
 
     assert.equal(headers.get('Content-Type'), 'application/pdf');
-    assertPrints(await pdfPages(body), 'ogni 1.000 partenti', '2,0 IC 95% 0,1–11,1', '15 giu 2025', '50 mL in tutto');
+    assertPrints(await pdfPages(body), 'ogni 1.000 partenti', '2,0 IC 95% 0,1–11,1', '15 giu 2025', 'totale 50 mL');
   });
 
   it('prints a race with no records on one page', async () => {
@@ -143,7 +175,7 @@ describe('a record as a PDF', () => {
   const pagesOf = async ({ id }, locale) =>
     pdfPages((await scene.operator.get(`/interventions/${id}/pdf`, { locale })).body);
 
-  it('has every version with its author, reason and time of receipt, and no medical history', async () => {
+  it('has every version with its author, reason and time of receipt, and no history or licence number', async () => {
     const first = await scene.addRecord('close', { ...full, medications: [saline] });
 
     await amend(scene.operator, first, { reason: 'Dose trascritta male', medications: [{ ...saline, dose: 500 }] });
@@ -156,13 +188,35 @@ describe('a record as a PDF', () => {
       pages,
       'Versione 2 · In vigore Autore Łukasz Şahin-Þórsson',
       'Dose trascritta male',
-      'da 50 mL a 500 mL',
+      '– prima 50 mL – dopo 500 mL',
       `Versione parallela · In conflitto Autore ${scene.coordinator.fullName}`,
       'Classe rivista',
       'Versione 1 Autore Łukasz',
     );
     assert.equal(pages.join().match(/Ricevuta dal server \d+ \w+ \d{4}, \d\d:\d\d:\d\d/g).length, 3);
-    assert.doesNotMatch(pages.join(), /Penicillina|Asma/);
+    assert.doesNotMatch(pages.join(), /Penicillina|Asma|BZ-4471/);
+  });
+
+  it('marks the times that follow a change of the clocks', async () => {
+    const times = { startedAt: '2025-10-26T00:40:00.000Z', closedAt: '2025-10-26T01:35:00.000Z' };
+
+    assertPrints(
+      await pagesOf(await scene.addRecord('close', times), 'it'),
+      '26 ott 2025, 02:40 Ora di fine 26 ott 2025, 02:35 UTC+1 Fuso orario Europe/Rome (UTC+2)',
+    );
+  });
+
+  it('names nobody for an author who has been erased', async () => {
+    const { id } = await scene.addRecord('close');
+    const { erasureRequest } = (await scene.operator.post('/me/erasure-request')).body;
+    const admin = await server.signedIn('admin');
+
+    await admin.post(`/erasure-requests/${erasureRequest.id}/carry-out`, { reason: 'Asked for by its owner' });
+
+    const pages = await pdfPages((await scene.coordinator.get(`/interventions/${id}/pdf`, { locale: 'it' })).body);
+
+    assertPrints(pages, 'Compilata da Nome non disponibile Postazione');
+    assert.doesNotMatch(pages.join(), /Łukasz/);
   });
 
   it('loses no word of a long draft, and names its patient on each page', async () => {

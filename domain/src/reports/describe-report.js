@@ -1,6 +1,6 @@
 // The report in words, for the screen and the PDF alike. `words.format` must be in the event's time zone.
-import { drugNameIn } from '../clinical/formulary.js';
 import { describeDose, describeField, dotted } from '../records/describe.js';
+import { countedName } from './doses.js';
 import { NON_PARTICIPANTS } from './encounters.js';
 import { hourStrips } from './hours.js';
 
@@ -75,16 +75,17 @@ function describeDrug(drug, words) {
   const total = Object.entries(drug.totals).map(([unit, dose]) => describeDose({ unit, dose }, words));
 
   return {
-    label: drugNameIn(format.locale, drug),
+    label: countedName(drug, words),
     detail: dotted([
-      t('record.atc', { code: drug.atcCode }),
+      drug.atcCode && t('record.atc', { code: drug.atcCode }),
       total.length > 0 && t('report.total', { amount: total.join(' + ') }),
     ]),
     value: `${format.number(drug.count)} ${t('report.doses', { count: drug.count })}`,
   };
 }
 
-function describeApart({ apart }, { t, format }) {
+function describeApart({ apart }, words) {
+  const { t, format } = words;
   const times = (name, count) => count > 0 && `${name}: ${format.number(count)}`;
 
   return [
@@ -93,7 +94,7 @@ function describeApart({ apart }, { t, format }) {
       label: t(`report.apart.${kind}`),
       detail: dotted([
         ...apart[kind].byClass.map(({ key, count }) => times(`${t(`vocabulary.severity.${key}`)} (${key})`, count)),
-        ...apart[kind].drugs.map((drug) => times(drugNameIn(format.locale, drug), drug.count)),
+        ...apart[kind].drugs.map((drug) => times(countedName(drug, words), drug.count)),
       ]),
       value: format.number(apart[kind].count),
     })),
@@ -103,10 +104,11 @@ function describeApart({ apart }, { t, format }) {
 /** A bar's or a column's `length` runs from 0 to 1. */
 export function describeReport(report, words) {
   const { t, format } = words;
-  const { records, participants, unidentified, byOutcome, madeAt, event } = report;
+  const { records, participants, unidentified, undecided, byOutcome, madeAt, event } = report;
   const transfers = byOutcome.find(({ key }) => key === 'transferred_hospital').count;
 
   return {
+    caution: undecided > 0 ? t('report.undecided', { count: undecided }) : null,
     figures: Object.entries({ records, participants, transfers }).map(([key, count]) => ({
       key,
       value: format.number(count),

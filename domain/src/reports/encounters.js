@@ -1,4 +1,8 @@
 import { ageAt } from '../participants/age.js';
+import { plainBib } from '../participants/plain-bib.js';
+import { findByBib } from '../participants/roster-search.js';
+import { drugsGiven } from '../records/drugs-given.js';
+import { countedDose } from './doses.js';
 import { hourStartIn } from './hours.js';
 
 export const NON_PARTICIPANTS = ['spectator', 'crew'];
@@ -22,13 +26,14 @@ export function ageBand(age) {
 export function encounterReader(event, participants) {
   const hourOf = hourStartIn(event.timeZone);
   const byId = new Map(participants.map((participant) => [participant.id, participant]));
-  const byBib = new Map(participants.filter(({ deleted }) => !deleted).map((each) => [each.bib, each]));
+  const entrants = participants.filter(({ deleted }) => !deleted);
+  const wearerOf = (bib) => findByBib([entrants], bib) ?? findByBib([participants], bib);
 
   return (record) => {
-    const { participantId, bib, patientKind, status, complaint, schwellnus, outcome, medications = [] } = record;
+    const { participantId, bib = '', patientKind, status, complaint, schwellnus, outcome } = record;
     // A bib typed on a phone that lacked the roster is the same runner as one picked from it.
-    const participant = participantId ? byId.get(participantId) : byBib.get(bib);
-    const patient = participant?.id ?? (bib || null);
+    const participant = participantId ? byId.get(participantId) : wearerOf(bib);
+    const patient = participant?.id ?? (plainBib(bib) || null);
 
     return {
       status,
@@ -41,7 +46,7 @@ export function encounterReader(event, participants) {
       complaint,
       schwellnus,
       outcome,
-      medications,
+      doses: drugsGiven(record).map(countedDose),
     };
   };
 }

@@ -1,7 +1,7 @@
-import { drugNameIn } from '../clinical/formulary.js';
 import { describeField } from '../records/describe.js';
 import { isClosed } from '../records/revision.js';
 import { wallClockIn } from '../words/format.js';
+import { countedName } from './doses.js';
 
 /** A race has thousands of rows but few values in a column, and wording one is slow. */
 function wordedOnce(field, describe) {
@@ -12,7 +12,7 @@ function wordedOnce(field, describe) {
 
 /** The export's cells: a header, then a row for each closed record. What is unknown stays empty. */
 export function exportTable({ event, stations, encounters }, words) {
-  const { t, format } = words;
+  const { t } = words;
   const wallClock = wallClockIn(event.timeZone);
   const closed = encounters.filter(isClosed).sort((one, other) => (one.hour > other.hour) - (one.hour < other.hour));
 
@@ -25,7 +25,7 @@ export function exportTable({ event, stations, encounters }, words) {
     complaint: wordedOnce('complaint', (complaint) => describeField('complaint', complaint, words)),
     class: ({ schwellnus }) => schwellnus,
     outcome: wordedOnce('outcome', (outcome) => describeField('outcome', outcome, words)),
-    drugs: ({ medications }) => [...new Set(medications.map((drug) => drugNameIn(format.locale, drug)))].join(' | '),
+    drugs: ({ doses }) => [...new Set(doses.map((dose) => countedName(dose, words)))].join(' | '),
   };
 
   return [

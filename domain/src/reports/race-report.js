@@ -22,14 +22,14 @@ const mostFirst = (rows, tieBreak) =>
 function drugsOf(encounters) {
   const drugs = new Map();
 
-  for (const given of encounters.flatMap(({ medications }) => medications)) {
+  for (const given of encounters.flatMap(({ doses }) => doses)) {
     const { atcCode, drugName, formularyId, dose, unit } = given;
     // One code can serve several drugs, and one drug is recorded in the language of each phone.
-    const key = `${atcCode} ${drugNameIn('en', given).toLowerCase()}`;
+    const key = `${atcCode} ${drugNameIn('en', given)?.toLowerCase()}`;
     const drug = drugs.get(key) ?? { atcCode, drugName, formularyId, count: 0, totals: {} };
 
     drug.count += 1;
-    if (unit !== FLOW_UNIT) drug.totals[unit] = (drug.totals[unit] ?? 0) + dose;
+    if (unit && unit !== FLOW_UNIT) drug.totals[unit] = (drug.totals[unit] ?? 0) + dose;
     drugs.set(key, drug);
   }
 
@@ -42,8 +42,8 @@ function groupOf(kind, closed) {
   return { count: own.length, byClass: tally(own, 'schwellnus', SEVERITY_CLASSES), drugs: drugsOf(own) };
 }
 
-/** The figures of a race. `encounters` has one for each record, as it stands now; `entrants` is a count. */
-export function raceReport({ event, stations, entrants, encounters }, madeAt) {
+/** The figures of a race. `encounters` has one for each record, as it stands; `entrants` and `undecided` are counts. */
+export function raceReport({ event, stations, entrants, encounters, undecided }, madeAt) {
   const closed = encounters.filter(isClosed);
   const counted = closed.filter(({ kind }) => kind === 'runner');
   const identified = counted.filter(({ patient }) => patient);
@@ -58,6 +58,7 @@ export function raceReport({ event, stations, entrants, encounters }, madeAt) {
     records: counted.length,
     participants: new Set(identified.map(({ patient }) => patient)).size,
     unidentified: counted.length - identified.length,
+    undecided,
     rates: {
       all: incidence(counted.length, denominator.count),
       moderateOrWorse: incidence(counted.filter(({ schwellnus }) => schwellnus !== 'I').length, denominator.count),

@@ -1,5 +1,6 @@
 import { encounterReader } from '@staffetta/domain/reports/encounters';
 
+import { findOpenRecordReviews } from '#server/participants/queries.js';
 import { loadRows, loadRowsWhere } from '#server/sync/row-queries.js';
 
 // Opening this many takes a few milliseconds, and other requests are served between two pages.
@@ -23,12 +24,20 @@ async function findRecordIds(db, eventId) {
   return rows.map(({ id }) => id);
 }
 
+/** How many records have a conflicting or a refused version that no coordinator has decided on. */
+async function countUndecided(store, eventId) {
+  const reviews = await loadRows(store, 'review', await findOpenRecordReviews(store.db, eventId));
+
+  return new Set(reviews.map(({ id, entityId }) => entityId ?? id)).size;
+}
+
 /** What the report and the export are made from. */
 export async function loadRace(store, eventId) {
   const [event] = await loadRows(store, 'event', [eventId]);
   const stations = await loadRowsWhere(store, 'station', eventId, 'eventId', [eventId]);
   const ids = await findRecordIds(store.db, eventId);
   const roster = await findRoster(store.db, eventId);
+  const undecided = await countUndecided(store, eventId);
   const encounterOf = encounterReader(event, roster);
   const encounters = [];
 
@@ -38,14 +47,13 @@ export async function loadRace(store, eventId) {
     encounters.push(...records.map(encounterOf));
   }
 
-  return { event, stations, entrants: roster.filter(({ deleted }) => !deleted).length, encounters };
+  return { event, stations, entrants: roster.filter(({ deleted }) => !deleted).length, encounters, undecided };
 }
 
 async function findAuthors(db, ids) {
-  const { rows } = await db.query(
-    'SELECT id, full_name AS "fullName", profession, licence_no AS "licenceNo" FROM users WHERE id = ANY($1)',
-    [ids],
-  );
+  const { rows } = await db.query('SELECT id, full_name AS "fullName", profession FROM users WHERE id = ANY($1)', [
+    ids,
+  ]);
 
   return rows;
 }

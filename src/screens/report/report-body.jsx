@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { describeReport } from '@staffetta/domain/reports/describe-report';
 import { createFormat } from '@staffetta/domain/words/format';
 import { useMemo } from 'react';
@@ -8,9 +9,11 @@ import { Card } from '#src/components/card.jsx';
 import { CountTile } from '#src/components/count-tile.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
+import { Notice } from '#src/components/notice.jsx';
 import { Section } from '#src/components/section.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
+import { ROUTES } from '#src/navigation/routes.js';
 
 import { BarChart } from './bar-chart.jsx';
 import { HourChart } from './hour-chart.jsx';
@@ -37,8 +40,9 @@ function CountsCard({ empty, rows, title }) {
 
 export function ReportBody({ onEditStarters, report }) {
   const { i18n, t } = useTranslation();
+  const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
-  const { apart, charts, drugs, figures, hours, method, rates } = useMemo(
+  const { apart, caution, charts, drugs, figures, hours, method, rates } = useMemo(
     () => describeReport(report, { format: createFormat(i18n.language, { timeZone: report.event.timeZone }), t }),
     [i18n.language, report, t],
   );
@@ -50,6 +54,13 @@ export function ReportBody({ onEditStarters, report }) {
           <CountTile key={key} style={{ flexBasis: FIGURE_WIDTH * fontScale }} {...figure} />
         ))}
       </Row>
+      {caution ? (
+        <Notice
+          action={{ onPress: () => navigation.navigate(ROUTES.reviews), title: t('sharing.openReviews') }}
+          message={caution}
+          tone="warning"
+        />
+      ) : null}
       <RatesCard hasStarters={report.denominator.kind === 'starters'} rates={rates} onEdit={onEditStarters} />
       {report.records > 0 ? (
         <>

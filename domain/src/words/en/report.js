@@ -1,5 +1,7 @@
 export const report = {
   title: 'Race report',
+  undecided_one: '{{count}} record awaits a coordinator’s decision, so these figures may change.',
+  undecided_other: '{{count}} records await a coordinator’s decision, so these figures may change.',
   figures: {
     records_one: 'encounter',
     records_other: 'encounters',
@@ -66,12 +68,11 @@ export const print = {
   encounter: 'Encounter',
   findings: 'Findings',
   birthYear: 'born {{year}}',
-  licence: 'licence no. {{number}}',
   timeZone: 'Time zone',
   author: 'Author',
   saved: 'Saved on the phone',
   received: 'Received by the server',
   settlement: 'Conflict settled',
-  changes: 'Changes',
+  change: { changed: 'Change', before: '– before', after: '– after', added: 'Entry added', removed: 'Entry removed' },
   draftSaves: 'Draft saves, by time of receipt',
 };

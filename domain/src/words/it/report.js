@@ -1,12 +1,14 @@
 export const report = {
   title: 'Report di gara',
+  undecided_one: '{{count}} scheda attende la decisione del coordinatore: i dati sono provvisori.',
+  undecided_other: '{{count}} schede attendono la decisione del coordinatore: i dati sono provvisori.',
   figures: {
     records_one: 'intervento',
     records_other: 'interventi',
     participants_one: 'atleta assistito',
     participants_other: 'atleti assistiti',
-    transfers_one: 'trasporto in ospedale',
-    transfers_other: 'trasporti in ospedale',
+    transfers_one: 'invio in ospedale',
+    transfers_other: 'invii in ospedale',
   },
   rate: {
     title: { starters: 'Interventi ogni 1.000 partenti', entrants: 'Interventi ogni 1.000 iscritti' },
@@ -21,15 +23,15 @@ export const report = {
   },
   byClass: 'Per classe di gravità',
   byOutcome: 'Per esito',
-  byComplaint: 'Per motivo',
+  byComplaint: 'Per motivo dell’intervento',
   byStation: 'Per postazione',
-  byHour: 'Per ora',
+  byHour: 'Per fascia oraria',
   noStation: 'Senza postazione',
   drugs: 'Farmaci utilizzati',
   noDrugs: 'Nessun farmaco registrato.',
   doses_one: 'dose',
   doses_other: 'dosi',
-  total: '{{amount}} in tutto',
+  total: 'totale {{amount}}',
   empty: 'Nessun intervento da contare',
   emptyHint: 'Al server non è arrivata nessuna scheda chiusa di un atleta.',
   apart: {
@@ -42,11 +44,12 @@ export const report = {
     title: 'Metodo di calcolo',
     counting:
       'Un intervento è una scheda chiusa di un atleta. Una scheda rettificata conta una sola volta, nella versione in vigore.',
-    unidentified_one: '{{count}} scheda è senza identità: conta tra gli interventi, ma non tra gli atleti assistiti.',
+    unidentified_one:
+      '{{count}} scheda riguarda una persona non identificata: conta tra gli interventi, ma non tra gli atleti assistiti.',
     unidentified_other:
-      '{{count}} schede sono senza identità: contano tra gli interventi, ma non tra gli atleti assistiti.',
+      '{{count}} schede riguardano persone non identificate: contano tra gli interventi, ma non tra gli atleti assistiti.',
     interval:
-      'Gli intervalli di confidenza (IC) sono esatti di Poisson. Per il confronto con gli studi che escludono i casi lievi valgono le classi II–IV.',
+      'Gli intervalli di confidenza (IC) sono calcolati con il metodo esatto di Poisson. Per il confronto con gli studi che escludono i casi lievi valgono le classi II–IV.',
     asOf: 'Ultimo aggiornamento: {{time}}; mancano le schede non ancora inviate. Fuso orario: {{zone}}.',
   },
   column: {
@@ -75,12 +78,11 @@ export const print = {
   encounter: 'Intervento',
   findings: 'Quadro clinico',
   birthYear: 'anno di nascita {{year}}',
-  licence: 'n. albo {{number}}',
   timeZone: 'Fuso orario',
   author: 'Autore',
   saved: 'Salvata sul telefono',
   received: 'Ricevuta dal server',
   settlement: 'Conflitto risolto',
-  changes: 'Modifiche',
-  draftSaves: 'Salvataggi in bozza, per ora di ricezione',
+  change: { changed: 'Modifica', before: '– prima', after: '– dopo', added: 'Voce aggiunta', removed: 'Voce rimossa' },
+  draftSaves: 'Salvataggi in bozza, con l’ora di ricezione',
 };

@@ -68,11 +68,14 @@ export function createPaper({ title, locale }) {
     /** A label with its value beside it. A long value runs on over as many pages as it needs. */
     row(label, value, style = TYPE.body) {
       const valueStyle = { ...style, x: LEFT + LABEL_WIDTH };
-      const y = reserve(Math.min(heightOf(value, valueStyle), 3 * LINE) + 1);
+      const labelStyle = { ...TYPE.label, width: LABEL_WIDTH - 8 };
+      const height = heightOf(value, valueStyle);
+      const overhang = Math.max(heightOf(label, labelStyle) - height, 0);
+      const y = reserve(Math.min(height + overhang, 3 * LINE) + 1);
 
-      write(label, { ...TYPE.label, width: LABEL_WIDTH - 8 });
+      write(label, labelStyle);
       write(value, { ...valueStyle, y });
-      doc.y += 3;
+      doc.y += overhang + 3;
     },
 
     warning(text) {

@@ -1,10 +1,12 @@
 import { isLocated } from '@staffetta/domain/geo';
 import { describeEntry, describeField, describePatient, dotted } from '@staffetta/domain/records/describe';
+import { isUncodedDrug } from '@staffetta/domain/records/drugs-given';
 import { isClosed } from '@staffetta/domain/records/revision';
 import { describeRevision, stepsOf } from '@staffetta/domain/records/standing';
 import { timelineOf } from '@staffetta/domain/records/timeline';
 
 import { onLetterhead } from './letterhead.js';
+import { withRecordClock } from './record-clock.js';
 import { drawVersions } from './record-versions.js';
 import { INK, LEFT, SEVERITY_INK, TYPE, WIDTH } from './style.js';
 
@@ -70,7 +72,7 @@ function drawEncounter({ heading, row }, { record, event, station, authorOf }, w
   );
   field('startedAt');
   field('closedAt');
-  row(t('print.timeZone'), event.timeZone);
+  row(t('print.timeZone'), `${event.timeZone} (${format.offset(record.startedAt)})`);
 }
 
 function drawCare({ heading, row, write }, record, words) {
@@ -85,8 +87,9 @@ function drawCare({ heading, row, write }, record, words) {
 
   for (const { at, list, entry } of timeline) {
     const text = dotted([describeEntry(list, entry, words), entry.atcCode && t('record.atc', { code: entry.atcCode })]);
+    const isDrug = list === 'medications' || isUncodedDrug(entry);
 
-    row(format.dateTime(at), withUnitsAttached(text), list === 'medications' ? TYPE.strong : TYPE.body);
+    row(format.dateTime(at), withUnitsAttached(text), isDrug ? TYPE.strong : TYPE.body);
   }
 
   if (record.notes) {
@@ -96,7 +99,8 @@ function drawCare({ heading, row, write }, record, words) {
 }
 
 /** The current version in full, then every version with what it changed. */
-export function recordPdf({ record, revisions, event, station, participants, authors }, words, made) {
+export function recordPdf({ record, revisions, event, station, participants, authors }, eventWords, made) {
+  const words = withRecordClock(eventWords, event.timeZone, record.startedAt);
   const { t } = words;
   const steps = stepsOf(revisions, record.revision);
   const participantOf = (id) => participants.find((participant) => participant.id === id);
@@ -104,13 +108,9 @@ export function recordPdf({ record, revisions, event, station, participants, aut
   const subject = describePatient(record, participant, words);
 
   function authorOf(id) {
-    const { fullName, profession, licenceNo } = authors.find((author) => author.id === id);
+    const { fullName, profession } = authors.find((author) => author.id === id);
 
-    return dotted([
-      fullName ?? t('record.unknownPerson'),
-      profession && t(`vocabulary.profession.${profession}`),
-      licenceNo && t('print.licence', { number: licenceNo }),
-    ]);
+    return dotted([fullName ?? t('record.unknownPerson'), profession && t(`vocabulary.profession.${profession}`)]);
   }
 
   const cover = { title: t('print.record'), subject, event, made, caution: t('print.confidential') };

@@ -9,13 +9,16 @@ import { TYPE } from './style.js';
 // A version's title stays on one page with its author and its two times.
 const VERSION_HEIGHT = 70;
 
-function changeText(change, words, participantOf) {
+/** The old and the new value have a row each, since either can be pages of free text. */
+function drawChange(row, change, words, participantOf) {
   const { t } = words;
   const { label, before, after } = describeChange(change, words, participantOf);
 
-  return change.type === 'changed'
-    ? `${label}: ${t('record.change.changed')} ${before} ${t('record.change.to')} ${after}`
-    : `${label}, ${t(`record.change.${change.type}`)} ${after ?? before}`;
+  if (change.type !== 'changed') return row(t(`print.change.${change.type}`), `${label}: ${after ?? before}`);
+
+  row(t('print.change.changed'), label);
+  row(t('print.change.before'), before, TYPE.label);
+  row(t('print.change.after'), after);
 }
 
 function drawVersion({ doc, reserve, row, write }, { revision, base, standing }, { authorOf, participantOf }, words) {
@@ -32,9 +35,10 @@ function drawVersion({ doc, reserve, row, write }, { revision, base, standing },
 
   // How a first version grew out of its own draft is no correction. A rival has nowhere else to show its content.
   if (isClosed(base) || revision.conflict || revision.settles) {
-    const changes = changesBetween(base ?? {}, revision).map((change) => changeText(change, words, participantOf));
+    const changes = changesBetween(base ?? {}, revision);
 
-    row(t('print.changes'), changes.join('\n') || t('record.change.none'), { ...TYPE.body, paragraphGap: 2 });
+    for (const change of changes) drawChange(row, change, words, participantOf);
+    if (changes.length === 0) row(t('print.change.changed'), t('record.change.none'));
   }
 
   doc.y += 7;

@@ -64,7 +64,7 @@ function drawBreakdowns(paper, { charts, hours, drugs }, t) {
 
 export function reportPdf(report, words, made) {
   const { t } = words;
-  const { figures, rates, apart, method, ...breakdowns } = describeReport(report, words);
+  const { caution, figures, rates, apart, method, ...breakdowns } = describeReport(report, words);
   const panelOf = ({ value, label }) => [
     [value, TYPE.figure],
     [label, TYPE.body],
@@ -72,6 +72,7 @@ export function reportPdf(report, words, made) {
 
   return onLetterhead({ title: t('report.title'), event: report.event, made }, words, (paper) => {
     drawPanels(paper, { height: 62, fill: INK.primaryTint }, figures.map(panelOf));
+    if (caution) paper.warning(caution);
     drawRates(paper, rates, report.denominator);
 
     if (report.records > 0) {

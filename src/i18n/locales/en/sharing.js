@@ -16,6 +16,7 @@ export const sharing = {
   },
 
   reportHint: 'Charts, PDF and CSV',
+  openReviews: 'Open the review list',
   export: 'Export',
   reportPdf: 'Share the report (PDF)',
   csv: 'Share the data (CSV)',

@@ -16,6 +16,7 @@ export const sharing = {
   },
 
   reportHint: 'Grafici, PDF e CSV',
+  openReviews: 'Apri l’elenco',
   export: 'Esporta',
   reportPdf: 'Condividi il report (PDF)',
   csv: 'Condividi i dati (CSV)',
