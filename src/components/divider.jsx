@@ -1,11 +1,17 @@
-import { Divider as ElementsDivider } from '@rneui/themed';
-import { memo } from 'react';
+import { View } from 'react-native';
 
 import { space } from '#src/theme/metrics.js';
+import { sharedStyle } from '#src/theme/shared-style.js';
 import { useColors } from '#src/theme/use-colors.js';
 
-export const Divider = memo(function Divider({ inset }) {
+const lineOf = sharedStyle((backgroundColor, inset) => ({
+  backgroundColor,
+  height: 1,
+  marginHorizontal: inset ? space(3.5) : 0,
+}));
+
+export function Divider({ inset }) {
   const colors = useColors();
 
-  return <ElementsDivider color={colors.hairline} style={{ marginHorizontal: inset ? space(3.5) : 0 }} width={1} />;
-});
+  return <View style={lineOf(colors.hairline, inset)} />;
+}

@@ -14,7 +14,10 @@ function pausing(store, navigation) {
     },
 
     subscribe(listener) {
-      const subscriptions = [store.subscribe(listener), navigation.addListener('focus', listener)];
+      const subscriptions = [
+        store.subscribe(() => navigation.isFocused() && listener()),
+        navigation.addListener('focus', listener),
+      ];
 
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },

@@ -23,7 +23,7 @@ import { TierSelector } from './tier-selector.jsx';
 import { describePlace } from './use-place.js';
 import { VitalsSection } from './vitals/vitals-section.jsx';
 
-// The header follows each digit of the bib, and the form under it need not.
+// The header follows each digit of the bib, and the form and the buttons under it need not.
 const RecordForm = memo(function RecordForm({ readingRef }) {
   const { t } = useTranslation();
   const { form } = useEditor();
@@ -63,6 +63,22 @@ const RecordForm = memo(function RecordForm({ readingRef }) {
   );
 });
 
+const Endings = memo(function Endings({ endings, mode }) {
+  const { t } = useTranslation();
+
+  return (
+    <Row align="stretch" gap={2}>
+      <Button
+        style={styles.secondary}
+        title={t(mode === 'draft' ? 'editor.saveDraft' : 'common.cancel')}
+        variant="outline"
+        onPress={mode === 'draft' ? endings.save : endings.discard}
+      />
+      <Button grow title={t(mode === 'amend' ? 'editor.amend.save' : 'editor.close')} onPress={endings.close} />
+    </Row>
+  );
+});
+
 export function RecordPage({ endings, place, readingRef }) {
   const words = useWords();
   const now = useNow();
@@ -79,17 +95,7 @@ export function RecordPage({ endings, place, readingRef }) {
     <Screen
       actions={[{ icon: 'dots-vertical', label: t('editor.menu.title'), onPress: () => showSheet('menu') }]}
       banners={<FailureBanner />}
-      footer={
-        <Row align="stretch" gap={2}>
-          <Button
-            style={styles.secondary}
-            title={t(mode === 'draft' ? 'editor.saveDraft' : 'common.cancel')}
-            variant="outline"
-            onPress={mode === 'draft' ? endings.save : endings.discard}
-          />
-          <Button grow title={t(mode === 'amend' ? 'editor.amend.save' : 'editor.close')} onPress={endings.close} />
-        </Row>
-      }
+      footer={<Endings endings={endings} mode={mode} />}
       gap={2}
       subtitle={subtitle}
       subtitleLabel={t('common.labelled', { label: t('editor.place.title'), value: subtitle })}

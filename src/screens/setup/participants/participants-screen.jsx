@@ -8,6 +8,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { useRoster } from '#src/components/participants/use-roster.js';
 import { Screen } from '#src/components/screen.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
+import { searchedRows } from '#src/components/searched-rows.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
@@ -16,6 +17,7 @@ import { counted } from '../hub/steps.js';
 import { ParticipantRow } from './participant-row.jsx';
 
 const MOST_FOUND = 30;
+const IN_VIEW = 9;
 
 export function ParticipantsScreen({ event, navigation }) {
   const { format, t } = useWords();
@@ -32,13 +34,10 @@ export function ParticipantsScreen({ event, navigation }) {
   const isEmpty = roster.length === 0;
   const list = {
     data: found ?? everyone,
-    // By position, so that a new search rewords the rows on show instead of replacing them.
-    keyExtractor: (_participant, index) => String(index),
-    renderItem: ({ item }) => <ParticipantRow participant={item} onOpen={open} />,
+    ...searchedRows(IN_VIEW, (participant) => <ParticipantRow participant={participant} onOpen={open} />),
     ListEmptyComponent: <EmptyState icon="magnify" message={t('common.noResultsHint')} title={t('common.noResults')} />,
     ListFooterComponent:
       found?.length === MOST_FOUND ? <Caption align="center">{t('rosterSearch.more')}</Caption> : null,
-    windowSize: 7,
   };
 
   return (
