@@ -53,7 +53,7 @@ it('flags, and does not refuse, a clock-in at a station that has since been move
 
 it("measures a clock-in that names no station from its sender's own, and finds no zone without one", async () => {
   assert.equal(await clock({ northM: 500, stationId: null }), 'stored');
-  await race.setUp('assignment', 'put', { id: race.assignments.giulia.id, stationId: null });
+  await race.setUp('assignment', 'put', { userId: race.giulia.id });
   assert.equal(await clock({ northM: 500, stationId: null }), 'stored');
 
   assert.deepEqual(
