@@ -50,7 +50,7 @@ function dateFormats(locale, timeZone) {
   }
 
   function timeRange(start, end, now) {
-    if (!end) return when(start, now);
+    if (!end || dateTime(start) === dateTime(end)) return when(start, now);
 
     return same('day', start, end) ? `${when(start, now)}–${time(end)}` : `${when(start, end)} – ${when(end, start)}`;
   }

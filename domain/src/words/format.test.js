@@ -46,6 +46,7 @@ test('a range says once what its ends share', () => {
   assert.equal(en.dateRange(NOON, '2028-09-13T10:00:00.000Z'), '12 Sep 2027 – 13 Sep 2028');
   assert.equal(en.timeRange(NOON, '2027-09-12T10:38:00.000Z', NOON), '12:00–12:38');
   assert.equal(en.timeRange(NOON, '2027-09-12T22:10:00.000Z', NOON), '12 Sep, 12:00 – 13 Sep, 00:10');
+  assert.equal(en.timeRange(NOON, '2027-09-12T10:00:40.000Z', NOON), '12:00');
   assert.equal(en.timeRange(NOON, undefined, NOON), '12:00');
 });
 

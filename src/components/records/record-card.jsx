@@ -71,7 +71,7 @@ export const RecordCard = memo(function RecordCard({ record }) {
         <SeverityBadge severity={record.schwellnus} />
         <Column grow gap={0.5}>
           <Row align="baseline" gap={2}>
-            <Text grow numberOfLines={2} variant="heading">
+            <Text grow numberOfLines={4} variant="heading">
               {patient}
             </Text>
             <Text tone="secondary" variant="caption">

@@ -162,8 +162,8 @@ export const editor = {
   },
 
   pathologies: {
-    add: 'Aggiungi sospetto clinico',
-    edit: 'Modifica sospetto clinico',
+    add: 'Aggiungi diagnosi',
+    edit: 'Modifica diagnosi',
     removed: 'Sospetto diagnostico rimosso',
     regionPrompt: 'Facoltativa',
   },

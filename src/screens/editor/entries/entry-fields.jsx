@@ -18,6 +18,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChoice, FormOption, FormText, FormTime } from '#src/forms/form-fields.jsx';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { optionsOf, QuickChoice } from '../quick-choice.jsx';
 import { ReadingFields } from '../vitals/reading-fields.jsx';
@@ -30,8 +31,9 @@ export function EntryTime({ form }) {
 
 function Kind(props) {
   const { t } = useTranslation();
+  const columns = useLargeText() ? 1 : 2;
 
-  return <QuickChoice columns={2} label={t('record.entryField.kind')} name="kind" {...props} />;
+  return <QuickChoice columns={columns} label={t('record.entryField.kind')} name="kind" {...props} />;
 }
 
 function Description({ form, ...props }) {

@@ -71,7 +71,7 @@ export function PatientCard() {
       onPress={() => showSheet('patient')}
     >
       <Column grow>
-        <Text numberOfLines={1} tone={lines ? 'text' : 'primary'} variant="heading">
+        <Text ellipsizeMode="middle" numberOfLines={1} tone={lines ? 'text' : 'primary'} variant="heading">
           {title}
         </Text>
         <Caption numberOfLines={1}>{subtitle}</Caption>
