@@ -1,3 +1,4 @@
+import { CLOSE_CODES } from '@staffetta/domain/realtime/frames';
 import { migrate } from '@staffetta/server/database/migrate';
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
@@ -10,7 +11,9 @@ import { fileURLToPath } from 'node:url';
 
 import { createApiClient, outcomeOf } from '../support/api-client.js';
 import { createScratchDatabase } from '../support/scratch-database.js';
-import { TEST_PASSWORD, testEnvironment } from '../support/test-server.js';
+import { listenAs } from '../support/socket-client.js';
+import { stageEvent } from '../support/staffed-event.js';
+import { startTestServer, TEST_PASSWORD, testEnvironment } from '../support/test-server.js';
 
 describe("the server's commands", () => {
   const children = [];
@@ -78,6 +81,20 @@ describe("the server's commands", () => {
 
     assert.equal(response.resume().statusCode, 401);
     assert.deepEqual(await server.ended, { code: 0, errors: '' });
+  });
+
+  it("start closes its sockets and ends, with a phone's connection open and a PDF's thread idle", async () => {
+    const server = await start();
+    const setup = await startTestServer({ env });
+    const { event, coordinator } = await stageEvent(setup).finally(setup.stop);
+    const ear = await listenAs({ ...setup, url: server.url }, coordinator);
+    const phone = createApiClient(server.url, () => coordinator.accessToken);
+
+    assert.equal((await phone.get(`/events/${event.id}/report.pdf`)).status, 200);
+    server.child.kill('SIGTERM');
+
+    assert.deepEqual(await once(server.child, 'exit', { signal: AbortSignal.timeout(20_000) }), [0, null]);
+    assert.equal((await ear.next('closed')).code, CLOSE_CODES.shuttingDown);
   });
 
   it('start refuses a new DATA_KEY unless the old one is kept', async () => {

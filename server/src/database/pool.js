@@ -15,6 +15,8 @@ export function createPool(databaseUrl, log, options) {
     types,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
+    // After a failover the old connections neither answer nor close, and would fill the pool until TCP gave up.
+    query_timeout: 30_000,
     // A process that vanishes in mid-transaction must not hold the audit chain's lock against all the others.
     idle_in_transaction_session_timeout: 60_000,
     ...options,
