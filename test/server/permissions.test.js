@@ -2,21 +2,11 @@ import { AUDIT_ACTIONS } from '@staffetta/domain/accounts/audit-actions';
 import { OPERATIONS } from '@staffetta/domain/operations/index';
 import { createApp } from '@staffetta/server/app';
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { after, before, describe, it } from 'node:test';
 
+import { callRoute, operations, routes } from '../support/permission-table.js';
 import { stageEvent } from '../support/staffed-event.js';
 import { startTestServer } from '../support/test-server.js';
-
-/**
- * Each file in permissions/ exports `routes`, `operations` or both. A row has `allowed`, the callers who succeed, and
- * `prepare(scene, caller)`, which runs before each try. For a route it gives `{ params, query, body }`; for an
- * operation, the payload's fields. Everyone else must get 403, or the row's `refusal`; signed out, 401.
- */
-const folder = new URL('permissions/', import.meta.url);
-const areas = await Promise.all(readdirSync(folder).map((file) => import(new URL(file, folder))));
-const routes = Object.assign({}, ...areas.map((area) => area.routes));
-const operations = Object.assign({}, ...areas.map((area) => area.operations));
 
 const routesOf = ({ stack = [] }) =>
   stack.flatMap(({ route, handle }) =>
@@ -88,17 +78,10 @@ describe('who may do what', () => {
   });
 
   for (const [route, row] of Object.entries(routes)) {
-    const [method, pattern] = route.split(' ');
+    const audited = !/^(GET|HEAD) /.test(route);
 
     it(route, () =>
-      tryAsEveryone(
-        { audited: !['GET', 'HEAD'].includes(method), ...row },
-        async (caller, { params, query, body } = {}) => {
-          const path = pattern.replace(/[{}]/g, '').replace(/[:*](\w+)/g, (_, name) => params[name]);
-
-          return (await caller.send(method, `${path}?${new URLSearchParams(query)}`, body)).status;
-        },
-      ),
+      tryAsEveryone({ audited, ...row }, async (caller, input) => (await callRoute(caller, route, input)).status),
     );
   }
 

@@ -13,10 +13,15 @@ export async function stageEvent(server, operatorDetails) {
   const coordinator = await server.signedIn('coordinator');
   const operator = await server.signedIn('operator', operatorDetails);
 
+  function itemOf(entity, op, fields) {
+    const ids = entity === 'event' ? { id: eventId } : { id: randomUUID(), eventId };
+
+    return outboxItem(entity, op, { ...ids, ...fields }, { createdAt: now() });
+  }
+
   /** Gives the item, the answer and the item's own result, whatever they are. */
   async function submit(user, entity, op, fields) {
-    const ids = entity === 'event' ? { id: eventId } : { id: randomUUID(), eventId };
-    const item = outboxItem(entity, op, { ...ids, ...fields }, { createdAt: now() });
+    const item = itemOf(entity, op, fields);
     const answer = await user.post('/sync', { items: [item] });
 
     return { item, answer, result: answer.body.results?.[0] };
@@ -65,7 +70,7 @@ export async function stageEvent(server, operatorDetails) {
 
   return {
     ...{ event, station, assignment, participant, coordinator, operator },
-    ...{ eventFields, stationFields, recordFields, submit, store, put },
+    ...{ eventFields, stationFields, recordFields, itemOf, submit, store, put },
 
     addRecord: (op, fields) =>
       store(operator, 'intervention', op, { ...recordFields, closedAt: op === 'close' ? now() : null, ...fields }),
