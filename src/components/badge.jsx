@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
 import { radius, space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Icon } from './icon.jsx';
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
 
 export function Badge({ icon, label, outline, tone = 'primary' }) {
   const colors = useColors();

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { size, space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Icon } from './icon.jsx';
+import { Column } from './layout/column.jsx';
+import { Text } from './text.jsx';
+import { Touchable } from './touchable.jsx';
 
 /**
  * A full-width line under the header. `urgent` makes it solid red, for what stops the race, and cuts its message at

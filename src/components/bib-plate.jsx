@@ -1,11 +1,12 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
+
+import { Icon } from './icon.jsx';
+import { Text } from './text.jsx';
 
 const LONG_BIB = 6;
 

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Mark } from '#src/components/mark.jsx';
-import { Text } from '#src/components/text.jsx';
 import { space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Mark } from './mark.jsx';
+import { Text } from './text.jsx';
 
 /** The mark and the name over a mountain skyline, for a `Screen`'s `hero`. */
 export function BrandHero() {

@@ -1,12 +1,13 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
 import { radius, size as sizes, space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Icon } from './icon.jsx';
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
+import { Touchable } from './touchable.jsx';
 
 const VARIANTS = {
   primary: { fill: 'primary', ink: 'onPrimary' },

@@ -1,10 +1,11 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
-import { Column } from '#src/components/layout/column.jsx';
-import { SectionHeading } from '#src/components/section.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { radius } from '#src/theme/metrics.js';
+
+import { Column } from './layout/column.jsx';
+import { SectionHeading } from './section.jsx';
+import { Touchable } from './touchable.jsx';
 
 export function Card({
   action,

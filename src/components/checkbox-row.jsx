@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Caption, Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { size, space } from '#src/theme/metrics.js';
+
+import { Icon } from './icon.jsx';
+import { Column } from './layout/column.jsx';
+import { Caption, Text } from './text.jsx';
+import { Touchable } from './touchable.jsx';
 
 export function CheckboxRow({ checked, hint, label, onChange, ...props }) {
   return (

@@ -1,11 +1,12 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { radius, size, space } from '#src/theme/metrics.js';
+
+import { Icon } from './icon.jsx';
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
+import { Touchable } from './touchable.jsx';
 
 // Lets "Ferita/abrasione" wrap at its slash, not in the middle of a word.
 const breakable = (label) => label.replace(/\/(?=\S{4})/g, '/\u200B');

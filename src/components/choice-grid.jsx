@@ -1,6 +1,6 @@
-import { Chip } from '#src/components/chip.jsx';
-import { Field } from '#src/components/field.jsx';
-import { Grid } from '#src/components/layout/grid.jsx';
+import { Chip } from './chip.jsx';
+import { Field } from './field.jsx';
+import { Grid } from './layout/grid.jsx';
 
 /**
  * One choice among `options`, or with `multiple` an array of them. With `clearable`, a second tap gives null.

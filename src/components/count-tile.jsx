@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Column } from '#src/components/layout/column.jsx';
-import { Text } from '#src/components/text.jsx';
 import { radius } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Column } from './layout/column.jsx';
+import { Text } from './text.jsx';
 
 /** A number over its noun. Three fit in a wrapping `Row`. */
 export function CountTile({ label, style, tone = 'primary', value }) {

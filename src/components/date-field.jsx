@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { Field } from '#src/components/field.jsx';
-import { PickerBox } from '#src/components/picker-box.jsx';
 import { useFormat } from '#src/i18n/use-format.js';
 import { useServices } from '#src/services/services-context.js';
+
+import { Field } from './field.jsx';
+import { PickerBox } from './picker-box.jsx';
 
 /** Moves an ISO instant to another day and keeps its time, so that it can share a value with a `TimeField`. */
 export function DateField({ disabled, onChange, placeholder, value, ...field }) {

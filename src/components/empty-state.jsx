@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '#src/components/button.jsx';
-import { IconDisc } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Text } from '#src/components/text.jsx';
+import { Button } from './button.jsx';
+import { IconDisc } from './icon.jsx';
+import { Column } from './layout/column.jsx';
+import { Text } from './text.jsx';
 
 export function EmptyState({ action, children, icon, message, title, tone, ...props }) {
   return (

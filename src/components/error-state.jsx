@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '#src/components/empty-state.jsx';
 import { describeError } from '#src/errors/describe-error.js';
+
+import { EmptyState } from './empty-state.jsx';
 
 /** Having no signal is normal on a mountain, so `offline` is amber and not red. */
 export function ErrorState({ error, message, offline, onRetry, title }) {

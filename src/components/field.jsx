@@ -1,8 +1,9 @@
-import { Icon } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+
+import { Icon } from './icon.jsx';
+import { Column } from './layout/column.jsx';
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
 
 export function FieldError({ message }) {
   useAnnouncement(message);

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
 import { size } from '#src/theme/metrics.js';
+
+import { Icon } from './icon.jsx';
+import { Touchable } from './touchable.jsx';
 
 export function IconButton({ icon, label, onPress, style, tone = 'secondary', ...props }) {
   const [press] = useSinglePress(onPress);

@@ -1,6 +1,6 @@
 import { LOCALE_NAMES, LOCALES } from '@staffetta/domain/words/locales';
 
-import { Segmented } from '#src/components/segmented.jsx';
+import { Segmented } from './segmented.jsx';
 
 const OPTIONS = LOCALES.map((value) => ({ label: LOCALE_NAMES[value], value }));
 

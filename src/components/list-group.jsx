@@ -1,7 +1,7 @@
 import { Children, Fragment } from 'react';
 
-import { Card } from '#src/components/card.jsx';
-import { Divider } from '#src/components/divider.jsx';
+import { Card } from './card.jsx';
+import { Divider } from './divider.jsx';
 
 /** Puts a hairline between its children. */
 export function Divided({ children, inset }) {

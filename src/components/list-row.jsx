@@ -1,12 +1,13 @@
 import { makeStyles } from '@rneui/themed';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Icon, IconDisc } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Caption, Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { size, space } from '#src/theme/metrics.js';
+
+import { Icon, IconDisc } from './icon.jsx';
+import { Column } from './layout/column.jsx';
+import { Row } from './layout/row.jsx';
+import { Caption, Text } from './text.jsx';
+import { Touchable } from './touchable.jsx';
 
 // With less room than this for the title, what trails it moves underneath.
 const MIN_TITLE_WIDTH = 104;

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Column } from '#src/components/layout/column.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Column } from './layout/column.jsx';
+import { Text } from './text.jsx';
 
 export function LoadingState({ message }) {
   const { t } = useTranslation();

@@ -1,14 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '#src/components/button.jsx';
-import { Icon } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { radius, space } from '#src/theme/metrics.js';
 import { toneIcons } from '#src/theme/tone-icons.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Button } from './button.jsx';
+import { Icon } from './icon.jsx';
+import { Column } from './layout/column.jsx';
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
 
 export function Notice({ action, children, icon, message, title, tone = 'primary' }) {
   const colors = useColors();

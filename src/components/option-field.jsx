@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '#src/components/field.jsx';
-import { OptionSheet } from '#src/components/option-sheet.jsx';
-import { PickerBox } from '#src/components/picker-box.jsx';
+import { Field } from './field.jsx';
+import { OptionSheet } from './option-sheet.jsx';
+import { PickerBox } from './picker-box.jsx';
 
 /** A field for a list too long for the system's picker: it opens an `OptionSheet`. */
 export function OptionField({

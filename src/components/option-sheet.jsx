@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { Divider } from '#src/components/divider.jsx';
-import { EmptyState } from '#src/components/empty-state.jsx';
-import { filterOptions } from '#src/components/filter-options.js';
-import { Column } from '#src/components/layout/column.jsx';
-import { ListRow } from '#src/components/list-row.jsx';
-import { SearchField } from '#src/components/search-field.jsx';
-import { Sheet } from '#src/components/sheet.jsx';
+import { Divider } from './divider.jsx';
+import { EmptyState } from './empty-state.jsx';
+import { filterOptions } from './filter-options.js';
+import { Column } from './layout/column.jsx';
+import { ListRow } from './list-row.jsx';
+import { SearchField } from './search-field.jsx';
+import { Sheet } from './sheet.jsx';
 
 const Separator = () => <Divider inset />;
 

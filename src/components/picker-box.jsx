@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
-import { useFieldBox } from '#src/components/use-field-box.js';
 import { space } from '#src/theme/metrics.js';
+
+import { Icon } from './icon.jsx';
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
+import { Touchable } from './touchable.jsx';
+import { useFieldBox } from './use-field-box.js';
 
 /** The face of a field whose value is picked. Without `onPress` it is only a picture, under the real control. */
 export function PickerBox({ disabled, focused, icon = 'menu-down', invalid, label, onPress, placeholder, text }) {

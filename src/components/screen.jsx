@@ -4,12 +4,13 @@ import { use, useEffect, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Footer } from '#src/components/frame/footer.jsx';
-import { FrameContext } from '#src/components/frame/frame-context.js';
-import { Header } from '#src/components/frame/header.jsx';
-import { ListArea } from '#src/components/frame/list-area.jsx';
-import { ScrollArea } from '#src/components/frame/scroll-area.jsx';
 import { toastClearance } from '#src/toast/toast.js';
+
+import { Footer } from './frame/footer.jsx';
+import { FrameContext } from './frame/frame-context.js';
+import { Header } from './frame/header.jsx';
+import { ListArea } from './frame/list-area.jsx';
+import { ScrollArea } from './frame/scroll-area.jsx';
 
 /** The one frame. It also works outside the navigator, so it reads the navigation contexts and not their hooks. */
 export function Screen({ banners, children, footer, gap, hero, list, onBack, ref, scroll = true, ...header }) {

@@ -1,8 +1,8 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '#src/components/icon-button.jsx';
-import { TextField } from '#src/components/text-field.jsx';
+import { IconButton } from './icon-button.jsx';
+import { TextField } from './text-field.jsx';
 
 export function SearchField({ label, onChangeText, placeholder, trailing, value, ...props }) {
   const { t } = useTranslation();

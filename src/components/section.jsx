@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Button } from '#src/components/button.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
 import { space } from '#src/theme/metrics.js';
+
+import { Button } from './button.jsx';
+import { Column } from './layout/column.jsx';
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
 
 /** `action` holds the props of a text button at the end of the line; `trailing` is any other node there. */
 export function SectionHeading({ action, title, trailing }) {

@@ -1,10 +1,11 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
-import { Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
+
+import { Text } from './text.jsx';
+import { Touchable } from './touchable.jsx';
 
 export function Segmented({ label, onChange, options, value }) {
   const styles = useStyles();

@@ -4,11 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { Button } from '#src/components/button.jsx';
-import { Field } from '#src/components/field.jsx';
-import { PickerBox } from '#src/components/picker-box.jsx';
-import { Sheet } from '#src/components/sheet.jsx';
 import { fonts } from '#src/theme/typography.js';
+
+import { Button } from './button.jsx';
+import { Field } from './field.jsx';
+import { PickerBox } from './picker-box.jsx';
+import { Sheet } from './sheet.jsx';
 
 /** The system's picker: lying unseen over our box, or on iOS, where it is a tall wheel, in a sheet. */
 export function SelectField({ clearable, disabled, onChange, options, placeholder, value, ...field }) {

@@ -1,6 +1,7 @@
-import { ErrorState } from '#src/components/error-state.jsx';
-import { LoadingState } from '#src/components/loading-state.jsx';
 import { isNoSignal } from '#src/errors/no-signal.js';
+
+import { ErrorState } from './error-state.jsx';
+import { LoadingState } from './loading-state.jsx';
 
 /** Draws `children(data)` once the server has answered `query`. An answer that could not be renewed is not shown. */
 export function ServerAnswer({ children, query: { currentData, error, isFetching, refetch } }) {

@@ -1,6 +1,6 @@
-import { EmptyState } from '#src/components/empty-state.jsx';
-import { Screen } from '#src/components/screen.jsx';
-import { ServerAnswer } from '#src/components/server-answer.jsx';
+import { EmptyState } from './empty-state.jsx';
+import { Screen } from './screen.jsx';
+import { ServerAnswer } from './server-answer.jsx';
 
 /** A `Screen` that lists `rowsOf(data)` of a server query. `empty` holds the props of its `EmptyState`. */
 export function ServerListScreen({ empty, list, query, renderRow, rowsOf = (data) => data, ...screen }) {

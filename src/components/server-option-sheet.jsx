@@ -1,7 +1,7 @@
-import { EmptyState } from '#src/components/empty-state.jsx';
-import { OptionList } from '#src/components/option-sheet.jsx';
-import { ServerAnswer } from '#src/components/server-answer.jsx';
-import { Sheet } from '#src/components/sheet.jsx';
+import { EmptyState } from './empty-state.jsx';
+import { OptionList } from './option-sheet.jsx';
+import { ServerAnswer } from './server-answer.jsx';
+import { Sheet } from './sheet.jsx';
 
 /** An `OptionSheet` over a query's `optionsOf(data)`. `onPick` gets the whole option; `empty` words a lack of any. */
 export function ServerOptionSheet({ empty, onClose, onPick, optionsOf, query, searchPlaceholder, value, ...sheet }) {

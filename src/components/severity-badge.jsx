@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { severityColors } from '#src/theme/colors.js';
 import { radius, size as sizes } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Icon } from './icon.jsx';
+import { Text } from './text.jsx';
 
 /** The numeral of a class on its colour; a grey plate while the class is not chosen. */
 export function SeverityBadge({ severity, size = 'regular' }) {

@@ -2,16 +2,17 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Footer } from '#src/components/frame/footer.jsx';
-import { Overlay } from '#src/components/frame/overlay.jsx';
-import { ScrollArea, ScrollContext } from '#src/components/frame/scroll-area.jsx';
-import { IconButton } from '#src/components/icon-button.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Caption, Text } from '#src/components/text.jsx';
 import { ConfirmHost } from '#src/confirm/confirm-host.jsx';
 import { confirmDiscard } from '#src/confirm/confirm.js';
 import { radius, size, space } from '#src/theme/metrics.js';
+
+import { Footer } from './frame/footer.jsx';
+import { Overlay } from './frame/overlay.jsx';
+import { ScrollArea, ScrollContext } from './frame/scroll-area.jsx';
+import { IconButton } from './icon-button.jsx';
+import { Column } from './layout/column.jsx';
+import { Row } from './layout/row.jsx';
+import { Caption, Text } from './text.jsx';
 
 /** With `dirty` it asks before closing. With `scroll={false}` it takes the full height, for a list of its own. */
 export function Sheet({ children, dirty, footer, onClose, scroll = true, subtitle, title, visible = true }) {

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
 import { space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Icon } from './icon.jsx';
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
 
 export function StatusStrip({ icon, label, tone = 'primary' }) {
   const colors = useColors();

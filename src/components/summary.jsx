@@ -1,8 +1,9 @@
-import { IconDisc } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Caption, Text } from '#src/components/text.jsx';
 import { size } from '#src/theme/metrics.js';
+
+import { IconDisc } from './icon.jsx';
+import { Column } from './layout/column.jsx';
+import { Row } from './layout/row.jsx';
+import { Caption, Text } from './text.jsx';
 
 /** The opening line of a card: how things stand, beside an icon. */
 export function Summary({ icon, message, title, tone }) {

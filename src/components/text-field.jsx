@@ -3,15 +3,16 @@ import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View } from 'react-native';
 
-import { Field } from '#src/components/field.jsx';
-import { ScrollContext } from '#src/components/frame/scroll-area.jsx';
-import { IconButton } from '#src/components/icon-button.jsx';
-import { Icon } from '#src/components/icon.jsx';
-import { Text } from '#src/components/text.jsx';
-import { useFieldBox } from '#src/components/use-field-box.js';
 import { size, space } from '#src/theme/metrics.js';
 import { fonts, maxFontScale, typography } from '#src/theme/typography.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { Field } from './field.jsx';
+import { ScrollContext } from './frame/scroll-area.jsx';
+import { IconButton } from './icon-button.jsx';
+import { Icon } from './icon.jsx';
+import { Text } from './text.jsx';
+import { useFieldBox } from './use-field-box.js';
 
 // A dose or a bib is short by nature, and a counter under it would only be noise.
 const COUNTED_FROM = 50;

@@ -1,14 +1,15 @@
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '#src/components/card.jsx';
-import { IconDisc } from '#src/components/icon.jsx';
-import { Grid } from '#src/components/layout/grid.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { ListGroup } from '#src/components/list-group.jsx';
-import { ListRow } from '#src/components/list-row.jsx';
-import { Caption, Text } from '#src/components/text.jsx';
 import { useLargeText } from '#src/theme/use-large-text.js';
+
+import { Card } from './card.jsx';
+import { IconDisc } from './icon.jsx';
+import { Grid } from './layout/grid.jsx';
+import { Row } from './layout/row.jsx';
+import { ListGroup } from './list-group.jsx';
+import { ListRow } from './list-row.jsx';
+import { Caption, Text } from './text.jsx';
 
 const InList = createContext(false);
 

@@ -1,10 +1,11 @@
 import { pickedTime } from '@staffetta/domain/records/picked-time';
 import { useState } from 'react';
 
-import { Field } from '#src/components/field.jsx';
-import { PickerBox } from '#src/components/picker-box.jsx';
 import { useFormat } from '#src/i18n/use-format.js';
 import { useServices } from '#src/services/services-context.js';
+
+import { Field } from './field.jsx';
+import { PickerBox } from './picker-box.jsx';
 
 /**
  * The system's time dialog, open while it is mounted. It gives the ISO instant of something that has happened, which

@@ -1,9 +1,10 @@
 import { isValidElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
 import { space } from '#src/theme/metrics.js';
+
+import { Row } from './layout/row.jsx';
+import { Text } from './text.jsx';
 
 /** A label with its value at the end of the line, or under it when it is long or `stacked`. */
 export function ValueRow({ label, stacked, tone, value }) {

@@ -7,9 +7,10 @@ import { Button } from '#src/components/button.jsx';
 import { Overlay } from '#src/components/frame/overlay.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
-import { currentQuestion } from '#src/confirm/confirm.js';
 import { createSharedState, useSharedState } from '#src/hooks/shared-state.js';
 import { radius, space } from '#src/theme/metrics.js';
+
+import { currentQuestion } from './confirm.js';
 
 // iOS shows a modal over another only when it is nested in it. So an open sheet mounts a host too, and the newest asks.
 const hosts = createSharedState([]);

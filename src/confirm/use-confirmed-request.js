@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { confirm } from '#src/confirm/confirm.js';
 import { describeError } from '#src/errors/describe-error.js';
 import { toast } from '#src/toast/toast.js';
+
+import { confirm } from './confirm.js';
 
 /**
  * Gives `ask(key, { danger, ...values }, mutate)`, which runs a mutation once it is confirmed, and resolves its answer

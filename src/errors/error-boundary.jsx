@@ -1,6 +1,6 @@
 import { ErrorBoundary as Boundary } from 'react-error-boundary';
 
-import { ErrorScreen } from '#src/errors/error-screen.jsx';
+import { ErrorScreen } from './error-screen.jsx';
 
 const Fallback = ({ resetErrorBoundary }) => <ErrorScreen onRetry={resetErrorBoundary} />;
 

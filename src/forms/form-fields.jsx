@@ -10,9 +10,10 @@ import { OptionField } from '#src/components/option-field.jsx';
 import { SelectField } from '#src/components/select-field.jsx';
 import { TextField } from '#src/components/text-field.jsx';
 import { TimeField } from '#src/components/time-field.jsx';
-import { describeInvalid } from '#src/forms/describe-invalid.js';
-import { WHOLE_FORM } from '#src/forms/schema-resolver.js';
-import { useFormField } from '#src/forms/use-form-field.js';
+
+import { describeInvalid } from './describe-invalid.js';
+import { WHOLE_FORM } from './schema-resolver.js';
+import { useFormField } from './use-form-field.js';
 
 export function FormText({ control, messages, name, onChangeText, ...props }) {
   const { error, onBlur, onChange, ref, value } = useFormField({ control, messages, name, onChange: onChangeText });

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { describeInvalid } from '#src/forms/describe-invalid.js';
+import { describeInvalid } from './describe-invalid.js';
 
 /** react-hook-form's `field`, with its `error` in words. `onChange` hears of a change after the form has it. */
 export function useFormField({ control, messages, name, onChange }) {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { schemaResolver } from '#src/forms/schema-resolver.js';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
+
+import { schemaResolver } from './schema-resolver.js';
 
 /**
  * A form that goes straight to the server through `send(values)`. What the server finds wrong with a field shows under

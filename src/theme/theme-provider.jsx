@@ -1,7 +1,7 @@
 import { createTheme, ThemeProvider as ElementsProvider } from '@rneui/themed';
 import { useColorScheme } from 'react-native';
 
-import { darkColors, lightColors } from '#src/theme/colors.js';
+import { darkColors, lightColors } from './colors.js';
 
 // Built once: the provider redraws without end when its theme is a new object each time.
 const light = createTheme({ darkColors, lightColors, mode: 'light' });

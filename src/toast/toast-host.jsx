@@ -10,7 +10,8 @@ import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useServices } from '#src/services/services-context.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { toneIcons } from '#src/theme/tone-icons.js';
-import { currentToast, dismissToast, toastClearance } from '#src/toast/toast.js';
+
+import { currentToast, dismissToast, toastClearance } from './toast.js';
 
 const BRIEF_MS = 3000;
 const LONG_MS = 7000;

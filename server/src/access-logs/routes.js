@@ -5,7 +5,6 @@ import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { Router } from 'express';
 import { randomUUID } from 'node:crypto';
 
-import { appendAccessLog, searchAccessLog } from '#server/access-logs/queries.js';
 import { pageSchema } from '#server/audit/log-page.js';
 import { loadNames } from '#server/audit/queries.js';
 import { appendAudit, auditAlone, auditEntry } from '#server/audit/trail.js';
@@ -15,6 +14,8 @@ import { requireEventStaff } from '#server/events/access.js';
 import { ApiError } from '#server/http/api-error.js';
 import { parse, parseQuery } from '#server/http/parse.js';
 import { loadRows } from '#server/sync/row-queries.js';
+
+import { appendAccessLog, searchAccessLog } from './queries.js';
 
 const searchSchema = pageSchema.extend({ userId: uuid.optional(), participantId: uuid.optional() });
 

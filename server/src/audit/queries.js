@@ -1,6 +1,6 @@
 import { uuid } from '@staffetta/domain/fields';
 
-import { readLogPage } from '#server/audit/log-page.js';
+import { readLogPage } from './log-page.js';
 
 export const AUDIT_TRAIL = {
   table: 'audit_entries',

@@ -1,7 +1,8 @@
 import { uuid } from '@staffetta/domain/fields';
 
-import { auditAlone } from '#server/audit/trail.js';
 import { ApiError } from '#server/http/api-error.js';
+
+import { auditAlone } from './trail.js';
 
 const ENTITY_BY_PATH = new Map([
   ['access-logs', 'accessLog'],

@@ -7,12 +7,13 @@ import { Router } from 'express';
 import { z } from 'zod';
 
 import { accessLogChain } from '#server/access-logs/queries.js';
-import { pageSchema } from '#server/audit/log-page.js';
-import { AUDIT_TRAIL, listSearchableNames, loadNames, searchAuditTrail } from '#server/audit/queries.js';
-import { refuseLogChange } from '#server/audit/refusals.js';
-import { verifyChain } from '#server/audit/verify.js';
 import { requireRole } from '#server/auth/authenticate.js';
 import { parseQuery } from '#server/http/parse.js';
+
+import { pageSchema } from './log-page.js';
+import { AUDIT_TRAIL, listSearchableNames, loadNames, searchAuditTrail } from './queries.js';
+import { refuseLogChange } from './refusals.js';
+import { verifyChain } from './verify.js';
 
 const word = text(LIMITS.name).optional();
 const namesSchema = z.object({ q: word });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { linkToChain, movingHead } from '#server/audit/chain.js';
 import { inTransaction } from '#server/database/transaction.js';
+
+import { linkToChain, movingHead } from './chain.js';
 
 const CHAIN = 'audit_entries';
 

@@ -1,4 +1,4 @@
-import { FIRST_PREV_HASH, hashEntry } from '#server/audit/chain.js';
+import { FIRST_PREV_HASH, hashEntry } from './chain.js';
 
 // Small enough that other requests wait only a few milliseconds for their turn.
 const PAGE_ROWS = 500;

@@ -1,6 +1,7 @@
-import { createAccessTokens } from '#server/auth/access-tokens.js';
-import { findSignedInUser } from '#server/auth/queries.js';
 import { ApiError } from '#server/http/api-error.js';
+
+import { createAccessTokens } from './access-tokens.js';
+import { findSignedInUser } from './queries.js';
 
 /** Gives a function from an access token to its user. It asks the database, so a suspension takes effect at once. */
 export function createUserLookup(context) {

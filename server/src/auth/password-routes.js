@@ -3,15 +3,16 @@ import { Router } from 'express';
 import { randomInt } from 'node:crypto';
 
 import { appendAudit, auditAlone, auditEntry } from '#server/audit/trail.js';
-import { requireRole } from '#server/auth/authenticate.js';
-import { hashPassword, isRightPassword } from '#server/auth/passwords.js';
-import { deleteSessions, findResetDigest, replaceResetCode } from '#server/auth/queries.js';
-import { createThrottles } from '#server/auth/throttles.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { invalidField } from '#server/http/api-error.js';
 import { parse, parseId } from '#server/http/parse.js';
 import { requireAccount } from '#server/users/account-change.js';
 import { findCredentials, findUser, lockUserWithPassword, updatePassword } from '#server/users/queries.js';
+
+import { requireRole } from './authenticate.js';
+import { hashPassword, isRightPassword } from './passwords.js';
+import { deleteSessions, findResetDigest, replaceResetCode } from './queries.js';
+import { createThrottles } from './throttles.js';
 
 // Crockford's base 32, which has no look-alike letters.
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

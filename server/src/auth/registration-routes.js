@@ -2,12 +2,13 @@ import { registrationSchema } from '@staffetta/domain/accounts/account-schemas';
 import { Router } from 'express';
 
 import { appendAudit, auditEntry } from '#server/audit/trail.js';
-import { hashPassword, isRightPassword } from '#server/auth/passwords.js';
-import { createThrottles } from '#server/auth/throttles.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { ApiError } from '#server/http/api-error.js';
 import { parse } from '#server/http/parse.js';
 import { findCredentials, insertUser, renewApplication } from '#server/users/queries.js';
+
+import { hashPassword, isRightPassword } from './passwords.js';
+import { createThrottles } from './throttles.js';
 
 export function registrationRoutes(context) {
   const { pool, clock } = context;

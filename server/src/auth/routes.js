@@ -3,13 +3,14 @@ import { refreshSchema, signInSchema } from '@staffetta/domain/accounts/account-
 import { Router } from 'express';
 
 import { appendAudit, auditEntry } from '#server/audit/trail.js';
-import { isRightPassword } from '#server/auth/passwords.js';
-import { createSessions } from '#server/auth/sessions.js';
-import { createThrottles } from '#server/auth/throttles.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { ApiError } from '#server/http/api-error.js';
 import { parse } from '#server/http/parse.js';
 import { findCredentials, findUser, lockUserWithPassword } from '#server/users/queries.js';
+
+import { isRightPassword } from './passwords.js';
+import { createSessions } from './sessions.js';
+import { createThrottles } from './throttles.js';
 
 export function authRoutes(context) {
   const { pool } = context;

@@ -1,7 +1,7 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 
-import { createAccessTokens } from '#server/auth/access-tokens.js';
-import * as queries from '#server/auth/queries.js';
+import { createAccessTokens } from './access-tokens.js';
+import * as queries from './queries.js';
 
 // Longer than any race, so that a phone which found no signal all week is still signed in.
 const IDLE_LIMIT_MS = 30 * 24 * 60 * 60 * 1000;

@@ -1,7 +1,8 @@
 import { deleteSessions } from '#server/auth/queries.js';
-import { eraseWhereabouts } from '#server/erasure/erase-whereabouts.js';
 import { publishChanges } from '#server/sync/feed-queries.js';
 import { changesOfPerson, leaveEveryTeam } from '#server/users/teams.js';
+
+import { eraseWhereabouts } from './erase-whereabouts.js';
 
 const ERASURES = [
   `UPDATE users

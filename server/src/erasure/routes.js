@@ -5,12 +5,13 @@ import { z } from 'zod';
 import { appendAudit, auditEntry } from '#server/audit/trail.js';
 import { requireRole } from '#server/auth/authenticate.js';
 import { inTransaction } from '#server/database/transaction.js';
-import { eraseAccount } from '#server/erasure/erase-account.js';
-import { decideRequest, findLatestRequest, findRequest, insertRequest, listRequests } from '#server/erasure/queries.js';
 import { ApiError } from '#server/http/api-error.js';
 import { parse, parseId, parseQuery } from '#server/http/parse.js';
 import { checkAccountChange } from '#server/users/account-change.js';
 import { lockUserAndAdmins } from '#server/users/queries.js';
+
+import { eraseAccount } from './erase-account.js';
+import { decideRequest, findLatestRequest, findRequest, insertRequest, listRequests } from './queries.js';
 
 const searchSchema = z.object({ status: z.enum(['open', 'done', 'refused']).optional() });
 

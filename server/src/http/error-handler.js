@@ -1,4 +1,4 @@
-import { ApiError } from '#server/http/api-error.js';
+import { ApiError } from './api-error.js';
 
 /** Express and its body parser mark what is the request's own fault with a 4xx status. */
 function codeOfBadRequest({ status, type, code }) {

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { ApiError } from '#server/http/api-error.js';
+import { ApiError } from './api-error.js';
 
 export function healthRoutes({ pool }) {
   const router = Router();

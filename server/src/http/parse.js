@@ -1,6 +1,6 @@
 import { uuid, validate } from '@staffetta/domain/fields';
 
-import { ApiError } from '#server/http/api-error.js';
+import { ApiError } from './api-error.js';
 
 /** A request with no body is read as an empty one, so that the answer names each missing field. */
 export function parse(schema, input = {}) {

@@ -1,6 +1,6 @@
 import helmet from 'helmet';
 
-import { ApiError } from '#server/http/api-error.js';
+import { ApiError } from './api-error.js';
 
 function forbidCaching(_request, response, next) {
   response.set('Cache-Control', 'no-store');

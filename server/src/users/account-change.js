@@ -1,7 +1,8 @@
 import { decideAccountChange } from '@staffetta/domain/accounts/account-changes';
 
 import { ApiError } from '#server/http/api-error.js';
-import { lockUserAndAdmins } from '#server/users/queries.js';
+
+import { lockUserAndAdmins } from './queries.js';
 
 export function requireAccount(user) {
   if (!user || user.status === 'erased') throw new ApiError(404, 'not_found');

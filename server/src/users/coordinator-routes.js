@@ -11,8 +11,9 @@ import { ApiError, invalidField } from '#server/http/api-error.js';
 import { parse, parseId } from '#server/http/parse.js';
 import { publishChanges } from '#server/sync/feed-queries.js';
 import { saveRows } from '#server/sync/row-queries.js';
-import { findUser } from '#server/users/queries.js';
-import { listUncoordinatedEvents, lockTeams } from '#server/users/teams.js';
+
+import { findUser } from './queries.js';
+import { listUncoordinatedEvents, lockTeams } from './teams.js';
 
 const choiceSchema = z.object({ userId: uuid });
 

@@ -6,7 +6,8 @@ import { inTransaction } from '#server/database/transaction.js';
 import { ApiError } from '#server/http/api-error.js';
 import { parse } from '#server/http/parse.js';
 import { createKeyring } from '#server/sealing/keyring.js';
-import { insertUser } from '#server/users/queries.js';
+
+import { insertUser } from './queries.js';
 
 /** Takes `{ email, fullName, password, locale? }`. It never takes over an account that exists. */
 export async function createAdmin({ pool, settings, clock }, input) {

@@ -5,7 +5,8 @@ import { appendAudit, auditEntry } from '#server/audit/trail.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { findLatestRequest } from '#server/erasure/queries.js';
 import { parse } from '#server/http/parse.js';
-import { findUser, updateProfile } from '#server/users/queries.js';
+
+import { findUser, updateProfile } from './queries.js';
 
 export function profileRoutes(context) {
   const { pool, keyring } = context;

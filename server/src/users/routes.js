@@ -14,9 +14,10 @@ import { createSessions } from '#server/auth/sessions.js';
 import { inTransaction } from '#server/database/transaction.js';
 import { parse, parseId, parseQuery } from '#server/http/parse.js';
 import { publishChanges } from '#server/sync/feed-queries.js';
-import { checkAccountChange, requireAccount } from '#server/users/account-change.js';
-import { findUser, listUsers, lockUserAndAdmins, updateProfile, updateStanding } from '#server/users/queries.js';
-import { changesOfPerson } from '#server/users/teams.js';
+
+import { checkAccountChange, requireAccount } from './account-change.js';
+import { findUser, listUsers, lockUserAndAdmins, updateProfile, updateStanding } from './queries.js';
+import { changesOfPerson } from './teams.js';
 
 const searchSchema = z
   .object({ status: z.enum(ACCOUNT_STATUSES), role: z.enum(ROLES), q: text(LIMITS.name) })

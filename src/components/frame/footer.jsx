@@ -1,9 +1,10 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
-import { contentStyle } from '#src/components/frame/content-style.js';
 import { useBottomInset } from '#src/hooks/use-bottom-inset.js';
 import { space } from '#src/theme/metrics.js';
+
+import { contentStyle } from './content-style.js';
 
 const PADDING = space(2.5);
 

@@ -2,14 +2,15 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '#src/components/icon-button.jsx';
-import { Icon } from '#src/components/icon.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Mark } from '#src/components/mark.jsx';
-import { Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
+
+import { IconButton } from '../icon-button.jsx';
+import { Icon } from '../icon.jsx';
+import { Row } from '../layout/row.jsx';
+import { Mark } from '../mark.jsx';
+import { Text } from '../text.jsx';
+import { Touchable } from '../touchable.jsx';
 
 const ONE_LINE = { maxFontSizeMultiplier: maxFontScale.header, numberOfLines: 1 };
 

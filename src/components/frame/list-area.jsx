@@ -1,9 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlatList, View } from 'react-native';
 
-import { contentStyle } from '#src/components/frame/content-style.js';
-import { Column } from '#src/components/layout/column.jsx';
 import { space } from '#src/theme/metrics.js';
+
+import { Column } from '../layout/column.jsx';
+import { contentStyle } from './content-style.js';
 
 // Not the `gap` style: a FlatList whose window ends between two cells takes it to be endless, and mounts every row.
 const spacerOf = weakMapMemoize(

@@ -4,10 +4,11 @@ import { use, useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Rise } from '#src/components/frame/rise.jsx';
-import { TapShield } from '#src/components/frame/tap-shield.jsx';
 import { createSharedState } from '#src/hooks/shared-state.js';
 import { space } from '#src/theme/metrics.js';
+
+import { Rise } from './rise.jsx';
+import { TapShield } from './tap-shield.jsx';
 
 export const overlaysOpened = createSharedState(0);
 

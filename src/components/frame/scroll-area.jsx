@@ -1,9 +1,10 @@
 import { createContext, useImperativeHandle, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { contentStyle } from '#src/components/frame/content-style.js';
-import { Column } from '#src/components/layout/column.jsx';
 import { space } from '#src/theme/metrics.js';
+
+import { Column } from '../layout/column.jsx';
+import { contentStyle } from './content-style.js';
 
 const MARGIN = space(3);
 

@@ -1,8 +1,9 @@
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { overlaysOpened } from '#src/components/frame/overlay.jsx';
 import { useSharedState } from '#src/hooks/shared-state.js';
+
+import { overlaysOpened } from './overlay.jsx';
 
 /** Covers the whole window, any sheet or question included, and Android's back button does not close it. */
 export function TopLayer({ children, label }) {

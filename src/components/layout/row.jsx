@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Column } from '#src/components/layout/column.jsx';
+import { Column } from './column.jsx';
 
 export function Row({ align = 'center', style, wrap, ...props }) {
   return <Column align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;

@@ -2,12 +2,12 @@ import { makeStyles } from '@rneui/themed';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '#src/components/icon.jsx';
-import { Text } from '#src/components/text.jsx';
 import { severityColors } from '#src/theme/colors.js';
 import { markerColors, markerEdge } from '#src/theme/map-colors.js';
 import { radius } from '#src/theme/metrics.js';
 
+import { Icon } from '../icon.jsx';
+import { Text } from '../text.jsx';
 import { MARKER } from './map-metrics.js';
 
 // Larger text would move the disc off its place. The list beside the map grows instead.

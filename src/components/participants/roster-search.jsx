@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { BibPlate } from '#src/components/bib-plate.jsx';
-import { EmptyState } from '#src/components/empty-state.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Divided } from '#src/components/list-group.jsx';
-import { ListRow } from '#src/components/list-row.jsx';
-import { SearchField } from '#src/components/search-field.jsx';
-import { Caption } from '#src/components/text.jsx';
 import { useServices } from '#src/services/services-context.js';
 
+import { BibPlate } from '../bib-plate.jsx';
+import { EmptyState } from '../empty-state.jsx';
+import { Column } from '../layout/column.jsx';
+import { Divided } from '../list-group.jsx';
+import { ListRow } from '../list-row.jsx';
+import { SearchField } from '../search-field.jsx';
+import { Caption } from '../text.jsx';
 import { describeSexAndAge } from './describe-participant.js';
 import { useRoster } from './use-roster.js';
 

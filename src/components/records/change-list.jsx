@@ -2,10 +2,11 @@ import { changesBetween } from '@staffetta/domain/records/changes';
 import { describeChange } from '@staffetta/domain/records/describe-change';
 import { View } from 'react-native';
 
-import { Column } from '#src/components/layout/column.jsx';
-import { useRowLookup } from '#src/components/records/use-row-lookup.js';
-import { Span, Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+
+import { Column } from '../layout/column.jsx';
+import { Span, Text } from '../text.jsx';
+import { useRowLookup } from './use-row-lookup.js';
 
 /** What changed from one revision to another. Words go with the strike and the bold, which a screen reader skips. */
 export function ChangeList({ from, to }) {

@@ -1,10 +1,11 @@
 import { describeField } from '@staffetta/domain/records/describe';
 
-import { Badge } from '#src/components/badge.jsx';
-import { Card } from '#src/components/card.jsx';
-import { useRowLookup } from '#src/components/records/use-row-lookup.js';
-import { ValueRow } from '#src/components/value-row.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+
+import { Badge } from '../badge.jsx';
+import { Card } from '../card.jsx';
+import { ValueRow } from '../value-row.jsx';
+import { useRowLookup } from './use-row-lookup.js';
 
 /** Where, when and by whom a record was made. */
 export function OriginCard({ record }) {

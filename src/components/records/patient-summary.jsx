@@ -1,17 +1,18 @@
 import { describePatient, dotted } from '@staffetta/domain/records/describe';
 import { useSelector } from 'react-redux';
 
-import { Badge } from '#src/components/badge.jsx';
-import { Card } from '#src/components/card.jsx';
-import { Divider } from '#src/components/divider.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { describeSexAndAge } from '#src/components/participants/describe-participant.js';
-import { SeverityBadge } from '#src/components/severity-badge.jsx';
-import { Text } from '#src/components/text.jsx';
-import { ValueRow } from '#src/components/value-row.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { selectRow } from '#src/store/view.js';
+
+import { Badge } from '../badge.jsx';
+import { Card } from '../card.jsx';
+import { Divider } from '../divider.jsx';
+import { Column } from '../layout/column.jsx';
+import { Row } from '../layout/row.jsx';
+import { describeSexAndAge } from '../participants/describe-participant.js';
+import { SeverityBadge } from '../severity-badge.jsx';
+import { Text } from '../text.jsx';
+import { ValueRow } from '../value-row.jsx';
 
 const SEVERITY_TONES = { I: 'success', II: 'warning', III: 'danger', IV: 'danger' };
 const DETAILS = ['complaintNote', 'allergies', 'hospital', 'transferVehicle'];

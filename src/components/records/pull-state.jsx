@@ -1,16 +1,17 @@
 import { useSelector } from 'react-redux';
 
-import { ErrorState } from '#src/components/error-state.jsx';
-import { Icon } from '#src/components/icon.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { LoadingState } from '#src/components/loading-state.jsx';
-import { Text } from '#src/components/text.jsx';
 import { isNoSignal } from '#src/errors/no-signal.js';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectPullState } from '#src/store/cursors-slice.js';
 import { selectLink } from '#src/store/link-slice.js';
+
+import { ErrorState } from '../error-state.jsx';
+import { Icon } from '../icon.jsx';
+import { Row } from '../layout/row.jsx';
+import { LoadingState } from '../loading-state.jsx';
+import { Text } from '../text.jsx';
 
 const selectSyncedAt = (state) => selectPullState(state)?.syncedAt;
 

@@ -3,20 +3,21 @@ import { describePatient, dotted } from '@staffetta/domain/records/describe';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Card } from '#src/components/card.jsx';
-import { Icon } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { useRecordStrip } from '#src/components/records/use-record-strip.js';
-import { SeverityBadge } from '#src/components/severity-badge.jsx';
-import { StatusStrip } from '#src/components/status-strip.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { useServices } from '#src/services/services-context.js';
 import { selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
 import { selectRow } from '#src/store/view.js';
+
+import { Card } from '../card.jsx';
+import { Icon } from '../icon.jsx';
+import { Column } from '../layout/column.jsx';
+import { Row } from '../layout/row.jsx';
+import { SeverityBadge } from '../severity-badge.jsx';
+import { StatusStrip } from '../status-strip.jsx';
+import { Text } from '../text.jsx';
+import { useRecordStrip } from './use-record-strip.js';
 
 const MINUTE_MS = 60_000;
 

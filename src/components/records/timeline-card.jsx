@@ -3,13 +3,14 @@ import { inTimeOrder, timelineOf } from '@staffetta/domain/records/timeline';
 import { Fragment } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Card } from '#src/components/card.jsx';
-import { Icon } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { typography } from '#src/theme/typography.js';
+
+import { Card } from '../card.jsx';
+import { Icon } from '../icon.jsx';
+import { Column } from '../layout/column.jsx';
+import { Row } from '../layout/row.jsx';
+import { Text } from '../text.jsx';
 
 const TIME_WIDTH = 40;
 const LIST_ICONS = { vitals: 'heart-pulse', treatments: 'bandage', medications: 'pill' };

@@ -2,14 +2,15 @@ import { dotted } from '@staffetta/domain/records/describe';
 import { SHOWN_SIGNS, trendOf } from '@staffetta/domain/records/trend';
 import { useState } from 'react';
 
-import { Card } from '#src/components/card.jsx';
-import { ChoiceGrid } from '#src/components/choice-grid.jsx';
-import { Icon } from '#src/components/icon.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { TrendChart } from '#src/components/records/trend-chart.jsx';
-import { Segmented } from '#src/components/segmented.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+
+import { Card } from '../card.jsx';
+import { ChoiceGrid } from '../choice-grid.jsx';
+import { Icon } from '../icon.jsx';
+import { Row } from '../layout/row.jsx';
+import { Segmented } from '../segmented.jsx';
+import { Text } from '../text.jsx';
+import { TrendChart } from './trend-chart.jsx';
 
 const LEVEL_ICONS = { high: 'triangle', low: 'triangle-down' };
 const MOST_IN_A_ROW = 5;

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Circle, G, Line, Path, Rect, Svg, Text as SvgText } from 'react-native-svg';
 
-import { AXIS_Y, CHART_HEIGHT, layOutTrend } from '#src/components/records/trend-layout.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { fonts, typography } from '#src/theme/typography.js';
 import { useColors } from '#src/theme/use-colors.js';
+
+import { AXIS_Y, CHART_HEIGHT, layOutTrend } from './trend-layout.js';
 
 const SHAPES = { high: 'm0 -7l7 12h-14z', low: 'm0 7l7 -12h-14z' };
 const CROSS = 'm-5 -5l10 10m0 -10l-10 10';

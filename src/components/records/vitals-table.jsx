@@ -4,16 +4,17 @@ import { inTimeOrder } from '@staffetta/domain/records/timeline';
 import { hasSign, readingLevel, SHOWN_SIGNS } from '@staffetta/domain/records/trend';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Badge } from '#src/components/badge.jsx';
-import { Icon } from '#src/components/icon.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
-import { Divided } from '#src/components/list-group.jsx';
-import { Text } from '#src/components/text.jsx';
-import { Touchable } from '#src/components/touchable.jsx';
 import { useNow } from '#src/hooks/use-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { radius, size, space } from '#src/theme/metrics.js';
+
+import { Badge } from '../badge.jsx';
+import { Icon } from '../icon.jsx';
+import { Column } from '../layout/column.jsx';
+import { Row } from '../layout/row.jsx';
+import { Divided } from '../list-group.jsx';
+import { Text } from '../text.jsx';
+import { Touchable } from '../touchable.jsx';
 
 // A temperature never takes a column, since its site must be read with it.
 const COLUMN_SIGNS = ['hr', 'bp', 'spo2', 'gcs', 'rr'];

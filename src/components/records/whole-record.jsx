@@ -1,14 +1,15 @@
 import { describeEntry } from '@staffetta/domain/records/describe';
 
-import { Card } from '#src/components/card.jsx';
-import { Divided } from '#src/components/list-group.jsx';
-import { OriginCard } from '#src/components/records/origin-card.jsx';
-import { PatientSummary } from '#src/components/records/patient-summary.jsx';
-import { TimelineCard } from '#src/components/records/timeline-card.jsx';
-import { TrendCard } from '#src/components/records/trend-card.jsx';
-import { VitalsTable } from '#src/components/records/vitals-table.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+
+import { Card } from '../card.jsx';
+import { Divided } from '../list-group.jsx';
+import { Text } from '../text.jsx';
+import { OriginCard } from './origin-card.jsx';
+import { PatientSummary } from './patient-summary.jsx';
+import { TimelineCard } from './timeline-card.jsx';
+import { TrendCard } from './trend-card.jsx';
+import { VitalsTable } from './vitals-table.jsx';
 
 const UNTIMED_LISTS = ['pathologies', 'injuries'];
 
