@@ -1,7 +1,7 @@
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ConfirmHost } from '#src/confirm/confirm-host.jsx';
+import { ConfirmOutlet } from '#src/confirm/confirm-outlet.jsx';
 import { createI18n } from '#src/i18n/create-i18n.js';
 import { SessionGate } from '#src/navigation/session-gate.jsx';
 import { PagerContext } from '#src/pager/pager-context.js';
@@ -10,7 +10,7 @@ import { ServicesContext } from '#src/services/services-context.js';
 import { SessionContext } from '#src/session/session-context.js';
 import { createSession } from '#src/session/session.js';
 import { ThemeProvider } from '#src/theme/theme-provider.jsx';
-import { ToastHost } from '#src/toast/toast-host.jsx';
+import { ToastOutlet } from '#src/toast/toast-outlet.jsx';
 
 /** The session lives outside React: Android may mount the root again, and there must be one store and one runner. */
 export function createApp(services) {
@@ -39,8 +39,8 @@ export function createApp(services) {
                   <SessionGate />
                 </PagerContext>
               </SessionContext>
-              <ToastHost />
-              <ConfirmHost />
+              <ToastOutlet />
+              <ConfirmOutlet />
             </ThemeProvider>
           </I18nextProvider>
         </SafeAreaProvider>

@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConfirmHost } from '#src/confirm/confirm-host.jsx';
+import { ConfirmOutlet } from '#src/confirm/confirm-outlet.jsx';
 import { confirmDiscard } from '#src/confirm/confirm.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 
@@ -44,7 +44,7 @@ export function Sheet({ children, dirty, footer, onClose, scroll = true, subtitl
         </ScrollContext>
       )}
       <Footer>{footer}</Footer>
-      <ConfirmHost />
+      <ConfirmOutlet />
     </Overlay>
   );
 }

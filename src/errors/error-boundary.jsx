@@ -1,8 +1,8 @@
 import { ErrorBoundary as Boundary } from 'react-error-boundary';
 
-import { ErrorScreen } from './error-screen.jsx';
+import { FailureScreen } from './failure-screen.jsx';
 
-const Fallback = ({ resetErrorBoundary }) => <ErrorScreen onRetry={resetErrorBoundary} />;
+const Fallback = ({ resetErrorBoundary }) => <FailureScreen onRetry={resetErrorBoundary} />;
 
 /** Belongs inside the store's provider, so that the outbox goes on sending while the error screen shows. */
 export function ErrorBoundary(props) {

@@ -1,7 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { selectLink } from '#src/store/link-slice.js';
 
-/** `useNow` by the server's clock, which is the one that dates alerts and positions. */
-export const useServerNow = (intervalMs) => useNow(intervalMs) - useSelector((state) => selectLink(state).clockSkewMs);
+/** `usePhoneNow` by the server's clock, which is the one that dates alerts and positions. */
+export const useServerNow = (intervalMs) =>
+  usePhoneNow(intervalMs) - useSelector((state) => selectLink(state).clockSkewMs);

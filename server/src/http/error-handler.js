@@ -9,7 +9,7 @@ function codeOfBadRequest({ status, type, code }) {
   return code?.startsWith('Z_') ? 'malformed_gzip' : 'bad_request';
 }
 
-function toApiError(error) {
+function answerTo(error) {
   if (error instanceof ApiError) return error;
   if (error.status >= 400 && error.status < 500) return new ApiError(error.status, codeOfBadRequest(error));
 
@@ -17,7 +17,7 @@ function toApiError(error) {
 }
 
 export const answerErrors = (log) => (error, request, response, _next) => {
-  const { status, code, extra } = toApiError(error);
+  const { status, code, extra } = answerTo(error);
 
   // The route's pattern, since an address can hold a tag or a name that someone searched for.
   if (status === 500) log.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');

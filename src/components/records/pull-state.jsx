@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { isNoSignal } from '#src/errors/no-signal.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectPullState } from '#src/store/cursors-slice.js';
@@ -43,7 +43,7 @@ export function OnceDownloaded({ children }) {
 /** Says how old a list and its counts are. */
 export function Freshness() {
   const { t, format } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const syncedAt = useSelector(selectSyncedAt);
 
   return (

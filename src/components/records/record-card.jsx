@@ -3,7 +3,7 @@ import { describePatient, dotted } from '@staffetta/domain/records/describe';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { useServices } from '#src/services/services-context.js';
@@ -38,7 +38,7 @@ function summaryOf({ schwellnus, complaint, complaintNote, outcome }, t) {
 function useCardTime({ status }) {
   const { clock } = useServices();
 
-  useNow(status === 'draft' ? MINUTE_MS : 15 * MINUTE_MS);
+  usePhoneNow(status === 'draft' ? MINUTE_MS : 15 * MINUTE_MS);
 
   return clock.now();
 }

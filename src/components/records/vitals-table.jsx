@@ -4,7 +4,7 @@ import { inTimeOrder } from '@staffetta/domain/records/timeline';
 import { hasSign, readingLevel, SHOWN_SIGNS } from '@staffetta/domain/records/trend';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 
@@ -79,7 +79,7 @@ function Cell({ earlier, reading, sign }) {
 export function VitalsTable({ onPress, readings }) {
   const words = useWords();
   const styles = useStyles();
-  const now = useNow();
+  const now = usePhoneNow();
   const { fontScale } = useWindowDimensions();
 
   const { format, t } = words;

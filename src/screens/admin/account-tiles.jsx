@@ -10,7 +10,7 @@ import { useAccountsQuery, useErasureRequestsQuery, useUncoordinatedEventsQuery 
 import { applicantsAmong } from './standings.js';
 
 /** `area` names both a route and its words. A `backlog` is amber until its count is down to nothing. */
-function CountTile({ area, backlog, icon, pick = (all) => all, query: { data, error } }) {
+function AreaTile({ area, backlog, icon, pick = (all) => all, query: { data, error } }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
 
@@ -43,10 +43,10 @@ export function AccountTiles() {
 
   return (
     <TileGrid>
-      <CountTile backlog area="registrations" icon="account-clock-outline" pick={applicantsAmong} query={accounts} />
-      <CountTile area="users" icon="account-group-outline" query={accounts} />
-      <CountTile backlog area="erasureRequests" icon="account-remove-outline" pick={stillOpen} query={erasures} />
-      <CountTile backlog area="uncoordinatedEvents" icon="calendar-account-outline" query={events} />
+      <AreaTile backlog area="registrations" icon="account-clock-outline" pick={applicantsAmong} query={accounts} />
+      <AreaTile area="users" icon="account-group-outline" query={accounts} />
+      <AreaTile backlog area="erasureRequests" icon="account-remove-outline" pick={stillOpen} query={erasures} />
+      <AreaTile backlog area="uncoordinatedEvents" icon="calendar-account-outline" query={events} />
     </TileGrid>
   );
 }

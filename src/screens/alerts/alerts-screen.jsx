@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/records/pull-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { selectAlerts } from '#src/store/alert-selectors.js';
 import { selectEvent } from '#src/store/view.js';
 
@@ -16,7 +16,7 @@ import { selectSuspensionStep, SuspensionButton } from './suspension-button.jsx'
 
 export function AlertsScreen() {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = usePhoneNow();
   const alerts = useSelector((state) => selectAlerts(state));
   const eventName = useSelector((state) => selectEvent(state)?.name);
   const mayBeBehind = useSelector((state) => selectMayBeBehind(state, alerts.length > 0));

@@ -10,7 +10,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { FormText } from '#src/forms/form-fields.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { useWorkspace } from '#src/session/session-context.js';
@@ -28,7 +28,7 @@ const iso = (ms) => new Date(ms).toISOString();
 
 function FixLine({ fix }) {
   const { format, t } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
 
   if (!fix) return <FactLine icon="map-marker-off" text={t('alerts.fix.none')} tone="warning" />;
   if (fix.isOld)

@@ -4,7 +4,7 @@ import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { Banner } from '#src/components/banner.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectEvent, selectEvents } from '#src/store/view.js';
@@ -13,7 +13,7 @@ import { ALERT_ICONS } from './alert-words.js';
 
 function RedBanner({ event, ...banner }) {
   const { format, t } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
 
   const time = format.when(event.suspendedAt, now);
   const title =

@@ -2,7 +2,7 @@ import { isStale } from '@staffetta/domain/whereabouts';
 import { useEffect } from 'react';
 
 import { useSharedState } from '#src/hooks/shared-state.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { lastFixOf } from '#src/location/last-fix.js';
 import { takeFix } from '#src/location/take-fix.js';
 import { useServices } from '#src/services/services-context.js';
@@ -13,7 +13,7 @@ const USELESS_AFTER_MS = 30 * 60_000;
 /** The latest fix at once, if there is one, and a new one when it comes. `isOld` once it is over two minutes old. */
 export function useOwnFix(isWanted) {
   const services = useServices();
-  const now = useNow();
+  const now = usePhoneNow();
   const last = useSharedState(lastFixOf(services));
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorScreen } from '#src/errors/error-screen.jsx';
+import { FailureScreen } from '#src/errors/failure-screen.jsx';
 import { useAppSession } from '#src/session/session-context.js';
 
 export function UnreadableScreen() {
@@ -10,6 +10,10 @@ export function UnreadableScreen() {
   const cause = failure === 'storage_newer' ? failure : 'storage_unreadable';
 
   return (
-    <ErrorScreen message={t(`auth.storage.${cause}.message`)} title={t(`auth.storage.${cause}.title`)} onRetry={open} />
+    <FailureScreen
+      message={t(`auth.storage.${cause}.message`)}
+      title={t(`auth.storage.${cause}.title`)}
+      onRetry={open}
+    />
   );
 }

@@ -12,7 +12,7 @@ import { OnceDownloaded } from '#src/components/records/pull-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { StatusStrip } from '#src/components/status-strip.jsx';
 import { Summary } from '#src/components/summary.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { selectSyncState } from '#src/store/outbox-selectors.js';
 
@@ -28,7 +28,7 @@ const DELIVERY = {
 
 function SubmittedRun({ run }) {
   const { t, format } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const delivery = useSelector((state) => selectSyncState(state, run.id));
 
   const count = missingItems(run).length;

@@ -8,7 +8,7 @@ import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 
 import { Assessment } from './assessment.jsx';
@@ -18,7 +18,7 @@ import { EntryList } from './entries/entry-list.jsx';
 import { QuickTreatments } from './entries/quick-treatments.jsx';
 import { FailureBanner } from './failure-banner.jsx';
 import { ModeNotice } from './mode-notice.jsx';
-import { PatientCard } from './patient/patient-card.jsx';
+import { PatientStrip } from './patient/patient-strip.jsx';
 import { TierSelector } from './tier-selector.jsx';
 import { describePlace } from './use-place.js';
 import { VitalsSection } from './vitals/vitals-section.jsx';
@@ -33,7 +33,7 @@ const RecordForm = memo(function RecordForm({ readingRef }) {
     <>
       <ModeNotice />
       <TierSelector />
-      <PatientCard />
+      <PatientStrip />
       {tier >= 2 ? (
         <>
           <VitalsSection readingRef={readingRef} />
@@ -81,7 +81,7 @@ const Endings = memo(function Endings({ endings, mode }) {
 
 export function RecordPage({ endings, place, readingRef }) {
   const words = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const { record, showSheet } = useEditor();
   const { bib } = usePatient();
   const [startedAt] = useFields('startedAt');

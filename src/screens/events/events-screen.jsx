@@ -5,7 +5,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { Screen } from '#src/components/screen.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { describeError } from '#src/errors/describe-error.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
@@ -24,7 +24,7 @@ import { NoEvents } from './no-events.jsx';
 export function EventsScreen({ navigation }) {
   const { t, format } = useWords();
   const workspace = useWorkspace();
-  const now = useNow();
+  const now = usePhoneNow();
   const settingsAction = useSettingsAction();
   const events = useSelector(selectEvents, shallowEqual);
   const fullName = useSelector((state) => selectUser(state).fullName);

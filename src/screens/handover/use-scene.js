@@ -4,12 +4,12 @@ import { useSelector } from 'react-redux';
 
 import { selectStanding } from '#src/components/records/use-record-strip.js';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { selectEventId, selectUser } from '#src/store/account-slice.js';
 
 /** What `handoverOf` takes. The editor's `typed` record wins over the stored one, but for a fix that lands later. */
 export function useScene({ recordId, typed }) {
-  const now = useNow();
+  const now = usePhoneNow();
   const { participantOf, rowOf } = useRowLookup();
   const caller = useSelector(selectUser);
   const eventId = useSelector(selectEventId);

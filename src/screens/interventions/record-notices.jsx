@@ -5,7 +5,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { describeRefusal } from '#src/screens/sync/item-words.js';
@@ -22,7 +22,7 @@ const oneForEachFate = (entries) => [
 
 function RefusalNotice({ entry }) {
   const { t, format } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const { nameOf } = useRowLookup();
 
   const { decision, error } = entry;

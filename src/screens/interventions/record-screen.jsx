@@ -14,7 +14,7 @@ import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { WholeRecord } from '#src/components/records/whole-record.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { StatusStrip } from '#src/components/status-strip.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { RecordPdfSheet } from '#src/screens/report/record-pdf-sheet.jsx';
@@ -39,7 +39,7 @@ function selectEdit(state, record) {
 
 function RecordPage({ navigation, record }) {
   const { t, format } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const strip = useRecordStrip(record, now);
   const { participantOf, rowOf } = useRowLookup();
   const edit = useSelector((state) => selectEdit(state, record));

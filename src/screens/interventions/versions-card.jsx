@@ -7,14 +7,14 @@ import { Divided } from '#src/components/list-group.jsx';
 import { LoadingState } from '#src/components/loading-state.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { describeError } from '#src/errors/describe-error.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 
 import { useRecordHistory } from './use-record-history.js';
 import { VersionStep } from './version-step.jsx';
 
 export function VersionsCard({ record }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = usePhoneNow();
   const { error, loading, missing, retry, steps } = useRecordHistory(record);
   const [withDrafts, setWithDrafts] = useState(false);
 

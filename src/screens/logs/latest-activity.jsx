@@ -2,7 +2,7 @@ import { ListGroup } from '#src/components/list-group.jsx';
 import { Section } from '#src/components/section.jsx';
 import { ServerAnswer } from '#src/components/server-answer.jsx';
 import { useFresh } from '#src/hooks/use-fresh.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useLogInfiniteQuery } from '#src/store/api/logs-api.js';
 
@@ -10,7 +10,7 @@ import { AuditRow } from './audit-row.jsx';
 
 export function LatestActivity() {
   const { t, format } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const latest = useFresh(useLogInfiniteQuery({ url: '/audit', limit: 5 }));
 
   return (

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { describeRefusal } from '#src/screens/sync/item-words.js';
 import { isUnsent } from '#src/store/outbox-slice.js';
@@ -24,7 +24,7 @@ export const outcomeOf = ({ status, itemId }) => (status === 'dismissed' && !ite
 /** How a review ended or, while it is open, why this phone's decision on it did not hold. */
 export function ReviewStanding({ review }) {
   const { t, format } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const { nameOf } = useRowLookup();
   const error = useSelector((state) => selectOwnDecision(state, review)?.error);
   const unsent = useSelector((state) => selectDecisionIsUnsent(state, review));

@@ -5,7 +5,7 @@ import { EmptyState } from '#src/components/empty-state.jsx';
 import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/records/pull-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { space } from '#src/theme/metrics.js';
 
 import { kindOf } from './kinds.js';
@@ -14,7 +14,7 @@ import { selectReviews } from './review-selectors.js';
 
 export function ReviewsScreen() {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = usePhoneNow();
   const { closed, open } = useSelector(selectReviews);
   const behind = useSelector((state) => selectMayBeBehind(state, open.length > 0));
 

@@ -9,7 +9,7 @@ import { ProgressBar } from '#src/components/progress-bar.jsx';
 import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/records/pull-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Summary } from '#src/components/summary.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 
 import { selectCoverage, selectLatestRuns } from './coverage-selectors.js';
 import { TeamCard } from './team-card.jsx';
@@ -38,7 +38,7 @@ function Totals({ elsewhere, posts }) {
 
 export function CoverageScreen() {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = usePhoneNow();
   const { elsewhere, posts } = useSelector(selectCoverage);
   const runs = useSelector(selectLatestRuns);
   const mayBeBehind = useSelector((state) => selectMayBeBehind(state, posts.length > 0));

@@ -4,7 +4,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { Text } from '#src/components/text.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { isNoSignal } from '#src/errors/no-signal.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { selectLink } from '#src/store/link-slice.js';
 
@@ -12,7 +12,7 @@ const SECOND_MS = 1000;
 
 function Countdown({ until }) {
   const { t, format } = useWords();
-  const now = useNow(SECOND_MS);
+  const now = usePhoneNow(SECOND_MS);
 
   return t('sync.nextTry', { wait: format.duration(Math.max(SECOND_MS, until - now)) });
 }

@@ -9,7 +9,7 @@ import { Screen } from '#src/components/screen.jsx';
 import { SectionHeading } from '#src/components/section.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { describeError } from '#src/errors/describe-error.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectPending, selectPendingCount } from '#src/store/outbox-selectors.js';
@@ -32,7 +32,7 @@ const selectLines = createSelector([selectHeld, selectPending, selectDecided], (
 export function SyncScreen() {
   const { t } = useTranslation();
   const { commit, store, sync } = useWorkspace();
-  const now = useNow();
+  const now = usePhoneNow();
   const summary = useOutboxSummary();
   const lines = useSelector(selectLines);
   const hasPending = useSelector((state) => selectPendingCount(state) > 0);

@@ -6,7 +6,7 @@ import { Text } from '#src/components/text.jsx';
 import { confirm } from '#src/confirm/confirm.js';
 import { describeError } from '#src/errors/describe-error.js';
 import { ErrorBoundary } from '#src/errors/error-boundary.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { createI18n } from '#src/i18n/create-i18n.js';
 import { toast } from '#src/toast/toast.js';
 
@@ -97,7 +97,7 @@ test.each([{ code: 'never_heard_of' }, new TypeError('x is undefined'), undefine
 test('the time on show moves on at each interval and on return to the foreground', () => {
   const clock = { now: () => 1, after: jest.fn(() => () => {}) };
   const lifecycle = { subscribe: jest.fn(() => () => {}) };
-  const Now = () => <Text>{useNow()}</Text>;
+  const Now = () => <Text>{usePhoneNow()}</Text>;
 
   renderPart(<Now />, { clock, lifecycle });
   clock.now = () => 2;

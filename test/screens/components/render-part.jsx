@@ -2,11 +2,11 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { ConfirmHost } from '#src/confirm/confirm-host.jsx';
+import { ConfirmOutlet } from '#src/confirm/confirm-outlet.jsx';
 import { createI18n } from '#src/i18n/create-i18n.js';
 import { ServicesContext } from '#src/services/services-context.js';
 import { ThemeProvider } from '#src/theme/theme-provider.jsx';
-import { ToastHost } from '#src/toast/toast-host.jsx';
+import { ToastOutlet } from '#src/toast/toast-outlet.jsx';
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const stoppedClock = { now: () => new Date(2027, 5, 14, 0, 10).getTime(), after: () => () => {} };
@@ -21,8 +21,8 @@ export function renderPart(part, services) {
         <I18nextProvider i18n={i18n}>
           <ThemeProvider>
             {part}
-            <ToastHost />
-            <ConfirmHost />
+            <ToastOutlet />
+            <ConfirmOutlet />
           </ThemeProvider>
         </I18nextProvider>
       </SafeAreaInsetsContext>

@@ -10,7 +10,7 @@ import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { SectionHeading } from '#src/components/section.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { space } from '#src/theme/metrics.js';
 
@@ -27,7 +27,7 @@ export function FullNotice() {
 /** One of the record's lists. `children` are further ways to add to it. */
 export function EntryList({ children, list }) {
   const words = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const { record, startEntry } = useEditor();
   const [entries] = useFields(list);
 

@@ -1,7 +1,7 @@
 import { describeGiven, dosesOf, visitOf } from '@staffetta/domain/participants/earlier-care';
 import { useSelector } from 'react-redux';
 
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useEarlierCare } from '#src/screens/participants/care/use-earlier-care.js';
 import { selectTable } from '#src/store/view.js';
@@ -14,7 +14,7 @@ import { useEditor, useFields, usePatient } from '../editor-context.js';
  */
 export function useGivenDoses(entryId) {
   const words = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const { record } = useEditor();
   const { bib, participantId } = usePatient();
   const [medications, treatments] = useFields('medications', 'treatments');

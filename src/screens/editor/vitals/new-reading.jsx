@@ -8,7 +8,7 @@ import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { TimeDialog } from '#src/components/time-field.jsx';
 import { useFormField } from '#src/forms/use-form-field.js';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 
 import { useEditor } from '../editor-context.js';
@@ -20,7 +20,7 @@ const BLANK = { ...Object.fromEntries(VITAL_SIGNS.map((sign) => [sign, ''])), at
 /** The next reading, always ready on the record's own page. Its `ref` has `take()`, for Save and Close. */
 export function NewReading({ ref, title }) {
   const { format, t } = useWords();
-  const now = useNow(10_000);
+  const now = usePhoneNow(10_000);
   const editor = useEditor();
   const [picking, setPicking] = useState(false);
   const timeWasPicked = useRef(false);

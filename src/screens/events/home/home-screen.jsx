@@ -6,7 +6,7 @@ import { EmptyState } from '#src/components/empty-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
 import { TileGrid, TileList } from '#src/components/tile.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { AlertsTile } from '#src/screens/alerts/alerts-tile.jsx';
@@ -32,7 +32,7 @@ import { UnfinishedRecords } from './unfinished-records.jsx';
 
 export function HomeScreen({ navigation }) {
   const words = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const settingsAction = useSettingsAction();
   const event = useSelector(selectEvent, shallowEqual);
   const isCoordinator = useSelector(selectIsCoordinator);

@@ -4,7 +4,7 @@ import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Caption } from '#src/components/text.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 
 import { useEarlierCare } from './use-earlier-care.js';
 import { VisitCard } from './visit-card.jsx';
@@ -12,7 +12,7 @@ import { VisitCard } from './visit-card.jsx';
 /** With `onOpen`, the records that this phone holds can be pressed. */
 export function EarlierCare({ exceptId, onOpen, patient }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = usePhoneNow();
   const { caveat, reach, visits } = useEarlierCare(patient, { exceptId });
 
   const isPartial = reach === 'phone' || reach === 'stale';

@@ -10,12 +10,12 @@ import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { WholeRecord } from '#src/components/records/whole-record.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 
 function Side({ standing, tone, version }) {
   const { t, format } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const { nameOf } = useRowLookup();
   const [reading, setReading] = useState(false);
 

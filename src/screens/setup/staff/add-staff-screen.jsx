@@ -11,7 +11,7 @@ import { Screen } from '#src/components/screen.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
 import { isNoSignal } from '#src/errors/no-signal.js';
 import { ServerSubmit } from '#src/forms/server-submit.jsx';
-import { useNow } from '#src/hooks/use-now.js';
+import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { selectDirectory } from '#src/store/account-slice.js';
 
@@ -23,7 +23,7 @@ import { useDirectoryRefresh } from './use-directory-refresh.js';
 
 export function AddStaffScreen({ event, navigation, route: { params } }) {
   const { format, t } = useWords();
-  const now = useNow();
+  const now = usePhoneNow();
   const directory = useSelector(selectDirectory);
   const team = useSelector(selectTeam);
   const [query, setQuery] = useState('');

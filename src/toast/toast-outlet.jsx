@@ -16,7 +16,7 @@ import { currentToast, dismissToast, toastClearance } from './toast.js';
 const BRIEF_MS = 3000;
 const LONG_MS = 7000;
 
-export function ToastHost() {
+export function ToastOutlet() {
   const { clock } = useServices();
   const styles = useStyles();
   const toast = useSharedState(currentToast);

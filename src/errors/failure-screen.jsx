@@ -5,7 +5,7 @@ import { EmptyState } from '#src/components/empty-state.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
 
-export function ErrorScreen({ message, onRetry, title }) {
+export function FailureScreen({ message, onRetry, title }) {
   const { t } = useTranslation();
 
   return (

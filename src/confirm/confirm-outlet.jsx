@@ -15,7 +15,7 @@ import { currentQuestion } from './confirm.js';
 // iOS shows a modal over another only when it is nested in it. So an open sheet mounts a host too, and the newest asks.
 const hosts = createSharedState([]);
 
-export function ConfirmHost() {
+export function ConfirmOutlet() {
   const { t } = useTranslation();
   const styles = useStyles();
   const id = useId();

@@ -42,7 +42,7 @@ function linesOf(
 }
 
 /** One height in every state, so that nothing under it moves when the bib is taken. */
-export function PatientCard() {
+export function PatientStrip() {
   const { t } = useTranslation();
   const { form, showSheet } = useEditor();
   const isLargeText = useLargeText();

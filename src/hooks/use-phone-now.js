@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '#src/services/services-context.js';
 
 /** The time in epoch milliseconds, renewed at each interval and on return to the foreground, where timers stop. */
-export function useNow(intervalMs = 30_000) {
+export function usePhoneNow(intervalMs = 30_000) {
   const { clock, lifecycle } = useServices();
   const [tick, setTick] = useState(() => ({ now: clock.now() }));
 
