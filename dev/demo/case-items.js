@@ -1,9 +1,8 @@
 import { formularyDrug } from '@staffetta/domain/clinical/formulary';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 
 import { outboxItem } from '../race-client.js';
 import { recordPayload } from '../stage-race.js';
-
-const MINUTE_MS = 60_000;
 
 function named(medication) {
   const { atcCode, names } = formularyDrug(medication.formularyId);

@@ -1,9 +1,8 @@
 import { shifted } from '@staffetta/domain/geo';
 import { starterChecklist } from '@staffetta/domain/setup/starter-checklists';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 
 import { outboxItem } from '../race-client.js';
-
-const MINUTE_MS = 60_000;
 
 /** The starter list that each type of station was given. */
 const LISTS = { medical_point: 'backpack', backpack: 'backpack', aed: 'aed', ambulance: 'ambulance' };

@@ -1,5 +1,6 @@
 import { distanceM, linesOf, shifted } from '@staffetta/domain/geo';
 import { REALTIME_PATH } from '@staffetta/domain/realtime/frames';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 import { WebSocket } from 'ws';
@@ -11,7 +12,6 @@ import { STATIONS } from './places.js';
 const REPORT_EVERY_MS = 15_000;
 // Well within the life of an access token.
 const REPORTS_PER_TOKEN = 20;
-const MINUTE_MS = 60_000;
 
 /** Each goes up and down the course within `rangeM` of their post. Anna has no signal at one end, and turns grey. */
 const ROUNDS = {

@@ -1,4 +1,4 @@
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '@staffetta/domain/time-units';
 
 /** The event, some eight hours into its seventeen. */
 export function raceUnderWay(now) {

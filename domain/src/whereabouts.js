@@ -1,7 +1,8 @@
 import { distanceM, isLocated } from './geo.js';
+import { MINUTE_MS } from './time-units.js';
 
-const STALE_AFTER_MS = 2 * 60_000;
-const ANYWHERE_AFTER_MS = 15 * 60_000;
+const STALE_AFTER_MS = 2 * MINUTE_MS;
+const ANYWHERE_AFTER_MS = 15 * MINUTE_MS;
 
 const isOlder = ({ at }, ms, now) => Boolean(at) && now - new Date(at) > ms;
 

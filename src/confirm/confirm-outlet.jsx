@@ -12,22 +12,22 @@ import { radius, space } from '#src/theme/metrics.js';
 
 import { currentQuestion } from './confirm.js';
 
-// iOS shows a modal over another only when it is nested in it. So an open sheet mounts a host too, and the newest asks.
-const hosts = createSharedState([]);
+// iOS shows a modal over another only when it is nested in it. So an open sheet mounts an outlet too; the newest asks.
+const outlets = createSharedState([]);
 
 export function ConfirmOutlet() {
   const { t } = useTranslation();
   const styles = useStyles();
   const id = useId();
   const question = useSharedState(currentQuestion);
-  const isNewest = useSharedState(hosts).at(-1) === id;
+  const isNewest = useSharedState(outlets).at(-1) === id;
 
   useEffect(() => {
-    hosts.set([...hosts.get(), id]);
+    outlets.set([...outlets.get(), id]);
 
     return () => {
-      hosts.set(hosts.get().filter((host) => host !== id));
-      if (hosts.get().length === 0) currentQuestion.get()?.answer(false);
+      outlets.set(outlets.get().filter((outlet) => outlet !== id));
+      if (outlets.get().length === 0) currentQuestion.get()?.answer(false);
     };
   }, [id]);
 

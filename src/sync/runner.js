@@ -1,5 +1,6 @@
 import { isAlertEntity } from '@staffetta/domain/alerts/news';
 import { eventIdOf } from '@staffetta/domain/sync/read-item';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 
 import { linkChanged } from '#src/store/link-slice.js';
 import { selectIsLive } from '#src/store/live-slice.js';
@@ -12,7 +13,7 @@ import { listEvents } from './list-events.js';
 
 const POLL_MS = 30_000;
 // The socket says when to pull, so this one is only a safety net.
-const LIVE_POLL_MS = 3 * 60_000;
+const LIVE_POLL_MS = 3 * MINUTE_MS;
 
 /**
  * Drains the outbox and pulls, one request at a time but for alerts, which have a lane of their own. Its promises never

@@ -1,4 +1,5 @@
 import { isAlertEntity } from '@staffetta/domain/alerts/news';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 
 import { selectLink } from '#src/store/link-slice.js';
 import { selectPending } from '#src/store/outbox-selectors.js';
@@ -7,7 +8,6 @@ import { ALERT_ACTIONS } from './alert-actions.js';
 import { checkConfirmedRows } from './check-phone.js';
 import { oneOf, RECORD_ACTIONS } from './record-actions.js';
 
-const MINUTE_MS = 60_000;
 const CLOCK_JUMPS_MIN = [-525_600, -60, -1, 1, 60, 525_600];
 
 async function sync({ world, phone, pick }) {

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { ACCESS_REASONS } from '../clinical/vocabulary.js';
 import { text, uuid } from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { MINUTE_MS } from '../time-units.js';
 
 export const MIN_JUSTIFICATION_LENGTH = 20;
-export const HISTORY_ACCESS_MS = 15 * 60 * 1000;
+export const HISTORY_ACCESS_MS = 15 * MINUTE_MS;
 
 /** Padding with spaces or invisible characters does not make a justification longer. */
 export const justificationLength = (justification) =>

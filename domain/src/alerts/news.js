@@ -1,12 +1,12 @@
+import { writtenRows } from '../sync/ledger.js';
+
 /** These leave a phone ahead of everything else, and reach the others as frames of their own. */
 export const isAlertEntity = (entity) => entity === 'alert' || entity === 'alertAnswer';
 
 const RINGING_FRAMES = { emergency: 'alert', suspend: 'suspend', resume: 'resume' };
 
-const written = (writes, entity) => [...(writes.get(entity)?.values() ?? [])];
-
 /** The alerts of a batch that ring. An alert is written again only to end it, so an open one is new. */
-export const raisedAlerts = (writes) => written(writes, 'alert').filter(({ endedAt }) => !endedAt);
+export const raisedAlerts = (writes) => writtenRows(writes, 'alert').filter(({ endedAt }) => !endedAt);
 
 /** `{ type, eventId, id }`, where `type` is that of the frame. */
 export const newsOfAlert = ({ id, eventId, type, endedAt }) => ({
@@ -17,8 +17,8 @@ export const newsOfAlert = ({ id, eventId, type, endedAt }) => ({
 
 /** What a batch has to tell the team at once. */
 export const newsOf = (writes) => [
-  ...written(writes, 'alert').map(newsOfAlert),
-  ...written(writes, 'alertAnswer').map(({ id, eventId }) => ({ type: 'answer', eventId, id })),
+  ...writtenRows(writes, 'alert').map(newsOfAlert),
+  ...writtenRows(writes, 'alertAnswer').map(({ id, eventId }) => ({ type: 'answer', eventId, id })),
 ];
 
 /** The field of such a frame that carries each entity's row. */

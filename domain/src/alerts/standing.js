@@ -1,10 +1,11 @@
 import { SEVERITY_CLASSES } from '../clinical/vocabulary.js';
 import { isEventClosed } from '../setup/event-phase.js';
+import { HOUR_MS } from '../time-units.js';
 
 const SENDING_MS = 3000;
 
 export const ANSWER_WITHIN_MS = 60_000;
-const OLD_NEWS_MS = 60 * 60_000;
+const OLD_NEWS_MS = HOUR_MS;
 
 const since = (at, now) => now - Date.parse(at);
 

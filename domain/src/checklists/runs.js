@@ -1,13 +1,15 @@
 import { inOrderMade, madeAt } from '../shifts/duty.js';
+import { writtenRows } from '../sync/ledger.js';
+import { HOUR_MS } from '../time-units.js';
 
 // Equipment is often checked at the depot, before the walk up to the post.
-const BEFORE_SHIFT_MS = 3 * 60 * 60 * 1000;
+const BEFORE_SHIFT_MS = 3 * HOUR_MS;
 
 export const missingItems = ({ results }) => results.filter(({ ok }) => !ok);
 
 /** The runs of a batch that the coordinators must hear of at once. */
 export const incompleteRuns = (writes) =>
-  [...(writes.get('checklistRun')?.values() ?? [])].filter(({ status }) => status === 'incomplete');
+  writtenRows(writes, 'checklistRun').filter(({ status }) => status === 'incomplete');
 
 /** Among one person's runs, the latest that counts for the shift they are on, or are about to start at `now`. */
 export function runForShift({ now, runs, shifts, stationId }) {

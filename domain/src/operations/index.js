@@ -1,3 +1,4 @@
+import { own } from '../untrusted-json.js';
 import { alertAnswer } from './alert-answer.js';
 import { alert } from './alert.js';
 import { assignment } from './assignment.js';
@@ -39,8 +40,8 @@ export const OPERATIONS = {
   vehicle,
 };
 
-const own = (object, key) => (typeof key === 'string' && Object.hasOwn(object, key) ? object[key] : undefined);
+const named = (table, name) => (typeof name === 'string' ? own(table, name) : undefined);
 
 export function operationOf({ entity, op }) {
-  return own(own(OPERATIONS, entity) ?? {}, op);
+  return named(named(OPERATIONS, entity) ?? {}, op);
 }

@@ -1,5 +1,6 @@
 import equal from 'fast-deep-equal';
 
+import { MINUTE_MS } from '../time-units.js';
 import { changesBetween, filledIn, sameEntry } from './changes.js';
 import { ENTRY_LISTS } from './entry-schemas.js';
 import { contentOf } from './record-schema.js';
@@ -7,7 +8,7 @@ import { partsAbove, TIERS } from './tiers.js';
 
 /** Whether two entries could be two accounts of one thing: the same drug, the same kind, a reading of the same minute. */
 function sameSubject(list, one, other) {
-  if (list === 'vitals') return Math.abs(Date.parse(one.at) - Date.parse(other.at)) < 60_000;
+  if (list === 'vitals') return Math.abs(Date.parse(one.at) - Date.parse(other.at)) < MINUTE_MS;
   if (list === 'medications') return one.atcCode === other.atcCode;
 
   const subject = ({ kind, description }) => (kind && kind !== 'other' ? kind : description);

@@ -1,5 +1,4 @@
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from '../time-units.js';
 
 const reads = (date, { hour, minute }) => date.getHours() === hour && date.getMinutes() === minute;
 

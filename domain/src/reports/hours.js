@@ -1,8 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '../time-units.js';
 import { wallClockIn } from '../words/format.js';
 
-const MINUTE_MS = 60_000;
 const QUARTER_MS = 15 * MINUTE_MS;
-const HOUR_MS = 60 * MINUTE_MS;
 const STRIP_HOURS = 12;
 
 /** Gives a function from an instant to the instant at which its hour began on the clocks of `timeZone`. */

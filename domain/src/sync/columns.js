@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits.js';
+import { isObject } from '../untrusted-json.js';
 
 /*
  * A list turned on its side: all the ids together, all the pulses, all the notes. Like beside like gzips smaller. A column
@@ -14,7 +15,6 @@ const INSTANT_BYTES = 24;
 const instantAt = (time) => new Date(time).toJSON();
 const isInstant = (value) =>
   typeof value === 'string' && value.length === INSTANT_BYTES && instantAt(Date.parse(value)) === value;
-const isObject = (value) => value !== null && typeof value === 'object' && !Array.isArray(value);
 
 function fieldsOf(objects) {
   const names = new Set();

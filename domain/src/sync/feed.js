@@ -1,4 +1,5 @@
 import { standingOf } from '../operations/access.js';
+import { writtenRows } from './ledger.js';
 
 const staff = () => ['staff'];
 const ownerAndCoordinators = ({ userId }) => ['coordinators', `member:${userId}`];
@@ -63,7 +64,7 @@ export function changesOf(writes) {
   const changes = [];
 
   for (const entity of PULLED_ENTITIES) {
-    for (const row of writes.get(entity)?.values() ?? []) {
+    for (const row of writtenRows(writes, entity)) {
       // A first verdict travels in the answer. Only what later became of a refused item needs a pull.
       if (entity !== 'receipt' || row.outcome) changes.push(changeOf(entity, row));
       if (entity === 'assignment') changes.push(changeOf('person', { id: row.userId }, row.eventId));

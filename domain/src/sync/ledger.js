@@ -29,3 +29,5 @@ export function createLedger(source) {
     },
   };
 }
+
+export const writtenRows = (writes, entity) => [...(writes.get(entity)?.values() ?? [])];

@@ -1,4 +1,5 @@
 import { passwordChangeSchema, passwordResetSchema } from '@staffetta/domain/accounts/account-schemas';
+import { DAY_MS } from '@staffetta/domain/time-units';
 import { Router } from 'express';
 import { randomInt } from 'node:crypto';
 
@@ -16,7 +17,7 @@ import { createThrottles } from './throttles.js';
 
 // Crockford's base 32, which has no look-alike letters.
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const CODE_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const CODE_LIFETIME_MS = DAY_MS;
 
 const makeCode = () => Array.from({ length: 8 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 

@@ -1,10 +1,11 @@
+import { DAY_MS } from '@staffetta/domain/time-units';
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 
 import { createAccessTokens } from './access-tokens.js';
 import * as queries from './queries.js';
 
 // Longer than any race, so that a phone which found no signal all week is still signed in.
-const IDLE_LIMIT_MS = 30 * 24 * 60 * 60 * 1000;
+const IDLE_LIMIT_MS = 30 * DAY_MS;
 
 const hashOf = (refreshToken) => hash('sha256', refreshToken);
 

@@ -1,9 +1,10 @@
 import { newsOfAlert } from '@staffetta/domain/alerts/news';
+import { HOUR_MS } from '@staffetta/domain/time-units';
 
 import { newsFrame } from './news-frame.js';
 
 // Nobody tidies up after a race, and each frame makes a phone pull its event.
-const RECENT_MS = 12 * 60 * 60_000;
+const RECENT_MS = 12 * HOUR_MS;
 
 /** Repeats the frames that still await a user. Their pull has the same, but behind a backlog or a roster. */
 export async function repeatMissed({ store, clock }, listener) {

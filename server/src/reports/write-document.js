@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { Piscina } from 'piscina';
 
 import { ApiError } from '#server/http/api-error.js';
@@ -10,7 +11,7 @@ const thread = new Piscina({
   name: 'write',
   minThreads: 0,
   maxThreads: 1,
-  idleTimeout: 10 * 60_000,
+  idleTimeout: 10 * MINUTE_MS,
   execArgv: [],
   resourceLimits: { maxOldGenerationSizeMb: 512 },
 });

@@ -1,7 +1,8 @@
+import { DAY_MS } from '@staffetta/domain/time-units';
+
 import { plainNumber } from './numbers.js';
 
 const OLDEST = 110;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 const YEAR = /(?<!\d)(?:19|20)\d\d(?!\d)/;

@@ -2,7 +2,7 @@ import { newsOf } from '@staffetta/domain/alerts/news';
 import { operationOf } from '@staffetta/domain/operations/index';
 import { changesOf } from '@staffetta/domain/sync/feed';
 import { judgeBatch } from '@staffetta/domain/sync/judge';
-import { createLedger } from '@staffetta/domain/sync/ledger';
+import { createLedger, writtenRows } from '@staffetta/domain/sync/ledger';
 import { randomUUID } from 'node:crypto';
 
 import { appendAudit } from '#server/audit/trail.js';
@@ -64,7 +64,7 @@ export async function pushBatch({ pool, keyring }, { submissions, actor, receive
     while (await source.load()) outcome = judgeWith(source);
 
     for (const entity of Object.keys(TABLES).filter((name) => outcome.writes.has(name))) {
-      await saveRows({ db, keyring }, entity, [...outcome.writes.get(entity).values()]);
+      await saveRows({ db, keyring }, entity, writtenRows(outcome.writes, entity));
     }
 
     await announce(db, newsNotices(newsOf(outcome.writes)));

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { describePatient, dotted } from '@staffetta/domain/records/describe';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -18,8 +19,6 @@ import { SeverityBadge } from '../severity-badge.jsx';
 import { StatusStrip } from '../status-strip.jsx';
 import { Text } from '../text.jsx';
 import { useRecordStrip } from './use-record-strip.js';
-
-const MINUTE_MS = 60_000;
 
 function summaryOf({ schwellnus, complaint, complaintNote, outcome }, t) {
   const reason =

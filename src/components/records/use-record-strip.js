@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { dotted } from '@staffetta/domain/records/describe';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { useSelector } from 'react-redux';
 
 import { useWords } from '#src/i18n/use-words.js';
@@ -43,7 +44,7 @@ export function useRecordStrip(record, now) {
   const remarks = dotted([
     record.status === 'draft' &&
       t('interventions.strip.openFor', {
-        duration: format.duration(Math.max(now - Date.parse(record.startedAt), 60_000)),
+        duration: format.duration(Math.max(now - Date.parse(record.startedAt), MINUTE_MS)),
       }),
     unfinished && t(`interventions.strip.unfinished.${unfinished}`),
     record.locationMissing && t('interventions.strip.noLocation'),

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { isStale } from '@staffetta/domain/whereabouts';
 import { useEffect } from 'react';
 
@@ -8,7 +9,7 @@ import { takeFix } from '#src/location/take-fix.js';
 import { useServices } from '#src/services/services-context.js';
 
 // After this long the user could be at another station, and no place misleads less than the old one.
-const USELESS_AFTER_MS = 30 * 60_000;
+const USELESS_AFTER_MS = 30 * MINUTE_MS;
 
 /** The latest fix at once, if there is one, and a new one when it comes. `isOld` once it is over two minutes old. */
 export function useOwnFix(isWanted) {

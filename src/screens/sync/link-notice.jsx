@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@staffetta/domain/time-units';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
@@ -7,8 +8,6 @@ import { isNoSignal } from '#src/errors/no-signal.js';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { selectLink } from '#src/store/link-slice.js';
-
-const SECOND_MS = 1000;
 
 function Countdown({ until }) {
   const { t, format } = useWords();

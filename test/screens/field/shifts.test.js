@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { screen } from '@testing-library/react-native';
 
 import { suspension } from '../../support/alert-items.js';
 import { pulledBy, shiftItem } from '../../support/race-duty.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { expectNoText, expectText, leaveApp, MINUTE_MS, openHome, press, pressTwice, returnToApp } from './steps.js';
+import { expectNoText, expectText, leaveApp, openHome, press, pressTwice, returnToApp } from './steps.js';
 
 const startButton = () => screen.getByRole('button', { name: 'Start shift' });
 

@@ -6,8 +6,6 @@ import { press } from '../support/editor.js';
 export { expectNoText, expectText, openHome, type } from '../shell/steps.js';
 export { choose, press } from '../support/editor.js';
 
-export const MINUTE_MS = 60_000;
-
 /** Both presses land before the screen redraws. */
 export async function pressTwice(name) {
   const button = await screen.findByRole('button', { name });

@@ -1,4 +1,5 @@
 import { dotted } from '@staffetta/domain/records/describe';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,7 @@ import { useServices } from '#src/services/services-context.js';
 
 import { useEditor, useFields } from '../editor-context.js';
 
-const minuteOf = (instant) => Math.floor(Date.parse(instant) / 60_000);
+const minuteOf = (instant) => Math.floor(Date.parse(instant) / MINUTE_MS);
 
 function PlaceNotice({ place: { fix, missing } }) {
   const { format, t } = useWords();

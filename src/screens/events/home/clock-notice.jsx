@@ -1,10 +1,10 @@
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { selectLink } from '#src/store/link-slice.js';
 
-const MINUTE_MS = 60_000;
 const TOLERATED_MS = 2 * MINUTE_MS;
 
 function selectMinutesAhead(state) {

@@ -1,6 +1,7 @@
 import { instant } from '@staffetta/domain/fields';
 import { describeEntry, dotted } from '@staffetta/domain/records/describe';
 import { ENTRY_SCHEMAS } from '@staffetta/domain/records/entry-schemas';
+import { isObject, own } from '@staffetta/domain/untrusted-json';
 
 // A held item can be any JSON. Its keys and values are only ever looked up as own properties, never passed to t().
 const BOOKKEEPING = [
@@ -41,9 +42,7 @@ const REFERENCES = {
   vehicleId: ['vehicle', ({ callSign }) => callSign],
 };
 
-const own = (table, key) => (Object.hasOwn(table, key) ? table[key] : undefined);
 const wordIn = (t, table, key) => own(t(table, { returnObjects: true }), key);
-const isObject = (value) => value !== null && typeof value === 'object' && !Array.isArray(value);
 
 function vocabularyOf(field, parent) {
   if (parent === 'marks') return 'mark';
