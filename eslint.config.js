@@ -12,7 +12,8 @@ const TESTS = '**/*.test.{js,jsx}';
 const NATIVE_ONLY = [
   '@react-native-community/(datetimepicker|netinfo)',
   '@react-native-documents/picker',
-  'react-native-(geolocation-service|keychain|localize|maps|mmkv|nfc-manager|notify-kit|quick-crypto|share)',
+  'react-native-(config|file-access|geolocation-service|keychain|localize|maps|mmkv|nfc-manager|notify-kit|share)',
+  'react-native-quick-(base64|crypto)',
 ];
 
 const banned = {

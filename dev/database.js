@@ -54,8 +54,8 @@ export async function withAdminClient(task) {
 export const createDatabaseIfMissing = () =>
   withAdminClient(async (client) => {
     const { database } = new pg.Client(databaseUrl);
-    const { rowCount } = await client.query('select from pg_database where datname = $1', [database]);
+    const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [database]);
 
-    if (rowCount === 0) await client.query(`create database ${client.escapeIdentifier(database)}`);
+    if (rowCount === 0) await client.query(`CREATE DATABASE ${client.escapeIdentifier(database)}`);
     return database;
   });

@@ -2,9 +2,9 @@ import { closeDemoRace, demoEventId, stageDemoRace } from './demo-race.js';
 import { raceUnderWay } from './race-under-way.js';
 
 async function readSeeds(pool) {
-  await pool.query('create table if not exists demo_seed (started_at timestamptz not null, finished boolean not null)');
+  await pool.query('CREATE TABLE IF NOT EXISTS demo_seed (started_at timestamptz NOT NULL, finished boolean NOT NULL)');
 
-  const { rows } = await pool.query('select started_at as at, finished from demo_seed order by started_at');
+  const { rows } = await pool.query('SELECT started_at AS at, finished FROM demo_seed ORDER BY started_at');
 
   return rows.map(({ at, finished }) => ({ at: Date.parse(at), finished }));
 }
@@ -19,10 +19,10 @@ export async function seed(services, api) {
   const now = clock.now();
   const seeds = await readSeeds(pool);
 
-  if (seeds.length === 0 && (await pool.query('select from users limit 1')).rowCount > 0) return null;
+  if (seeds.length === 0 && (await pool.query('SELECT FROM users LIMIT 1')).rowCount > 0) return null;
 
   if (seeds.every(({ at }) => Date.parse(raceUnderWay(at).endAt) <= now)) {
-    await pool.query('insert into demo_seed values ($1, false)', [new Date(now)]);
+    await pool.query('INSERT INTO demo_seed VALUES ($1, false)', [new Date(now)]);
     seeds.push({ at: now, finished: false });
   }
 
@@ -32,7 +32,7 @@ export async function seed(services, api) {
     const { people } = await stageDemoRace(services, api, at);
 
     for (const earlier of seeds) await closeDemoRace(people.elena.api, earlier.at);
-    await pool.query('update demo_seed set finished = true');
+    await pool.query('UPDATE demo_seed SET finished = true');
   }
 
   return demoEventId(at);

@@ -11,7 +11,7 @@ import { isBlank, isSameContent } from './content.js';
 import { createRecordWriter } from './record-writer.js';
 
 /** How long typing stays on the phone before it leaves as a draft. */
-export const TYPING_HOLD_MS = 30_000;
+const TYPING_HOLD_MS = 30_000;
 
 function modeOf(record, user) {
   if (isClosed(record)) return 'amend';

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * `code` is our server's own, with `fromServer` set and the error's other fields beside it. Otherwise it is `offline`,

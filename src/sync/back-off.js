@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@staffetta/domain/time-units';
 
 const FIRST_DELAY_MS = 2000;
 
-export const LONGEST_DELAY_MS = 5 * MINUTE_MS;
+const LONGEST_DELAY_MS = 5 * MINUTE_MS;
 
 /** Doubles with each failure. The jitter keeps a whole race from retrying in step when the server returns. */
 export function backOffMs(failures, randomBytes, longest = LONGEST_DELAY_MS) {

@@ -1,6 +1,6 @@
 // Every simulated save adds a word of its own to the notes that it was edited from. The last word therefore names the
 // save, and the others say what its author had seen, with no help from the ids and bases that are under test.
-export const marksOf = ({ notes }) => notes?.split(' ') ?? [];
+const marksOf = ({ notes }) => notes?.split(' ') ?? [];
 
 export const lastMarkOf = (record) => marksOf(record).at(-1);
 

@@ -7,9 +7,9 @@ import { siblingDatabaseUrl, withAdminClient } from '../../dev/database.js';
 export async function createScratchDatabase({ migrated = true } = {}) {
   const name = `staffetta_test_${randomBytes(6).toString('hex')}`;
   const url = siblingDatabaseUrl(name);
-  const drop = () => withAdminClient((admin) => admin.query(`drop database if exists ${name} with (force)`));
+  const drop = () => withAdminClient((admin) => admin.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`));
 
-  await withAdminClient((admin) => admin.query(`create database ${name}`));
+  await withAdminClient((admin) => admin.query(`CREATE DATABASE ${name}`));
 
   try {
     if (migrated) await migrate(url);

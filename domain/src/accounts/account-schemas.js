@@ -41,8 +41,7 @@ export const refreshSchema = z.object({ refreshToken: z.string() });
 export const passwordChangeSchema = z.object({ currentPassword: password, newPassword });
 
 /** A code is read out over the phone, so case, spaces, dashes and look-alike letters make no difference. */
-export const normaliseResetCode = (code) =>
-  code.toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
+const normaliseResetCode = (code) => code.toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
 
 export const passwordResetSchema = z.object({
   email,

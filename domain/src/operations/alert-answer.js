@@ -5,7 +5,7 @@ import { instant, uuid } from '../fields.js';
 import { clash } from '../sync/verdicts.js';
 import { requireReferences, requireStaff } from './access.js';
 
-export const ANSWERS = ['going', 'seen'];
+const ANSWERS = ['going', 'seen'];
 
 function rowOf({ payload }, context) {
   const { ledger, actor, receivedAt } = context;

@@ -9,7 +9,7 @@ import { requireCoordinator, requireStaff } from './access.js';
 
 export const ALERT_TYPES = ['emergency', 'suspend', 'resume'];
 
-export const alertSchema = z.object({
+const alertSchema = z.object({
   id: uuid,
   eventId: uuid,
   type: z.enum(ALERT_TYPES),

@@ -39,7 +39,7 @@ export function describeSign(sign, reading, words) {
 }
 
 /** "Caviglia dx", or null when neither region nor side was given. */
-export function describeBodySite({ bodyRegion, side }, { t }) {
+function describeBodySite({ bodyRegion, side }, { t }) {
   if (!bodyRegion) return side ? t(`vocabulary.side.${side}`) : null;
 
   const region = t(`vocabulary.region.${bodyRegion}`);

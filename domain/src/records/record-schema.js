@@ -32,7 +32,7 @@ export const CONTENT_FIELDS = {
 };
 
 /** Where the record was opened. The phone fills these in, and no later edit moves them. */
-export const PLACE_FIELDS = {
+const PLACE_FIELDS = {
   stationId: uuid.nullish(),
   locationMissing: z.boolean(),
   lat: latitude.nullish(),

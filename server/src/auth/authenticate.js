@@ -4,7 +4,7 @@ import { createAccessTokens } from './access-tokens.js';
 import { findSignedInUser } from './queries.js';
 
 /** Gives a function from an access token to its user. It asks the database, so a suspension takes effect at once. */
-export function createUserLookup(context) {
+function createUserLookup(context) {
   const accessTokens = createAccessTokens(context);
 
   return async (token) => {
