@@ -1,6 +1,6 @@
 // Model-written, for the event's medical director to review. It holds no doses, on purpose.
-// `nsaid` marks a kidney and hyponatraemia caution during a race. It is not an allergy check: aspirin lacks it, so that
-// the caution never delays chest-pain care.
+// `nsaid` brings a warning, since these drugs risk a runner's kidneys and sodium. Aspirin is left unmarked, lest anyone
+// hesitate over chest pain, so the flag cannot serve to check an allergy.
 export const FORMULARY = [
   {
     id: 'paracetamol',
