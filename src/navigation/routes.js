@@ -45,7 +45,7 @@ export const ROUTES = {
   setupChecklist: 'SetupChecklist',
   importParticipants: 'ImportParticipants',
   course: 'Course',
-  /** `{ email, password }`, as far as they are known. */
+  /** The form's fields, as far as they are known. */
   register: 'Register',
   /** `{ email }` */
   resetPassword: 'ResetPassword',

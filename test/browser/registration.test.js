@@ -70,7 +70,8 @@ test('a rejected applicant reads the reason and asks again', async ({ race, open
   await signIn(phone, ivo);
   await expect(shown(phone, reason)).toBeVisible();
   await press(phone, 'Correct it and ask again');
-  await fill(phone, { 'Full name': ivo.fullName });
+  await expect(phone.getByRole('textbox', { name: 'Full name' })).toHaveValue(ivo.fullName);
+  await expect(phone.getByRole('textbox', { name: 'Licence number' })).toHaveValue(ivo.licenceNo);
   await press(phone, 'Volunteer', 'radio');
   await expectAccessible(phone);
   await press(phone, 'Send the request');

@@ -65,13 +65,17 @@ onBothServers('accounts', (server) => {
     assert.deepEqual(verdictOf(await logIn(pending)), [403, 'account_pending']);
   });
 
-  it('gives a rejected user the reason', async () => {
+  it('gives a rejected user the reason, and what they applied with', async () => {
     const applicant = await race.enrol();
     const reason = 'Numero di iscrizione non trovato';
     const { user } = await race.admin.post(`/users/${applicant.id}/reject`, { reason });
+    const application = { fullName: user.fullName, profession: user.profession, licenceNo: user.licenceNo };
 
     assert.equal(user.status, 'rejected');
-    assert.deepEqual(await logIn(applicant), { status: 403, body: { error: { code: 'account_rejected', reason } } });
+    assert.deepEqual(await logIn(applicant), {
+      status: 403,
+      body: { error: { code: 'account_rejected', reason, application } },
+    });
   });
 
   it('lets only an admin approve, and then signs the user in with that role', async () => {

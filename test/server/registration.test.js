@@ -54,7 +54,11 @@ describe('registering', () => {
     await admin.post(`/users/${nurse.id}/reject`, { reason: "Non risulta all'albo" });
 
     assert.deepEqual((await signIn(guess)).body, (await signIn(application())).body);
-    assert.deepEqual((await signIn(nurse)).body.error, { code: 'account_rejected', reason: "Non risulta all'albo" });
+    assert.deepEqual((await signIn(nurse)).body.error, {
+      code: 'account_rejected',
+      reason: "Non risulta all'albo",
+      application: { fullName: nurse.fullName, profession: 'nurse', licenceNo: nurse.licenceNo },
+    });
   });
 
   it('asks a licence of doctors and nurses alone', async () => {

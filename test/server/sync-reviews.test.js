@@ -90,6 +90,23 @@ it('waives the permission alone on accepting', async () => {
   assert.equal((await onlyReview()).status, 'open');
 });
 
+it('accepts a record under its bib alone when its participant was refused', async () => {
+  const twin = race.runner({ bib: '7' });
+  const closing = race.record('close', { participantId: twin.payload.id, bib: '7' });
+
+  await store(race.elena, race.runner({ bib: '7' }));
+  assert.deepEqual(await push(race.marco, twin, closing), ['bib_taken', 'invalid']);
+
+  const held = (await race.pulled('review')).find(({ itemId }) => itemId === closing.id);
+
+  assert.deepEqual(await push(race.elena, decide('accept', held)), ['ok']);
+
+  const [{ authorId, bib, participantId }] = await race.pulled('intervention');
+
+  assert.deepEqual([authorId, bib, participantId], [race.marco.id, '7', null]);
+  assert.deepEqual(await push(race.marco, closing), ['ok']);
+});
+
 it('holds nothing from someone who was never on the staff', async () => {
   const stranger = await server.signedIn('coordinator');
   const items = [race.record('close'), race.record('close', { tier: 9 }), race.assign(stranger)];

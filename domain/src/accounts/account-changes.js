@@ -28,8 +28,9 @@ export function decideAccountChange(user, { change, role = user.role, reason }, 
 }
 
 /** Why someone who gave the right password still cannot come in, or null. */
-export function signInRefusal({ status, rejectReason }) {
+export function signInRefusal({ status, rejectReason, fullName, profession, licenceNo }) {
   if (status === 'approved') return null;
+  if (status !== 'rejected') return { code: `account_${status}` };
 
-  return status === 'rejected' ? { code: 'account_rejected', reason: rejectReason } : { code: `account_${status}` };
+  return { code: 'account_rejected', reason: rejectReason, application: { fullName, profession, licenceNo } };
 }

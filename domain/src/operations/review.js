@@ -4,7 +4,7 @@ import { text, uuid } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { closeReview, tellAuthor } from '../reviews/review-rows.js';
 import { ACCEPTED, clash, invalid } from '../sync/verdicts.js';
-import { requireCoordinator } from './access.js';
+import { requireCoordinator, requireReferences } from './access.js';
 
 const reviewOf = ({ payload }, { ledger }) => ledger.get('review', payload.id);
 
@@ -60,17 +60,28 @@ function decision(status, { allows, verify, carryOut }) {
 
 const asAuthor = (review, context) => ({ ...context, actor: { id: review.authorId } });
 
+/** A record whose participant never reached the roster goes in under its bib alone, and can be linked later. */
+function heldItem({ item }, context) {
+  const isOrphan = item.entity === 'intervention' && requireReferences(item.payload, ['participant'], context);
+
+  return isOrphan ? { ...item, payload: { ...item.payload, participantId: null } } : item;
+}
+
 /** Accepting runs the held item's own rule, so these are built from the table of operations. */
 export const reviewOperations = (operationOf) => ({
   accept: decision('accepted', {
     allows: (review) => (review.acceptable ? undefined : clash('not_acceptable')),
     verify(review, context) {
-      const { check, verify } = operationOf(review.item);
+      const item = heldItem(review, context);
+      const { check, verify } = operationOf(item);
 
-      return check?.(review.item, asAuthor(review, context)) ?? verify?.(review.item, asAuthor(review, context));
+      return check?.(item, asAuthor(review, context)) ?? verify?.(item, asAuthor(review, context));
     },
     carryOut: (review, context) =>
-      operationOf(review.item).apply(review.item, asAuthor(review, context)) ?? { ...ACCEPTED, error: null },
+      operationOf(review.item).apply(heldItem(review, context), asAuthor(review, context)) ?? {
+        ...ACCEPTED,
+        error: null,
+      },
   }),
 
   dismiss: decision('dismissed', {

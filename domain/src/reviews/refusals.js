@@ -5,6 +5,9 @@ function withoutHistory(raw) {
   return JSON.parse(JSON.stringify(raw, (key, value) => (key === 'history' ? undefined : value)));
 }
 
+const lacksOnlyParticipant = ({ issues = [] }) =>
+  issues.length === 1 && issues[0].path === 'participantId' && issues[0].code === 'unknown_reference';
+
 /** Keeps a refused item for the coordinators, if its author is or was on the staff. Gives whether they can see it. */
 export function holdRefused({ id, raw, item, eventId, entity, entityId }, { status, error, digest }, context) {
   const { ledger, actor } = context;
@@ -18,8 +21,8 @@ export function holdRefused({ id, raw, item, eventId, entity, entityId }, { stat
   if (held.some((review) => review.digest === digest)) return true;
   if (entity === 'intervention') keepEventOf({ eventId }, context);
 
-  // Accepting waives the permission alone, so no other refusal can be accepted.
-  const acceptable = status === 403;
+  // Accepting waives a permission, or a record's link to a participant who never reached the roster. Nothing else.
+  const acceptable = status === 403 || (entity === 'intervention' && lacksOnlyParticipant(error));
   const kept = withoutHistory(item ?? raw);
 
   openReview('refused', { eventId, entity, entityId, itemId: id, digest, error, acceptable, item: kept }, context);

@@ -1,14 +1,14 @@
 import { changesOpenTo } from '@staffetta/domain/accounts/account-changes';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
-import { useWords } from '#src/i18n/use-words.js';
 import { AccountCard } from '#src/screens/settings/account-card.jsx';
 
 /** An account as an admin sees it, with the verdicts that its registration can still be given. */
 export function UserCard({ footer, onChange, user }) {
-  const { t, format } = useWords();
+  const { t } = useTranslation();
 
   const open = changesOpenTo(user.status);
   const verdicts = (
@@ -27,7 +27,6 @@ export function UserCard({ footer, onChange, user }) {
 
   return (
     <AccountCard actions={open.includes('approve') ? verdicts : null} footer={footer} user={user}>
-      <ValueRow label={t('admin.registered')} value={format.dateTime(user.createdAt)} />
       {user.rejectReason ? <ValueRow stacked label={t('auth.reason')} value={user.rejectReason} /> : null}
     </AccountCard>
   );

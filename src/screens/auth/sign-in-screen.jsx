@@ -42,8 +42,9 @@ export function SignInScreen({ navigation, route }) {
 
   function reapply() {
     const { email, password } = form.getValues();
+    const { fullName, licenceNo, profession } = failure.application;
 
-    navigation.navigate(ROUTES.register, { email, password });
+    navigation.navigate(ROUTES.register, { email, password, fullName, profession, licenceNo: licenceNo ?? '' });
   }
 
   return (

@@ -20,10 +20,10 @@ export const selectTeam = createSelector(
     const accounts = new Map([...(directory?.people ?? []), user].map((account) => [account.id, account]));
     const members = assignments.map((assignment) => {
       const { stationId, userId, vehicleId } = assignment;
-      const { fullName, profession, role } = { ...accounts.get(userId), ...people.get(userId) };
+      const { fullName, profession, registeredAt, role } = { ...accounts.get(userId), ...people.get(userId) };
       const post = { station: stations.get(stationId), vehicle: vehicles.get(vehicleId) };
 
-      return { ...assignment, ...post, fullName, profession, role };
+      return { ...assignment, ...post, fullName, profession, registeredAt, role };
     });
 
     return sortedBy('fullName')(members);

@@ -114,6 +114,17 @@ test('anyone can be removed from the staff but its last coordinator', async () =
   );
 });
 
+test('two people of one name are told apart by when they registered', async () => {
+  const race = await stageFakeRace();
+
+  for (const fullName of ['Ugo Bassi', 'UGO BASSI', 'Irene Zanon']) await race.enrol({ role: 'operator', fullName });
+  await openSetup(/^Staff/, { race });
+  await press('Add staff');
+
+  expect(await screen.findAllByText(/registered \d+ \w+ \d{4}/)).toHaveLength(2);
+  expect(screen.getByRole('checkbox', { name: /^Irene Zanon/ })).not.toHaveTextContent(/registered/);
+});
+
 test('staff are assigned offline after a relaunch, from a list that sign-out clears', async () => {
   const race = await stageFakeRace();
   const chiara = await race.enrol({ role: 'operator' });

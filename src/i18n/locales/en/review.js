@@ -69,6 +69,8 @@ export const review = {
     cause: 'Why it was refused',
     wouldChange: 'How it differs from the record now',
     content: 'What was sent',
+    orphan:
+      'Its participant is not on the start list. Accepted, the record keeps its bib, and an amendment can link it.',
     nothingElse: 'The item holds nothing else.',
     notInEvent: 'Not found in this event',
     otherField: 'Other data (“{{field}}”)',

@@ -258,6 +258,7 @@ export const setup = {
     nobody: 'Nobody here yet',
     nobodyHint: 'Add staff to this station',
     unmanned: 'no staff',
+    registered: 'registered {{when}}',
     unnamed: 'Name not available',
     noStations: 'There are no stations yet. You can give everyone theirs later.',
     approved: 'Approved staff',

@@ -2,14 +2,14 @@ export const privacy = {
   title: 'Informativa privacy',
   read: 'Leggi l’informativa privacy',
   summary:
-    'Staffetta conserva questi dati e registra le tue operazioni. Salva la tua posizione a inizio e fine turno, quando apri una scheda o invii un allarme, e la mostra alla squadra mentre sei in servizio o reperibile.',
+    'Staffetta conserva questi dati e registra le tue operazioni. Salva la tua posizione a inizio e fine turno, quando apri una scheda o invii un allarme, e la mostra alla squadra mentre sei in turno o reperibile.',
   intro:
     'Titolare del trattamento è l’organizzazione che gestisce il tuo servizio Staffetta. Usa questi dati solo per prestare e documentare l’assistenza sanitaria.',
 
   topics: {
     account: {
       title: 'Il tuo account',
-      text: 'Nome, e-mail, qualifica, numero di iscrizione all’albo, lingua e modello dei telefoni da cui accedi.\nGli amministratori vedono tutti questi dati. Coordinatori, squadra e revisori vedono il tuo nome e la tua qualifica.',
+      text: 'Nome, e-mail, qualifica, numero di iscrizione all’albo, lingua e modello dei telefoni da cui accedi.\nGli amministratori vedono tutti questi dati. Coordinatori, squadra e revisori vedono il tuo nome e la tua qualifica. In caso di omonimia, i coordinatori vedono anche la data di registrazione.',
     },
     location: {
       title: 'La tua posizione',

@@ -69,6 +69,8 @@ export const review = {
     cause: 'Causa del rifiuto',
     wouldChange: 'Differenze dalla scheda attuale',
     content: 'Contenuto dell’invio',
+    orphan:
+      'Il partecipante non è tra gli iscritti. Se la accetti, la scheda conserva il pettorale: potrai collegarla con una rettifica.',
     nothingElse: 'L’invio non contiene altri dati.',
     notInEvent: 'Non risulta in questa gara',
     otherField: 'Altro dato («{{field}}»)',

@@ -257,6 +257,7 @@ export const setup = {
     nobody: 'Ancora nessuno',
     nobodyHint: 'Aggiungi personale alla postazione',
     unmanned: 'senza personale',
+    registered: 'registrazione: {{when}}',
     unnamed: 'Nome non disponibile',
     noStations: 'Non ci sono ancora postazioni. Potrai assegnarle in seguito.',
     approved: 'Personale approvato',

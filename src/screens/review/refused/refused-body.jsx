@@ -23,9 +23,13 @@ function HeldRecord({ item, review }) {
 
   const current = rowOf('intervention', item.payload.id);
   const held = reviseRecord(item, { current, actorId: review.authorId, receivedAt: review.openedAt });
+  const isOrphan = held.participantId && !rowOf('participant', held.participantId);
 
   return (
     <>
+      {isOrphan && review.acceptable && review.status === 'open' ? (
+        <Notice message={t('review.refused.orphan')} />
+      ) : null}
       {current ? (
         <Section title={t('review.currentRecord')}>
           <RecordCard record={current} />

@@ -16,7 +16,7 @@ import { useWords } from '#src/i18n/use-words.js';
 import { selectDirectory } from '#src/store/account-slice.js';
 
 import { selectTeam } from '../setup-selectors.js';
-import { describeProfession } from './describe-staff.js';
+import { describeMember } from './describe-staff.js';
 import { PostFields } from './post-fields.jsx';
 import { useAddStaff } from './use-add-staff.js';
 import { useDirectoryRefresh } from './use-directory-refresh.js';
@@ -50,7 +50,7 @@ export function AddStaffScreen({ event, navigation, route: { params } }) {
   const assigned = new Set(team.map(({ userId }) => userId));
   const free = directory.people
     .filter(({ id }) => !assigned.has(id) || chosen.value.includes(id))
-    .map((person) => ({ key: person.id, label: person.fullName, subtitle: describeProfession(person, t) }));
+    .map((person) => ({ key: person.id, label: person.fullName, subtitle: describeMember(person, { format, t }) }));
 
   const renderItem = ({ item: { key, label, subtitle } }) => (
     <CheckboxRow

@@ -1,15 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { Caption } from '#src/components/text.jsx';
 import { ServerFormSheet } from '#src/forms/server-submit.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { DeleteButton } from '../delete-button.jsx';
 import { useSetupForm } from '../use-setup-form.js';
-import { describeProfession, nameOf } from './describe-staff.js';
+import { describeMember, nameOf } from './describe-staff.js';
 import { PostFields } from './post-fields.jsx';
 
 export function MemberSheet({ member, onClose, team }) {
-  const { t } = useTranslation();
+  const { format, t } = useWords();
   const form = useSetupForm('assignment', {
     row: member,
     values: { stationId: member.station?.id ?? null, vehicleId: member.vehicle?.id ?? null },
@@ -23,7 +22,7 @@ export function MemberSheet({ member, onClose, team }) {
     <ServerFormSheet
       action={{ title: t('common.save') }}
       form={form}
-      subtitle={describeProfession(member, t)}
+      subtitle={describeMember(member, { format, t })}
       title={name}
       onClose={onClose}
     >

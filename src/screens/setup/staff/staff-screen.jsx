@@ -1,7 +1,6 @@
 import { dotted } from '@staffetta/domain/records/describe';
 import { lacksPost, lacksStaff } from '@staffetta/domain/setup/readiness';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -11,10 +10,11 @@ import { PROFESSION_ICONS } from '#src/components/map/map-icons.js';
 import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { selectStations, selectTeam } from '../setup-selectors.js';
-import { describeProfession, nameOf } from './describe-staff.js';
+import { describeMember, nameOf } from './describe-staff.js';
 import { MemberSheet } from './member-sheet.jsx';
 
 /** Who still needs a post comes first. An active station shows even when empty, since that is a gap in the cover. */
@@ -37,7 +37,7 @@ function groupsOf(team, stations, t) {
 }
 
 export function StaffScreen({ event, navigation }) {
-  const { t } = useTranslation();
+  const { format, t } = useWords();
   const team = useSelector(selectTeam);
   const stations = useSelector(selectStations);
   const [edited, setEdited] = useState(null);
@@ -51,7 +51,7 @@ export function StaffScreen({ event, navigation }) {
           <ListRow
             key={member.id}
             icon={PROFESSION_ICONS[member.profession] ?? 'account'}
-            subtitle={dotted([describeProfession(member, t), member.vehicle?.callSign])}
+            subtitle={dotted([describeMember(member, { format, t }), member.vehicle?.callSign])}
             title={nameOf(member, t)}
             tone={lacksPost(member) ? 'warning' : 'primary'}
             onPress={() => setEdited(member)}

@@ -11,7 +11,13 @@ async function listStaff({ commit, http, services }) {
   if (!Array.isArray(data?.users)) throw new RequestFailure({ code: 'unexpected_answer' });
 
   // Someone just made an admin is sent whole accounts, which must not reach the disk.
-  const people = data.users.map(({ fullName, id, profession, role }) => ({ id, fullName, profession, role }));
+  const people = data.users.map(({ fullName, id, profession, registeredAt, role }) => ({
+    id,
+    fullName,
+    profession,
+    role,
+    registeredAt,
+  }));
 
   commit(directoryListed({ people, listedAt: new Date(services.clock.now()).toISOString() }));
 }
