@@ -110,7 +110,7 @@ test('an incomplete checklist reaches the coordinator at once, outside the event
   await press(phone, 'Submit checklist');
   await press(dialog(phone), 'Submit incomplete');
 
-  await press(base, /^Incomplete checklist.*PMA Rifugio Alto · Spare pads/);
+  await press(base, /^Incomplete checklist.*PMA Rifugio Alto · Unticked: Spare pads/);
   await expect(shown(base, 'Expired in May')).toBeVisible();
   await press(base, 'Back');
   await press(base, /^Coverage/);

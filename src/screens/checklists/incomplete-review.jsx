@@ -53,7 +53,10 @@ export const checklistIncomplete = {
   describe({ entityId }, rowOf, { t }) {
     const run = rowOf('checklistRun', entityId);
     const missing = run ? missingItems(run) : [];
-    const what = missing.length === 1 ? labelOf(missing[0], t) : t('checklists.missing', { count: missing.length });
+    const what =
+      missing.length === 1
+        ? t('checklists.unticked', { label: labelOf(missing[0], t) })
+        : t('checklists.missing', { count: missing.length });
 
     return { title: t('checklists.incomplete'), subject: run && dotted([rowOf('station', run.stationId)?.name, what]) };
   },

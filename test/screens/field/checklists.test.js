@@ -79,7 +79,7 @@ test('a coordinator in the editor hears of an incomplete run by a toast, and fin
   await press('New intervention');
   await race.luca.api.send([runItem(race, race.luca, template, { Oxygen: 'Empty' })]);
   await phone.advance(2000);
-  await expectText('Incomplete checklist · PMA Malga · Oxygen');
+  await expectText('Incomplete checklist · PMA Malga · Unticked: Oxygen');
   expect(screen.queryByRole('button', { name: /^Incomplete checklist/ })).toBeNull();
 
   await press('Back');

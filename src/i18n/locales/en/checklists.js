@@ -15,6 +15,7 @@ export const checklists = {
   banner_other: 'Incomplete checklists: {{count}}',
   missing_one: '{{count}} item unticked',
   missing_other: '{{count}} items unticked',
+  unticked: 'Unticked: {{label}}',
   notInOrder: 'Missing or not in order',
   inOrder: 'In order',
   removedItem: 'An item no longer on the list',

@@ -15,6 +15,7 @@ export const checklists = {
   banner_other: 'Checklist incomplete: {{count}}',
   missing_one: '{{count}} voce senza spunta',
   missing_other: '{{count}} voci senza spunta',
+  unticked: 'Senza spunta: {{label}}',
   notInOrder: 'Mancante o non in ordine',
   inOrder: 'In ordine',
   removedItem: 'Voce non più in elenco',

@@ -1,9 +1,9 @@
 export const shifts = {
-  since: 'In servizio dalle {{time}}',
+  since: 'In turno dalle {{time}}',
   ended: 'Turno finito alle {{time}}',
   lasted: 'Durata del turno: {{duration}}',
   onDay: '{{time}} del {{date}}',
-  off: 'Fuori servizio',
+  off: 'Fuori turno',
   blocked: 'Inizio turno bloccato fino alla ripresa',
   blockedHint: 'La gara è sospesa. Puoi comunque registrare interventi e inviare allarmi.',
   searching: 'Ricerca della posizione…',
@@ -48,11 +48,11 @@ export const shifts = {
 
   coverage: {
     title: 'Copertura',
-    subtitle: 'Chi è in servizio',
+    subtitle: 'Chi è in turno',
     stations_one: '{{count}} postazione coperta su {{total}}',
     stations_other: '{{count}} postazioni coperte su {{total}}',
-    people_one: '{{count}} persona in servizio su {{total}}',
-    people_other: '{{count}} persone in servizio su {{total}}',
+    people_one: '{{count}} persona in turno su {{total}}',
+    people_other: '{{count}} persone in turno su {{total}}',
     gaps_one: '{{count}} postazione scoperta',
     gaps_other: '{{count}} postazioni scoperte',
     allCovered: 'Postazioni coperte',
@@ -62,7 +62,7 @@ export const shifts = {
     notStarted: 'Turno non iniziato',
     elsewhere: 'Senza postazione',
     empty: 'Nessuna postazione attiva',
-    emptyHint: 'Aggiungi le postazioni e assegna il personale: qui vedrai chi è in servizio in ciascuna.',
+    emptyHint: 'Aggiungi le postazioni e assegna il personale: qui vedrai chi è in turno in ciascuna.',
   },
 
   review: {
