@@ -1,18 +1,14 @@
 import { use, useImperativeHandle, useRef } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { DateField } from '#src/components/date-field.jsx';
-import { FieldError } from '#src/components/field.jsx';
 import { ScrollContext } from '#src/components/frame/scroll-area.jsx';
 import { OptionField } from '#src/components/option-field.jsx';
 import { SelectField } from '#src/components/select-field.jsx';
 import { TextField } from '#src/components/text-field.jsx';
 import { TimeField } from '#src/components/time-field.jsx';
 
-import { describeInvalid } from './describe-invalid.js';
-import { WHOLE_FORM } from './schema-resolver.js';
 import { useFormField } from './use-form-field.js';
 
 export function FormText({ control, messages, name, onChangeText, ...props }) {
@@ -40,11 +36,3 @@ export const FormSelect = (props) => <Picked as={SelectField} {...props} />;
 export const FormOption = (props) => <Picked as={OptionField} {...props} />;
 export const FormTime = (props) => <Picked as={TimeField} {...props} />;
 export const FormDate = (props) => <Picked as={DateField} {...props} />;
-
-/** The issue that belongs to no single field. */
-export function FormError({ control, messages }) {
-  const { t } = useTranslation();
-  const { errors } = useFormState({ control });
-
-  return <FieldError message={describeInvalid(t, errors[WHOLE_FORM]?.message, messages)} />;
-}

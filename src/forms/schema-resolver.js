@@ -1,8 +1,7 @@
 import { toNestErrors } from '@hookform/resolvers';
 import { validate } from '@staffetta/domain/fields';
 
-/** Where an issue about the form as a whole goes. Not `root`, which react-hook-form clears before it submits. */
-export const WHOLE_FORM = 'form';
+import { toFormErrors } from './form-errors.js';
 
 /**
  * A react-hook-form resolver over a domain schema. `toInput` turns what was typed into what the schema takes. Messages
@@ -15,9 +14,5 @@ export const schemaResolver =
 
     if (!issues) return { errors: {}, values: value };
 
-    const errors = {};
-
-    for (const { code, path } of issues) errors[path || WHOLE_FORM] ??= { message: code, type: code };
-
-    return { errors: toNestErrors(errors, options), values: {} };
+    return { errors: toNestErrors(toFormErrors(issues), options), values: {} };
   };

@@ -91,6 +91,7 @@ export const rowsOf = (entity) => (state) => selectRows(state, entity);
 export const tableOf = (entity) => (state) => selectTable(state, entity);
 
 export const selectEvent = (state) => selectRow(state, 'event', state.account.eventId);
+export const selectCourse = (state) => selectRow(state, 'course', state.account.eventId);
 
 export const selectOwnAssignment = (state, eventId) =>
   selectRows(state, 'assignment', eventId).find(({ userId }) => userId === state.account.user?.id);

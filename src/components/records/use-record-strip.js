@@ -6,10 +6,10 @@ import { useSelector } from 'react-redux';
 import { useWords } from '#src/i18n/use-words.js';
 import { selectUser } from '#src/store/account-slice.js';
 import { selectSyncState, selectWorkingCopy } from '#src/store/outbox-selectors.js';
-import { selectRow, selectRows } from '#src/store/view.js';
+import { rowsOf, selectRow } from '#src/store/view.js';
 
 const selectDisputedIds = createSelector(
-  [(state) => selectRows(state, 'review')],
+  [rowsOf('review')],
   (reviews) =>
     new Set(
       reviews.filter(({ kind, status }) => kind === 'conflict' && status === 'open').map(({ entityId }) => entityId),

@@ -11,6 +11,7 @@ import { leadingTo } from '#src/forms/leading-to.js';
 import { ServerSubmit } from '#src/forms/server-submit.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useServerForm } from '#src/forms/use-server-form.js';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { EmailField, NameField, NewPasswordField } from './account-fields.jsx';
@@ -60,7 +61,7 @@ export function RegisterScreen({ navigation, route }) {
         label={t('auth.register.profession')}
         messages={{ required: t('auth.register.professionMissing') }}
         name="profession"
-        options={PROFESSIONS.map((value) => ({ value, label: t(`vocabulary.profession.${value}`) }))}
+        options={optionsOf(t, 'profession', PROFESSIONS)}
       />
       {needsLicence(profession) ? (
         <FormText

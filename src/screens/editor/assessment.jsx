@@ -8,10 +8,11 @@ import { SeverityBadge } from '#src/components/severity-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { confirm } from '#src/confirm/confirm.js';
 import { FormChoice } from '#src/forms/form-fields.jsx';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { space } from '#src/theme/metrics.js';
 
 import { useEditor } from './editor-context.js';
-import { optionsOf, QuickChoice } from './quick-choice.jsx';
+import { QuickChoice } from './quick-choice.jsx';
 
 /** The three choices that every record needs: complaint, class and outcome. */
 export function Assessment() {

@@ -6,9 +6,7 @@ import { Keyboard } from 'react-native';
 import { Chip } from '#src/components/chip.jsx';
 import { OptionSheet } from '#src/components/option-sheet.jsx';
 import { FormChoice } from '#src/forms/form-fields.jsx';
-
-export const optionsOf = (t, vocabulary, keys) =>
-  keys.map((value) => ({ label: t(`vocabulary.${vocabulary}.${value}`), value }));
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 
 /** Chips for the `quick` keys of a vocabulary, and one that searches `all` of it and then shows what was found. */
 export function QuickChoice({ all, form, label, name, quick, vocabulary, chipVocabulary = vocabulary, ...grid }) {

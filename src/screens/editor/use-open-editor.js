@@ -3,11 +3,11 @@ import { missingToClose } from '@staffetta/domain/records/tiers';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { toFormErrors } from '#src/forms/form-errors.js';
 import { openRecord } from '#src/records/open-record.js';
 import { useWorkspace } from '#src/session/session-context.js';
 
 import { createEditor } from './create-editor.js';
-import { toFormErrors } from './form-errors.js';
 import { listedPatient } from './patient/patient-fields.js';
 
 // The form is submitted only to close or amend: a draft may lack anything.

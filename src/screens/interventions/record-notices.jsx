@@ -5,10 +5,10 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
+import { describeRefusal } from '#src/errors/describe-refusal.js';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
-import { describeRefusal } from '#src/screens/sync/item-words.js';
 import { selectRefused } from '#src/store/outbox-selectors.js';
 import { selectRows } from '#src/store/view.js';
 

@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { fold } from '@staffetta/domain/search-text';
 
-import { selectPages, selectTable } from '#src/store/view.js';
+import { selectPages, tableOf } from '#src/store/view.js';
 
 export const STATUS_FILTERS = ['all', 'draft', 'closed', 'amended'];
 
@@ -58,7 +58,7 @@ function mergeAll(lists) {
 
 /** The records on this phone, latest first, ready for `searchRecords`. */
 export const selectRecordIndex = createSelector(
-  [(state) => selectPages(state, 'intervention'), (state) => selectTable(state, 'participant')],
+  [(state) => selectPages(state, 'intervention'), tableOf('participant')],
   (pages, roster) => mergeAll(pages.map((page) => indexOfPage(page, roster))),
 );
 

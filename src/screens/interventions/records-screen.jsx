@@ -11,20 +11,20 @@ import { SearchField } from '#src/components/search-field.jsx';
 import { searchedRows } from '#src/components/searched-rows.jsx';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
-import { selectOwnAssignment, selectRow } from '#src/store/view.js';
+import { selectOwnStation } from '#src/store/shift-selectors.js';
 
 import { ClassFilter, StatusFilter } from './record-filters.jsx';
 import { searchRecords, selectRecordIndex } from './record-search.js';
 
 const CARDS = { ...searchedRows(4, (record) => <RecordCard record={record} />), keyboardDismissMode: 'on-drag' };
 
-const selectOwnPost = (state) => selectRow(state, 'station', selectOwnAssignment(state)?.stationId)?.name;
+const selectOwnStationName = (state) => selectOwnStation(state)?.name;
 
 export function RecordsScreen({ navigation }) {
   const { t } = useTranslation();
   const index = useSelector(selectRecordIndex);
   const isCoordinator = useSelector(selectIsCoordinator);
-  const post = useSelector(selectOwnPost);
+  const post = useSelector(selectOwnStationName);
   const behind = useSelector((state) => selectMayBeBehind(state, index.length > 0));
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('all');

@@ -3,8 +3,8 @@ import { distanceM, isLocated, linesOf } from '@staffetta/domain/geo';
 import { coverageOf } from '@staffetta/domain/shifts/duty';
 import { latestOf, nearestTo } from '@staffetta/domain/whereabouts';
 
-import { selectEventId, selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
-import { rowsOf, selectRow, tableOf } from '#src/store/view.js';
+import { selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
+import { rowsOf, selectCourse, tableOf } from '#src/store/view.js';
 
 // A thing is whatever the map can show: `{ id, kind, row }`, with `lat` and `lon` when known and `at` when it moves.
 
@@ -14,10 +14,7 @@ const thingOf = (kind, row, details) => ({ id: row.id, kind, row, lat: row.lat, 
 const placed = (thing, { lat, lon, at } = {}) => ({ ...thing, lat, lon, at });
 const byName = (a, b) => a.name.localeCompare(b.name);
 
-export const selectLines = createSelector(
-  [(state) => selectRow(state, 'course', selectEventId(state))?.geoJson],
-  linesOf,
-);
+export const selectLines = createSelector([(state) => selectCourse(state)?.geoJson], linesOf);
 
 /** The active ones. Only a coordinator's phone knows how many are `onShift` at each. */
 export const selectStations = createSelector(

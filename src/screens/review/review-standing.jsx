@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
+import { describeRefusal } from '#src/errors/describe-refusal.js';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
-import { describeRefusal } from '#src/screens/sync/item-words.js';
 import { isUnsent } from '#src/store/outbox-slice.js';
 
 const decides = (review, { entity, op, payload }) =>

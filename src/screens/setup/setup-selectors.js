@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { readinessOf } from '@staffetta/domain/setup/readiness';
 
-import { selectDirectory, selectEventId, selectUser } from '#src/store/account-slice.js';
-import { rowsOf, selectRow, tableOf } from '#src/store/view.js';
+import { selectDirectory, selectUser } from '#src/store/account-slice.js';
+import { rowsOf, selectCourse, tableOf } from '#src/store/view.js';
 
 const collator = new Intl.Collator('it', { numeric: true });
 const sortedBy = (field) => (rows) => [...rows].sort((a, b) => collator.compare(a[field] ?? '', b[field] ?? ''));
@@ -10,7 +10,6 @@ const sortedBy = (field) => (rows) => [...rows].sort((a, b) => collator.compare(
 export const selectStations = createSelector([rowsOf('station')], sortedBy('name'));
 export const selectVehicles = createSelector([rowsOf('vehicle')], sortedBy('callSign'));
 export const selectTemplates = rowsOf('checklistTemplate');
-export const selectCourse = (state) => selectRow(state, 'course', selectEventId(state));
 
 /** Each assignment with its `fullName`, `profession`, `role`, `station` and `vehicle`, as far as they are known. */
 export const selectTeam = createSelector(

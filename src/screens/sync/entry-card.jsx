@@ -10,6 +10,7 @@ import { Card } from '#src/components/card.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { StatusStrip } from '#src/components/status-strip.jsx';
 import { Text } from '#src/components/text.jsx';
+import { describeRefusal } from '#src/errors/describe-refusal.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectEventId } from '#src/store/account-slice.js';
@@ -17,7 +18,7 @@ import { awaitsDecision } from '#src/store/outbox-selectors.js';
 import { selectRow } from '#src/store/view.js';
 import { space } from '#src/theme/metrics.js';
 
-import { describeRefusal, useItemWords } from './item-words.js';
+import { useItemWords } from './item-words.js';
 
 const STRIPS = {
   waiting: { icon: 'cloud-upload-outline', tone: 'warning' },

@@ -3,7 +3,6 @@ import { operationOf } from '@staffetta/domain/operations/index';
 import { describePatient, dotted } from '@staffetta/domain/records/describe';
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { describeError } from '#src/errors/describe-error.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { confirmedTable } from '#src/store/tables.js';
 import { selectRow } from '#src/store/view.js';
@@ -77,18 +76,4 @@ export function useItemWords(item, eventId) {
 
     return describeItem(item, rowOf, words);
   }, shallowEqual);
-}
-
-function describeIssue(t, { path, code }) {
-  const label = t(`record.field.${path.split('.')[0]}`, { defaultValue: '' });
-  const value = t([`errors.issues.${code}`, 'errors.issues.malformed']);
-
-  return label ? t('common.labelled', { label, value }) : value;
-}
-
-/** Why the server refused an item, with a line for each fault of an invalid one. */
-export function describeRefusal(t, error) {
-  const issues = error.code === 'invalid' ? (error.issues ?? []) : [];
-
-  return [describeError(t, error), ...new Set(issues.map((issue) => `• ${describeIssue(t, issue)}`))].join('\n');
 }

@@ -4,10 +4,12 @@ import { z } from 'zod';
 
 import { Button } from '#src/components/button.jsx';
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
+import { FieldError } from '#src/components/field.jsx';
 import { OptionSheet } from '#src/components/option-sheet.jsx';
 import { SelectField } from '#src/components/select-field.jsx';
 import { TextField } from '#src/components/text-field.jsx';
-import { FormDate, FormError, FormText, FormTime } from '#src/forms/form-fields.jsx';
+import { WHOLE_FORM } from '#src/forms/form-errors.js';
+import { FormDate, FormText, FormTime } from '#src/forms/form-fields.jsx';
 import { schemaResolver } from '#src/forms/schema-resolver.js';
 
 import { press, renderPart } from './render-part.jsx';
@@ -18,12 +20,15 @@ const OPTIONS = [
 ];
 
 function OneFieldForm({ as: Control = FormText, initial = '', onSave, schema, ...props }) {
-  const { control, handleSubmit } = useForm({ defaultValues: { answer: initial }, resolver: schemaResolver(schema) });
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { answer: initial },
+    resolver: schemaResolver(schema),
+  });
 
   return (
     <>
       <Control control={control} label="Answer" name="answer" {...props} />
-      <FormError control={control} messages={{ reading_empty: 'Enter at least one value.' }} />
+      <FieldError message={{ reading_empty: 'Enter at least one value.' }[formState.errors[WHOLE_FORM]?.message]} />
       <Button title="Save" onPress={handleSubmit((values) => onSave(values))} />
     </>
   );

@@ -1,8 +1,9 @@
 import { OPERATIONS } from '@staffetta/domain/operations/index';
 import { createFormat } from '@staffetta/domain/words/format';
 
+import { describeRefusal } from '#src/errors/describe-refusal.js';
 import { createI18n } from '#src/i18n/create-i18n.js';
-import { describeItem, describeRefusal } from '#src/screens/sync/item-words.js';
+import { describeItem } from '#src/screens/sync/item-words.js';
 
 const words = { t: createI18n('it').t, format: createFormat('it') };
 const noRows = () => undefined;

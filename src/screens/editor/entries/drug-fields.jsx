@@ -8,8 +8,9 @@ import { FieldError } from '#src/components/field.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { describeInvalid } from '#src/forms/describe-invalid.js';
 import { FormSelect, FormText } from '#src/forms/form-fields.jsx';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 
-import { optionsOf, QuickChoice } from '../quick-choice.jsx';
+import { QuickChoice } from '../quick-choice.jsx';
 import { AllergyNotice } from './allergy-notice.jsx';
 import { DrugByHand } from './drug-by-hand.jsx';
 import { DrugSearch } from './drug-search.jsx';

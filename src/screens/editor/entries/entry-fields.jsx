@@ -18,9 +18,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChoice, FormOption, FormText, FormTime } from '#src/forms/form-fields.jsx';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
-import { optionsOf, QuickChoice } from '../quick-choice.jsx';
+import { QuickChoice } from '../quick-choice.jsx';
 import { ReadingFields } from '../vitals/reading-fields.jsx';
 
 export function EntryTime({ form }) {

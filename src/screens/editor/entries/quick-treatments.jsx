@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '#src/components/chip.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { toast } from '#src/toast/toast.js';
 
 import { useEditor, useFields } from '../editor-context.js';
-import { optionsOf } from '../quick-choice.jsx';
 
 /** One tap records a treatment as given now. A second tap opens it, so a finger that bounces never records two. */
 export function QuickTreatments() {

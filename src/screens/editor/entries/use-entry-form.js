@@ -2,10 +2,10 @@ import { readTypedEntry } from '@staffetta/domain/records/typed-entry';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { toFormErrors } from '#src/forms/form-errors.js';
 import { isSameContent } from '#src/records/content.js';
 
 import { useEditor } from '../editor-context.js';
-import { toFormErrors } from '../form-errors.js';
 
 // A new entry is numbered only once it is finished: after a kill the count starts again from the finished ones.
 export const readUnnumbered = (list, typed) => readTypedEntry(list, { ...typed, id: 0 });

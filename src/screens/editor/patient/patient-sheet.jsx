@@ -11,10 +11,10 @@ import { RosterSearch } from '#src/components/participants/roster-search.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { space } from '#src/theme/metrics.js';
 
 import { useEditor, usePatient } from '../editor-context.js';
-import { optionsOf } from '../quick-choice.jsx';
 import { listedPatient, patientWithoutBib, unlistedPatient } from './patient-fields.js';
 
 export function PatientSheet({ onClose }) {

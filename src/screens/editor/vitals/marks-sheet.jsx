@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#src/components/button.jsx';
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
-
-import { optionsOf } from '../quick-choice.jsx';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 
 /** Puts a mark in place of a sign's number. By mark, since an arrest makes several signs absent at once. */
 export function MarksSheet({ form, marks, onClose }) {

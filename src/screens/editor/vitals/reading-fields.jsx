@@ -12,10 +12,10 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
 import { leadingTo } from '#src/forms/leading-to.js';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { readUnnumbered } from '../entries/use-entry-form.js';
-import { optionsOf } from '../quick-choice.jsx';
 import { MarksSheet } from './marks-sheet.jsx';
 import { RowError } from './row-error.jsx';
 

@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectUser } from '#src/store/account-slice.js';
 import { selectPullState } from '#src/store/cursors-slice.js';
-import { selectOwnAssignment, selectPages, selectRow, selectRows, selectTable } from '#src/store/view.js';
+import { rowsOf, selectOwnAssignment, selectPages, selectRow, tableOf } from '#src/store/view.js';
 
 const selectRecordPages = (state) => selectPages(state, 'intervention');
 
@@ -31,12 +31,7 @@ export const selectRecordCounts = createSelector(
 
 /** The user's own drafts, and the records that they began to amend or take over, latest first. */
 export const selectUnfinished = createSelector(
-  [
-    selectDrafts,
-    (state) => selectTable(state, 'intervention'),
-    (state) => selectUser(state).id,
-    (state) => state.outbox.workingCopies,
-  ],
+  [selectDrafts, tableOf('intervention'), (state) => selectUser(state).id, (state) => state.outbox.workingCopies],
   (drafts, records, userId, workingCopies) => {
     const own = drafts.filter(({ authorId }) => authorId === userId);
     const begun = Object.entries(workingCopies).flatMap(([id, { mode }]) => (mode && records.get(id)) || []);
@@ -46,6 +41,6 @@ export const selectUnfinished = createSelector(
 );
 
 export const selectOpenReviewCount = createSelector(
-  [(state) => selectRows(state, 'review')],
+  [rowsOf('review')],
   (reviews) => reviews.filter(({ status }) => status === 'open').length,
 );

@@ -8,10 +8,10 @@ import { Notice } from '#src/components/notice.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { Screen } from '#src/components/screen.jsx';
 import { SectionHeading } from '#src/components/section.jsx';
+import { describeRefusal } from '#src/errors/describe-refusal.js';
 import { FormText } from '#src/forms/form-fields.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useWords } from '#src/i18n/use-words.js';
-import { describeRefusal } from '#src/screens/sync/item-words.js';
 import { toast } from '#src/toast/toast.js';
 
 import { patientOf } from '../patient-of.js';

@@ -10,8 +10,9 @@ import { WholeRecord } from '#src/components/records/whole-record.jsx';
 import { Section } from '#src/components/section.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
+import { describeRefusal } from '#src/errors/describe-refusal.js';
 import { useWords } from '#src/i18n/use-words.js';
-import { describeItem, describeRefusal } from '#src/screens/sync/item-words.js';
+import { describeItem } from '#src/screens/sync/item-words.js';
 
 import { heldLines } from './held-lines.js';
 

@@ -4,9 +4,9 @@ import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
+import { selectCourse } from '#src/store/view.js';
 
 import { FormScreen } from '../form-screen.jsx';
-import { selectCourse } from '../setup-selectors.js';
 import { EventFields } from './event-fields.jsx';
 import { useEventForm } from './use-event-form.js';
 

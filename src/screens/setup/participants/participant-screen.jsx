@@ -5,6 +5,7 @@ import { Grid } from '#src/components/layout/grid.jsx';
 import { confirm } from '#src/confirm/confirm.js';
 import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { useWorkspace } from '#src/session/session-context.js';
 
 import { DeleteButton } from '../delete-button.jsx';
@@ -38,7 +39,7 @@ export function ParticipantScreen({ event, navigation, route: { params } }) {
   });
 
   const { control } = form;
-  const sexes = SEXES.map((value) => ({ value, label: t(`vocabulary.sex.${value}`) }));
+  const sexes = optionsOf(t, 'sex', SEXES);
 
   const mayOverwrite = (change) =>
     confirm({

@@ -12,8 +12,8 @@ import { useFormField } from '#src/forms/use-form-field.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { takeFix } from '#src/location/take-fix.js';
 import { useServices } from '#src/services/services-context.js';
+import { selectCourse } from '#src/store/view.js';
 
-import { selectCourse } from '../setup-selectors.js';
 import { PositionMap } from './position-map.jsx';
 import { waypointsOf } from './waypoints.js';
 

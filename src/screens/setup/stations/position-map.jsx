@@ -9,8 +9,9 @@ import { useSelector } from 'react-redux';
 import { Card } from '#src/components/card.jsx';
 import { STATION_ICONS } from '#src/components/map/map-icons.js';
 import { useServices } from '#src/services/services-context.js';
+import { selectCourse } from '#src/store/view.js';
 
-import { selectCourse, selectStations } from '../setup-selectors.js';
+import { selectStations } from '../setup-selectors.js';
 import { numberField } from '../use-setup-form.js';
 
 const MARGIN_M = 250;

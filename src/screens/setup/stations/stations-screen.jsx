@@ -13,8 +13,9 @@ import { Section } from '#src/components/section.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
+import { selectCourse } from '#src/store/view.js';
 
-import { selectCourse, selectStations, selectTeam } from '../setup-selectors.js';
+import { selectStations, selectTeam } from '../setup-selectors.js';
 import { describeCrew } from '../staff/describe-staff.js';
 import { hasStation, waypointsOf } from './waypoints.js';
 
