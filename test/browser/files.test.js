@@ -1,14 +1,12 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import iconv from 'iconv-lite';
 import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 
 import { workbook } from '../support/workbook.js';
 import { button } from './support/editor.js';
-import { chooseFile } from './support/files.js';
+import { chooseFile, fixture } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
-const fixture = (path) => join(import.meta.dirname, '../fixtures', path);
 const fileOf = (name, content) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 const row = (phone, start) => phone.getByRole('button', { name: new RegExp(`^${start}`) });
 

@@ -1,16 +1,12 @@
-import { join } from 'node:path';
-
 import { PEOPLE } from '../../dev/demo/people.js';
 import { UNKNOWN_TAG } from '../../dev/demo/wristbands.js';
 import { enrol } from '../../dev/stage-race.js';
 import { clientsOf } from '../support/race-clients.js';
 import { button, chip, field } from './support/editor.js';
-import { chooseFile } from './support/files.js';
+import { chooseFile, fixture } from './support/files.js';
 import { test as base, expect, expectAccessible } from './support/fixtures.js';
 
 const RACE = 'Trail dell’Alpe Ventosa';
-
-const fixture = (path) => join(import.meta.dirname, '../fixtures', path);
 
 // A worker fixture of its own gets this file a new worker, and so an empty database.
 const test = base.extend({

@@ -13,7 +13,6 @@ const { server, race } = await raceForEachTest();
 const START = fileURLToPath(new URL('../../server/bin/start.js', import.meta.url));
 
 const together = (length, task) => Promise.all(Array.from({ length }, (_, index) => task(index)));
-const closings = (length) => Array.from({ length }, () => race.record('close'));
 const revisionsOf = (records) => records.map(({ revision }) => revision).sort();
 
 it('makes one of many simultaneous amendments current, and keeps the others in one review', async () => {
@@ -32,7 +31,7 @@ it('makes one of many simultaneous amendments current, and keeps the others in o
 });
 
 it('stores a batch once when it arrives many times together, in any order', async () => {
-  const items = closings(20);
+  const items = race.closings(20);
 
   await together(8, (index) => store(race.giulia, ...(index % 2 ? items : items.toReversed())));
   assert.equal((await server.pool.query('SELECT FROM revisions WHERE event_id = $1', [race.eventId])).rowCount, 20);
@@ -90,7 +89,8 @@ it('misses nothing in pulls made while others write', async () => {
   }
 
   const writers = together(6, async () => {
-    for (const closing of closings(15)) for (const item of [closing, amend(closing)]) await store(race.giulia, item);
+    for (const closing of race.closings(15))
+      for (const item of [closing, amend(closing)]) await store(race.giulia, item);
   }).finally(() => (writing = false));
 
   while (writing) await catchUp();
@@ -113,7 +113,7 @@ it('loses no acknowledged record, and keeps no half batch, when its process is k
 
     await together(8, async () => {
       while (!child.killed) {
-        const items = closings(10);
+        const items = race.closings(10);
         const answer = await client.post('/sync', { items }).catch(() => null);
 
         (answer?.status === 200 ? acknowledged : unanswered).push(items);

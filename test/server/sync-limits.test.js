@@ -11,11 +11,9 @@ import { raceForEachTest } from '../support/race-tests.js';
 
 const { race } = await raceForEachTest();
 
-const closings = (length) => Array.from({ length }, () => race.record('close'));
-
 /** The verdict on `item`, sent between two sound ones. */
 async function outcomeBetween(item) {
-  const { body } = await race.elena.post('/sync', { items: closings(2).toSpliced(1, 0, item) });
+  const { body } = await race.elena.post('/sync', { items: race.closings(2).toSpliced(1, 0, item) });
   const [before, verdict, after] = body.results;
 
   assert.deepEqual([before.status, after.status], [200, 200]);
@@ -50,7 +48,7 @@ it('stores the fullest record that can be typed, whatever its characters, and gi
 });
 
 it('takes 500 items, and nothing of a request with more', async () => {
-  const items = closings(LIMITS.requestItems + 1);
+  const items = race.closings(LIMITS.requestItems + 1);
 
   assert.equal(outcomeOf(await race.giulia.post('/sync', { items })), '422 invalid items:too_many');
   assert.deepEqual(await race.pulled('intervention'), []);
@@ -111,7 +109,10 @@ async function statementsFor(test, items) {
 }
 
 it('needs no more statements for 500 records than for one', async (test) => {
-  assert.equal(await statementsFor(test, closings(LIMITS.requestItems)), await statementsFor(test, closings(1)));
+  assert.equal(
+    await statementsFor(test, race.closings(LIMITS.requestItems)),
+    await statementsFor(test, race.closings(1)),
+  );
 });
 
 it('needs no more statements to get past 100 refused saves than past 10', async (test) => {

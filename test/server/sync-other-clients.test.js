@@ -7,15 +7,13 @@ import { raceForEachTest } from '../support/race-tests.js';
 // What the wire allows, though our own phone never writes it so.
 const { race } = await raceForEachTest();
 
-const currentOf = async (item) => (await race.read(item)).intervention;
-
 it('reads null for a list as nothing in it', async () => {
   const closing = race.record('close', { vitals: null, medications: null });
   const { status } = await race.giulia.post('/sync', { items: null, pull: { eventId: race.eventId, cursor: null } });
 
   await store(race.giulia, closing);
 
-  const { vitals, injuries, medications } = await currentOf(closing);
+  const { vitals, injuries, medications } = await race.currentOf(closing);
 
   assert.deepEqual([status, vitals, injuries, medications], [200, [], [], []]);
 });
@@ -36,7 +34,7 @@ it('reads a time with an offset as the same instant in UTC, unless that leaves t
     const closing = race.record('close', { startedAt });
 
     await store(race.giulia, closing);
-    assert.equal((await currentOf(closing)).startedAt, '2026-06-14T08:00:00.123Z');
+    assert.equal((await race.currentOf(closing)).startedAt, '2026-06-14T08:00:00.123Z');
   }
 
   const outside = [{ startAt: '0001-01-01T00:00:00+02:00' }, { endAt: '9999-12-31T23:00:00-02:00' }];
@@ -58,5 +56,5 @@ it('lets only a settlement say that it settles a rival', async () => {
 
   await push(race.giulia, closing, current, rival);
   await store(race.giulia, amend(current, { settles: [rival.id] }));
-  assert.equal((await currentOf(closing)).settles, undefined);
+  assert.equal((await race.currentOf(closing)).settles, undefined);
 });

@@ -7,8 +7,6 @@ import { raceForEachTest } from '../support/race-tests.js';
 
 const { server, race } = await raceForEachTest();
 
-const currentOf = async (item) => (await race.read(item)).intervention;
-
 async function issuesOf(item) {
   const { body } = await race.giulia.post('/sync', { items: [item] });
 
@@ -33,7 +31,7 @@ it("takes a record from a phone with a wrong clock, but no time past the item's 
   const createdAt = '2099-01-01T00:00:00.000Z';
   const item = { ...race.record('close', { startedAt: createdAt }), createdAt };
   const { body } = await race.giulia.post('/sync', { items: [item] });
-  const { savedAt, receivedAt } = await currentOf(item);
+  const { savedAt, receivedAt } = await race.currentOf(item);
 
   assert.deepEqual([savedAt, receivedAt], [createdAt, body.serverTime]);
   assert.equal(await issuesOf(race.record('close', { startedAt: createdAt })), 'startedAt:in_future');
@@ -46,7 +44,7 @@ it('keeps a bib that no roster has, and lets the record be linked to a participa
   await store(race.giulia, closing);
   await store(race.elena, runner, amend(closing, { participantId: runner.payload.id }));
 
-  const { bib, participantId } = await currentOf(closing);
+  const { bib, participantId } = await race.currentOf(closing);
 
   assert.deepEqual([bib, participantId], ['007', runner.payload.id]);
 });
@@ -57,7 +55,7 @@ it('lets a draft take its first fix, after which nothing moves the record or cha
 
   await store(race.giulia, draft, closing, amend(closing, { lat: 1, lon: 1 }));
 
-  const { lat, lon, stationId } = await currentOf(draft);
+  const { lat, lon, stationId } = await race.currentOf(draft);
 
   assert.deepEqual([lat, lon, stationId, await race.pulled('review')], [46, 12, race.rifugio, []]);
 });
@@ -66,7 +64,7 @@ it('lists a record closed without a location for review, once, and never gives i
   const closing = race.record('close', { locationMissing: true, lat: null, lon: null });
 
   await store(race.giulia, closing, amend(closing, { locationMissing: false, lat: 46, lon: 12 }));
-  assert.equal((await currentOf(closing)).locationMissing, true);
+  assert.equal((await race.currentOf(closing)).locationMissing, true);
   assert.deepEqual(
     (await race.pulled('review')).map(({ kind }) => kind),
     ['location_missing'],
@@ -91,7 +89,7 @@ it('lets the author or a coordinator amend a closed record, with a reason', asyn
     'ok',
   ]);
 
-  const { version, authorId, savedBy } = await currentOf(draft);
+  const { version, authorId, savedBy } = await race.currentOf(draft);
 
   assert.deepEqual([version, authorId, savedBy], [3, race.giulia.id, race.elena.id]);
 });
@@ -109,7 +107,7 @@ it('hides a discarded draft and keeps its revisions, and discards nothing that i
 
   await store(race.giulia, draft, closing, edit(draft, 'discard'));
   assert.deepEqual(await push(race.giulia, edit(closing, 'discard')), ['record_closed']);
-  assert.deepEqual(await race.pulled('intervention'), [await currentOf(closing)]);
+  assert.deepEqual(await race.pulled('intervention'), [await race.currentOf(closing)]);
   assert.equal((await race.read(draft)).revisions.length, 2);
 });
 

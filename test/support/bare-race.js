@@ -84,6 +84,8 @@ export async function stageBareRace(server) {
     ...{ eventId, event, rifugio, malga, giulia, paolo, luca, elena, marco },
     ...{ put, remove, runner, assign, record, pull, pulled, read },
     runners: (length) => Array.from({ length }, () => runner()),
+    closings: (length) => Array.from({ length }, () => record('close')),
+    currentOf: async (item) => (await read(item)).intervention,
     unassign: ({ id }) => remove('assignment', assignmentIds.get(id)),
   };
 }

@@ -42,6 +42,13 @@ export async function stageSmallRace(server) {
   // Afresh each time, since a test may have moved the clock past an access token's life.
   const signInAs = (key) => api.signIn(race.people[key]);
 
+  /** The rows of an entity that have reached the coordinator. */
+  async function rows(wanted) {
+    const { changes } = await (await signInAs('elena')).pull(race.event.id);
+
+    return changes.filter(({ entity, data }) => entity === wanted && data).map(({ data }) => data);
+  }
+
   return {
     ...race,
     ...race.people,
@@ -73,11 +80,7 @@ export async function stageSmallRace(server) {
       return this.addCase({ ...BLISTERS, ...changes });
     },
 
-    /** The records that have reached the coordinator. */
-    async records() {
-      const { changes } = await (await signInAs('elena')).pull(race.event.id);
-
-      return changes.filter(({ entity, data }) => entity === 'intervention' && data).map(({ data }) => data);
-    },
+    rows,
+    records: () => rows('intervention'),
   };
 }

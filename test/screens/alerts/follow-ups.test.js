@@ -1,6 +1,6 @@
 import { answerTo, emergency, ending } from '../../support/alert-items.js';
-import { expectText, press } from '../shell/steps.js';
-import { openLiveHome, rowsOnServer, sendAs } from './steps.js';
+import { expectText, press } from '../support/steps.js';
+import { openLiveHome, sendAs } from './steps.js';
 
 async function raiseAlert() {
   await press('Alert');
@@ -17,7 +17,7 @@ test('a sender is told once that nobody has answered, until somebody does', asyn
   await phone.advance(90_000);
   expect(phone.conditions.told).toMatchObject([{ title: 'Nobody has answered: use the radio', body: 'Your alert' }]);
 
-  const [payload] = await rowsOnServer(race, 'alert');
+  const [payload] = await race.rows('alert');
 
   await sendAs(race, 'luca', answerTo({ payload }, 'going'));
   await expectText('Luca Conti is on the way');
@@ -34,7 +34,7 @@ test.each([
   await raiseAlert();
   await expectText('Delivered, no answer yet');
 
-  const [payload] = await rowsOnServer(race, 'alert');
+  const [payload] = await race.rows('alert');
 
   for (const answer of answers) await sendAs(race, 'luca', answerTo({ payload }, answer));
   await phone.advance(waitMs);

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { emergency, ending, LANDSLIDE, resumption, suspension } from '../../support/alert-items.js';
-import { expectNoText, expectText, press } from '../shell/steps.js';
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
-import { openLiveHome, rowsOnServer, secondsAgo, sendAs } from './steps.js';
+import { expectNoText, expectText, press } from '../support/steps.js';
+import { openLiveHome, secondsAgo, sendAs } from './steps.js';
 
 test('several alerts queue with emergencies first, and a lock screen shows no message', async () => {
   const { phone, race } = await openLiveHome();
@@ -24,7 +24,7 @@ test('several alerts queue with emergencies first, and a lock screen shows no me
   await expectText('2 open alerts');
   await expectText(LANDSLIDE);
   expect(phone.conditions).toMatchObject({ ringing: [], rings: 3 });
-  await waitFor(async () => expect(await rowsOnServer(race, 'alertAnswer')).toHaveLength(3));
+  await waitFor(async () => expect(await race.rows('alertAnswer')).toHaveLength(3));
 });
 
 test('an alert that arrives late shows its age, and an old fix its own in place of a distance', async () => {

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 
 import { outboxItem } from '../../../dev/race-client.js';
 import { emergency } from '../../support/alert-items.js';
-import { expectText, press } from '../shell/steps.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { openLiveHome, pressLast, secondsAgo, sendAs } from './steps.js';
+import { expectText, press, pressLast } from '../support/steps.js';
+import { openLiveHome, secondsAgo, sendAs } from './steps.js';
 
 /** Giulia's home, and the time of each position that her phone sends. */
 async function openTappedHome(options) {

@@ -2,12 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { withAirplaneMode } from '../../../dev/stand-ins/airplane-mode.js';
 import { answerTo, emergency } from '../../support/alert-items.js';
-import { expectNoText, expectText, openHome, press, startDraft, type } from '../shell/steps.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { openLiveHome, pressLast, rowsOnServer, secondsAgo, sendAs } from './steps.js';
+import { expectNoText, expectText, openHome, press, pressLast, startDraft, type } from '../support/steps.js';
+import { openLiveHome, secondsAgo, sendAs } from './steps.js';
 
-const expectAlerts = (race, alerts) =>
-  waitFor(async () => expect(await rowsOnServer(race, 'alert')).toMatchObject(alerts));
+const expectAlerts = (race, alerts) => waitFor(async () => expect(await race.rows('alert')).toMatchObject(alerts));
 
 test('an alert never waits for a fix, and offers the call that it does not make', async () => {
   const location = { getFix: () => new Promise(() => {}) };
@@ -69,7 +68,7 @@ test('a suspension needs a reason, shows no red banner until delivered, and can 
   await expectText('Withdrawn');
   await phone.setAirplaneMode(false);
   await expectAlerts(race, [{ message: 'Lightning', endedBy: race.elena.id }]);
-  expect(await rowsOnServer(race, 'event')).toMatchObject([{ status: 'active' }]);
+  expect(await race.rows('event')).toMatchObject([{ status: 'active' }]);
 });
 
 /** A home whose signal lasts for one more request. */

@@ -1,6 +1,6 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
-import { openHome } from '../shell/steps.js';
+import { openHome } from '../support/steps.js';
 
 export const openLiveHome = (person, options) => openHome(person, { live: true, ...options });
 
@@ -12,12 +12,3 @@ export async function sendAs(race, person, item) {
 
   return item;
 }
-
-export async function rowsOnServer(race, wanted) {
-  const { changes } = await (await race.api.signIn(race.elena)).pull(race.event.id);
-
-  return changes.filter(({ entity }) => entity === wanted).map(({ data }) => data);
-}
-
-/** A confirmation repeats the name of the button that opened it. */
-export const pressLast = async (name) => fireEventAsync.press((await screen.findAllByRole('button', { name })).at(-1));

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../support/memory-device.js';
-import { openHome, scan } from '../field/steps.js';
+import { scan } from '../field/steps.js';
 import { addReading, assess, choose, leaveBy, openNewRecord, press, type } from '../support/editor.js';
+import { openHome } from '../support/steps.js';
 
 test('a note still being typed survives a kill', async () => {
   const phone = await openNewRecord();

@@ -1,8 +1,10 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { addChecklist, pulledBy, runItem, shiftItem } from '../../support/race-duty.js';
+import { press } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { expectNoText, expectText, openHome, press, pressTwice, type } from './steps.js';
+import { expectNoText, expectText, openHome, type } from '../support/steps.js';
+import { pressTwice } from './steps.js';
 
 const box = (name) => screen.getByRole('checkbox', { name });
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { gave } from '../../../dev/demo/case-notation.js';
-import { interceptable } from '../shell/steps.js';
+import { choose, press } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { choose, expectNoText, expectText, leaveApp, openHome, press, returnToApp, scan, type } from './steps.js';
+import { expectNoText, expectText, interceptable, openHome, type } from '../support/steps.js';
+import { leaveApp, returnToApp, scan } from './steps.js';
 
 const TREATED = { tier: 3, vitals: [{ at: 0, hr: 90 }] };
 const IBUPROFEN = { ...TREATED, medications: [gave(0, 'ibuprofen', 400, 'mg', 'oral')] };

@@ -2,9 +2,10 @@ import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
-import { interceptable, signIn } from '../shell/steps.js';
+import { choose, press } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { choose, expectNoText, expectText, leaveApp, openHome, press, returnToApp, scan, type } from './steps.js';
+import { expectNoText, expectText, interceptable, openHome, signIn, type } from '../support/steps.js';
+import { leaveApp, returnToApp, scan } from './steps.js';
 
 const JUSTIFICATION = 'Confused and vomiting, needs an antiemetic';
 const SECRETS = /Amoxicillina|Lattice|Ipertensione|Ramipril|Confused and vomiting/;

@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { gave } from '../../../dev/demo/case-notation.js';
 import { UNKNOWN_TAG, WRISTBANDS } from '../../../dev/demo/wristbands.js';
-import { assess, leaveBy } from '../support/editor.js';
+import { assess, choose, leaveBy, press } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { choose, expectNoText, expectText, leaveApp, openHome, press, returnToApp, scan, type } from './steps.js';
+import { expectNoText, expectText, openHome, type } from '../support/steps.js';
+import { leaveApp, returnToApp, scan } from './steps.js';
 
 const IBUPROFEN = { tier: 3, vitals: [{ at: 0, hr: 90 }], medications: [gave(0, 'ibuprofen', 400, 'mg', 'oral')] };
 

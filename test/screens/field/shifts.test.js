@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 
 import { suspension } from '../../support/alert-items.js';
 import { pulledBy, shiftItem } from '../../support/race-duty.js';
+import { press } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { expectNoText, expectText, leaveApp, openHome, press, pressTwice, returnToApp } from './steps.js';
+import { expectNoText, expectText, openHome } from '../support/steps.js';
+import { leaveApp, pressTwice, returnToApp } from './steps.js';
 
 const startButton = () => screen.getByRole('button', { name: 'Start shift' });
 

@@ -3,9 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { WRISTBANDS } from '../../../dev/demo/wristbands.js';
 import { press } from '../support/editor.js';
 
-export { expectNoText, expectText, openHome, type } from '../shell/steps.js';
-export { choose, press } from '../support/editor.js';
-
 /** Both presses land before the screen redraws. */
 export async function pressTwice(name) {
   const button = await screen.findByRole('button', { name });

@@ -1,7 +1,5 @@
-import { press } from '../shell/steps.js';
 import { renderApp } from '../support/render-app.jsx';
-
-export { press, expectText as see, type } from '../shell/steps.js';
+import { press } from '../support/steps.js';
 
 /** Signs `user` in, opens the race and then the home's tile of that name. */
 export async function openTile(race, user, tile, options) {

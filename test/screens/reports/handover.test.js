@@ -1,9 +1,9 @@
 import { addHeatStroke, amend, withDose } from '../../support/race-disputes.js';
 import { leaveApp, returnToApp } from '../field/steps.js';
-import { openTile, see } from '../records/steps.js';
-import { expectNoText } from '../shell/steps.js';
+import { openTile } from '../records/steps.js';
 import { assess, choose, leaveBy, openNewRecord, press, type } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
+import { expectNoText, expectText } from '../support/steps.js';
 
 async function handOver({ t }) {
   await press(t('editor.menu.title'));
@@ -33,7 +33,7 @@ test('a draft is handed over offline with the reading being typed, and can then 
   await type('HR', '148');
   await handOver(phone);
 
-  await see('Situation');
+  await expectText('Situation');
   expect(await sharedText(phone)).toMatch(/46\.\d{5}° N.*377 · Élodie Marchand.*Heart rate \(bpm\): 14:30 · 148/s);
 
   await press('Back');
@@ -46,7 +46,7 @@ test('a draft is handed over offline with the reading being typed, and can then 
 test('a record with nothing in it yet already gives its coordinates', async () => {
   await handOver(await openNewRecord());
 
-  await see(/^46\.\d{5}° N, 12\.\d{5}° E$/);
+  await expectText(/^46\.\d{5}° N, 12\.\d{5}° E$/);
 });
 
 test('an amendment under way is handed over as typed', async () => {
@@ -71,11 +71,11 @@ test("the language switches on the spot, for the shared text too, and the app's 
   await press('Handover');
   await choose('Italiano');
 
-  await see('Colpo di calore da sforzo');
+  await expectText('Colpo di calore da sforzo');
   expect(await sharedText(phone)).toContain('Temperatura (°C), in calo');
 
   await press('Back');
-  await see('Exertional heat stroke');
+  await expectText('Exertional heat stroke');
 });
 
 test('a history shows only while its access lasts and the app is in front, and is never shared', async () => {
@@ -86,7 +86,7 @@ test('a history shows only while its access lasts and the app is in front, and i
   const phone = await openRecord(race, '1284');
 
   await press('Handover');
-  await see('Not opened');
+  await expectText('Not opened');
 
   await press(/^Medical history/);
   await choose('Unconscious patient');
@@ -94,17 +94,17 @@ test('a history shows only while its access lasts and the app is in front, and i
   await press('Open history');
   await press('Done');
 
-  await see(/It is never shared/);
-  await see(allergy);
+  await expectText(/It is never shared/);
+  await expectText(allergy);
   expect(await sharedText(phone)).not.toContain(allergy);
 
   await leaveApp(phone);
   expectNoText(allergy);
   await returnToApp(phone);
-  await see(allergy);
+  await expectText(allergy);
 
   await phone.advance(15 * 60_000);
-  await see('Not opened');
+  await expectText('Not opened');
   expectNoText(allergy);
 });
 
@@ -119,7 +119,7 @@ test('a record in conflict warns that its other version may list other drugs', a
   await press(/902 · /);
   await press('Handover');
 
-  await see(/may list other drugs/);
+  await expectText(/may list other drugs/);
   expect(await sharedText(phone)).toMatch(/1000 mL.*\nCaution: A parallel version/);
 });
 
@@ -130,5 +130,5 @@ test('a share that fails says so', async () => {
   await handOver(phone);
   await press('Share');
 
-  await see('The phone could not share it. Try again.');
+  await expectText('The phone could not share it. Try again.');
 });

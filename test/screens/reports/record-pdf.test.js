@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTile, see } from '../records/steps.js';
-import { interceptable } from '../shell/steps.js';
+import { openTile } from '../records/steps.js';
 import { choose, leaveBy, press, type } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
+import { expectText, interceptable } from '../support/steps.js';
 
 const answer = (status, type, text, headers) => ({
   status,
@@ -54,7 +54,7 @@ test("a captive portal's page is not shared as the record", async () => {
   await press('Record as a PDF');
   await press('Share the PDF');
 
-  await see(t('errors.unexpected_answer'));
+  await expectText(t('errors.unexpected_answer'));
   expect(shared).not.toHaveBeenCalled();
 });
 
@@ -81,7 +81,7 @@ test('no PDF is offered until the server has the correction made on this phone',
   await leaveBy('Save amendment');
   await press('Record as a PDF');
 
-  await see(/changes still to send/);
+  await expectText(/changes still to send/);
   expect(screen.getByRole('button', { name: 'Share the PDF' })).toBeDisabled();
 
   await phone.setAirplaneMode(false);

@@ -1,8 +1,8 @@
 import { starterChecklist } from '@staffetta/domain/setup/starter-checklists';
 import { randomUUID } from 'node:crypto';
 
-import { expectText, openHome, press, type } from '../shell/steps.js';
 import { stageFakeRace } from '../support/render-app.jsx';
+import { expectText, openHome, press, type } from '../support/steps.js';
 import { expectStored, openSetup } from './steps.js';
 
 test('a starter list is offered in the coordinator’s language, and Save takes the item being typed', async () => {

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { LANDSLIDE, suspension } from '../../support/alert-items.js';
-import { expectNoText, expectText, interceptable, openHome, press, type } from '../shell/steps.js';
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
+import { expectNoText, expectText, interceptable, openHome, press, type } from '../support/steps.js';
 import { expectStored, openSetup, stored } from './steps.js';
 
 const eventsOf = async ({ api }) => (await api.get('/events')).events;

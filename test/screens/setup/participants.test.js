@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../support/memory-device.js';
-import { expectNoText, expectText, press, type } from '../shell/steps.js';
 import { stageFakeRace } from '../support/render-app.jsx';
+import { expectNoText, expectText, press, type } from '../support/steps.js';
 import { expectStored, openSetup, stored } from './steps.js';
 
 async function historyOf(race, bib) {

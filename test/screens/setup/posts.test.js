@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { expectNoText, expectText, press, type } from '../shell/steps.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { expectStored, onDisk, openSetup, pressLast, stored } from './steps.js';
+import { expectNoText, expectText, press, pressLast, type } from '../support/steps.js';
+import { expectStored, onDisk, openSetup, stored } from './steps.js';
 
 const position = () => screen.getByLabelText('Position');
 

@@ -1,6 +1,6 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
-import { openHome, press } from '../shell/steps.js';
+import { openHome, press } from '../support/steps.js';
 
 /** The coordinator's phone on the hub, or on the step whose row `step` matches. */
 export async function openSetup(step, options) {
@@ -11,9 +11,6 @@ export async function openSetup(step, options) {
 
   return scene;
 }
-
-/** For a name that the screen under a dialog has too. */
-export const pressLast = async (name) => fireEventAsync.press((await screen.findAllByRole('button', { name })).at(-1));
 
 export async function stored(race, entity) {
   const { changes } = await race.elena.api.pull(race.event.id);

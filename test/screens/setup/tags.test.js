@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { UNKNOWN_TAG, WRISTBANDS } from '../../../dev/demo/wristbands.js';
-import { expectNoText, expectText, press, type } from '../shell/steps.js';
 import { stageFakeRace } from '../support/render-app.jsx';
+import { expectNoText, expectText, press, type } from '../support/steps.js';
 import { expectStored, openSetup } from './steps.js';
 
 const expectBib = (bib) => expect(screen.getByLabelText('Bib to link')).toHaveDisplayValue(bib);

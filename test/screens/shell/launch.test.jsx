@@ -3,8 +3,8 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 import { createApp } from '#src/app.jsx';
 
 import { stageFakeRace } from '../support/render-app.jsx';
+import { closeRecord, expectNoText, expectText, openHome, press, signIn, startDraft } from '../support/steps.js';
 import { createTestPhone } from '../support/test-phone.jsx';
-import { closeRecord, expectNoText, expectText, openHome, press, signIn, startDraft } from './steps.js';
 
 const UNREADABLE = 'The data on this phone cannot be read';
 

@@ -11,7 +11,7 @@ import {
   press,
   signIn,
   type,
-} from './steps.js';
+} from '../support/steps.js';
 
 let race;
 

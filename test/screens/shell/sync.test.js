@@ -4,14 +4,17 @@ import { gunzipSync } from 'node:zlib';
 
 import { outboxItem } from '../../../dev/race-client.js';
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
-import { closeRecord, expectNoText, expectText, failure, interceptable, openHome, press, startDraft } from './steps.js';
-
-async function openHomeOnLink() {
-  const race = await stageFakeRace();
-  const link = interceptable(race.server);
-
-  return { link, ...(await openHome('giulia', { race, services: { transport: link.transport } })) };
-}
+import {
+  closeRecord,
+  expectNoText,
+  expectText,
+  failure,
+  interceptable,
+  openHome,
+  openHomeOnLink,
+  press,
+  startDraft,
+} from '../support/steps.js';
 
 async function firstReview(race) {
   const { changes } = await race.elena.api.pull(race.event.id);

@@ -1,9 +1,12 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
-import { renderApp, stageFakeRace } from '../support/render-app.jsx';
+import { renderApp, stageFakeRace } from './render-app.jsx';
 
 export const press = async (name, role = 'button') => fireEventAsync.press(await screen.findByRole(role, { name }));
+
+/** For a name that the screen under a dialog has too. */
+export const pressLast = async (name) => fireEventAsync.press((await screen.findAllByRole('button', { name })).at(-1));
 
 export const type = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
@@ -58,6 +61,13 @@ export function interceptable(server) {
   };
 
   return link;
+}
+
+export async function openHomeOnLink() {
+  const race = await stageFakeRace();
+  const link = interceptable(race.server);
+
+  return { link, ...(await openHome('giulia', { race, services: { transport: link.transport } })) };
 }
 
 export const failure = (status, code, extra) => ({ status, data: { error: { code, ...extra } } });

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { closeRecord, expectNoText, expectText, openHome, press, signIn } from './steps.js';
+import { closeRecord, expectNoText, expectText, openHome, press, signIn } from '../support/steps.js';
 
 test('signing out with everything sent warns of nothing, and can be called off', async () => {
   const { race } = await openHome();

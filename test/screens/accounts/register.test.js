@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { expectNoText, expectText, interceptable, press, type } from '../shell/steps.js';
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
+import { expectNoText, expectText, interceptable, press, type } from '../support/steps.js';
 
 async function fillIn({ email = 'nora.bassi@example.org', password = 'tre cime di lavaredo' } = {}) {
   await press('Request an account');

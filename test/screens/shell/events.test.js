@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
 
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
-import { expectNoText, expectText, failure, interceptable, openHome, press } from './steps.js';
+import { expectNoText, expectText, failure, interceptable, openHome, press } from '../support/steps.js';
 
 const addEvent = (race, name, status, day) =>
   race.setUp('event', 'put', {

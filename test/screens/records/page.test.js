@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { addHeatStroke, amend, revise, unassign } from '../../support/race-disputes.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { openTile, press, reconnect, see, type } from './steps.js';
+import { expectText, press, type } from '../support/steps.js';
+import { openTile, reconnect } from './steps.js';
 
 async function openRecord(race, user, bib) {
   const phone = await openTile(race, user, 'Interventions');
@@ -38,7 +39,7 @@ test('the page shows all that a record holds', async () => {
     'Giulia Ferri',
     /^46\.\d{5}° N, 12\.\d{5}° E$/,
   ]) {
-    await see(text);
+    await expectText(text);
   }
 });
 
@@ -59,9 +60,9 @@ test('a version shows its author, its reason, and the old value struck beside th
   await addHeatStroke(race);
   await openRecord(race, race.elena, '902');
 
-  await see('Version 1');
-  await see('“Dose trascritta male”');
-  await see('from 50 mL to 500 mL');
+  await expectText('Version 1');
+  await expectText('“Dose trascritta male”');
+  await expectText('from 50 mL to 500 mL');
   expect(screen.getByText('50 mL')).toHaveStyle({ textDecorationLine: 'line-through' });
   expect(screen.getAllByText(/^Giulia Ferri · .* · received /)).toHaveLength(2);
 });
@@ -75,8 +76,8 @@ test('the saves of the draft stay folded until asked for', async () => {
   expect(screen.queryByText('Draft')).toBeNull();
 
   await press('Show 1 draft save');
-  await see('Draft');
-  await see('from Not recorded to Withdrawn');
+  await expectText('Draft');
+  await expectText('from Not recorded to Withdrawn');
 });
 
 test('offline, the history has the unsent amendment and says that earlier versions need signal', async () => {
@@ -90,14 +91,14 @@ test('offline, the history has the unsent amendment and says that earlier versio
   await press(/902 · /);
   await amendToWithdrawn('He refused the ambulance');
 
-  await see('Version 3');
-  await see('To send');
-  await see('“He refused the ambulance”');
-  await see(/Earlier ones need signal/);
+  await expectText('Version 3');
+  await expectText('To send');
+  await expectText('“He refused the ambulance”');
+  await expectText(/Earlier ones need signal/);
   expect(screen.queryByText('Version 1')).toBeNull();
 
   await phone.setAirplaneMode(false);
-  await see('Version 1');
+  await expectText('Version 1');
   expect(screen.queryByText(/Earlier ones need signal|^To send$/)).toBeNull();
 });
 
@@ -109,10 +110,10 @@ test('an author whose amendment conflicts is told so, and sees both versions', a
   await amend(race.elena, record, { reason: 'Kept an hour', schwellnus: 'II' });
   await amendToWithdrawn('She stopped');
 
-  await see('Your version is in conflict');
-  await see('Parallel version');
-  await see('“She stopped”');
-  await see('“Kept an hour”');
+  await expectText('Your version is in conflict');
+  await expectText('Parallel version');
+  await expectText('“She stopped”');
+  await expectText('“Kept an hour”');
 });
 
 test('an author whose amendment was refused still has it, and reads why', async () => {
@@ -125,10 +126,10 @@ test('an author whose amendment was refused still has it, and reads why', async 
   await unassign(race, race.giulia);
   await amendToWithdrawn('She stopped');
 
-  await see('What you sent was refused');
-  await see(new RegExp(phone.t('errors.not_assigned')));
-  await see('“She stopped”');
-  await see('Giulia Ferri');
+  await expectText('What you sent was refused');
+  await expectText(new RegExp(phone.t('errors.not_assigned')));
+  await expectText('“She stopped”');
+  await expectText('Giulia Ferri');
   expect(screen.queryByRole('button', { name: 'Amend' })).toBeNull();
 });
 
@@ -143,7 +144,7 @@ test.each([
 
   await race.addRecord({ lasted });
   await openRecord(race, race[user], '377');
-  await see('Versions');
+  await expectText('Versions');
 
   expect(['Amend', 'Close this draft'].filter((name) => screen.queryByRole('button', { name }))).toEqual(offered);
 });
@@ -156,5 +157,5 @@ test('a draft that is discarded while its page is open says so', async () => {
   await revise(race.giulia, 'discard', draft);
   await reconnect(phone);
 
-  await see('Record not available');
+  await expectText('Record not available');
 });

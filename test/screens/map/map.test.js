@@ -4,10 +4,9 @@ import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/r
 import { STATIONS } from '../../../dev/demo/places.js';
 import { outboxItem } from '../../../dev/race-client.js';
 import { addSeenAlert, reportPosition } from '../../support/race-whereabouts.js';
-import { pressLast } from '../alerts/steps.js';
-import { expectNoText, expectText, openHome, press, type } from '../shell/steps.js';
 import { MapWithoutTiles } from '../support/plain-map.jsx';
 import { stageFakeRace } from '../support/render-app.jsx';
+import { expectNoText, expectText, openHome, press, pressLast, type } from '../support/steps.js';
 
 const north = (northM) => shifted(STATIONS.rifugio, { northM });
 const map = () => screen.getByLabelText('Map of the event');

@@ -4,7 +4,8 @@ import { selectRecordIndex } from '#src/screens/interventions/record-search.js';
 
 import { amend } from '../../support/race-disputes.js';
 import { renderApp, stageFakeRace } from '../support/render-app.jsx';
-import { openTile, press, see, type } from './steps.js';
+import { expectText, press, type } from '../support/steps.js';
+import { openTile } from './steps.js';
 
 const cards = () => screen.queryAllByLabelText(/^Class \w+ · /).map(({ props }) => props.accessibilityLabel);
 const bibs = () => cards().map((label) => label.split(' · ')[1]);
@@ -75,7 +76,7 @@ test('filters combine, the counts follow them, and a search with no match offers
   expect(screen.getByRole('radio', { name: 'All 2' })).toBeOnTheScreen();
 
   await search('nobody');
-  await see('No record matches');
+  await expectText('No record matches');
   await press('Show all records');
   expect(bibs()).toHaveLength(4);
 });
@@ -87,10 +88,10 @@ test('one’s own draft opens in the editor, and a colleague’s on its page', a
   await openTile(race, race.giulia, 'Interventions');
 
   await press(/640 · /);
-  await see('Timeline');
+  await expectText('Timeline');
   await press('Back');
   await press(/1284 · Marco/);
-  await see('Save draft');
+  await expectText('Save draft');
 });
 
 test('the list rests while the editor covers it, and shows the change on return', async () => {
@@ -103,7 +104,7 @@ test('the list rests while the editor covers it, and shows the change on return'
   expect(selectRecordIndex.recomputations()).toBe(0);
 
   await press('Save draft');
-  await see('Moderate · Blisters · Withdrawn');
+  await expectText('Moderate · Blisters · Withdrawn');
 });
 
 test('an amendment left unfinished shows on its card', async () => {
@@ -114,10 +115,10 @@ test('an amendment left unfinished shows on its card', async () => {
   await press('Amend');
   await press('Withdrawn', 'radio');
   await press('Back');
-  await see('Resume the amendment');
+  await expectText('Resume the amendment');
   await press('Back');
 
-  await see('Closed · sent · amendment unfinished');
+  await expectText('Closed · sent · amendment unfinished');
 });
 
 test('offline, the list says how old it is', async () => {
@@ -126,19 +127,19 @@ test('offline, the list says how old it is', async () => {
 
   expect(screen.queryByText(/^Last updated/)).toBeNull();
   await phone.setAirplaneMode(true);
-  await see(/^Last updated: \d\d:\d\d$/);
+  await expectText(/^Last updated: \d\d:\d\d$/);
 });
 
 test('a list that was never downloaded does not claim that there are no records', async () => {
   const race = await stageFakeRace();
   const phone = await renderApp(race, race.giulia);
 
-  await see(race.event.name);
+  await expectText(race.event.name);
   await phone.setAirplaneMode(true);
   await press(new RegExp(race.event.name));
   await press(/^Interventions/);
-  await see('The event’s data is not here yet');
+  await expectText('The event’s data is not here yet');
 
   await phone.setAirplaneMode(false);
-  await see('No interventions yet');
+  await expectText('No interventions yet');
 });

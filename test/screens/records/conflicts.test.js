@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addHeatStroke, amend, revise, withDose } from '../../support/race-disputes.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { openTile, press, reconnect, see, type } from './steps.js';
+import { expectText, press, type } from '../support/steps.js';
+import { openTile, reconnect } from './steps.js';
 
 const expectStored = (race, fields) => waitFor(async () => expect(await race.records()).toMatchObject([fields]));
 
@@ -44,7 +45,7 @@ test('what each side alone added or changed is kept, offline too', async () => {
   expect(screen.getByRole('radio', { name: 'Elena Moretti: Feltre' })).toBeChecked();
   expect(screen.getByRole('radio', { name: 'Keep both entries' })).toBeChecked();
   await settle();
-  await see(/Conflict settled · .* · to send$/);
+  await expectText(/Conflict settled · .* · to send$/);
 
   await phone.setAirplaneMode(false);
   await expectStored(race, {
@@ -59,8 +60,8 @@ test('what both sides changed needs a choice, and the settlement a reason', asyn
 
   await openConflict(race);
   await press('Settle the conflict');
-  await see('Choose what stays in the record.');
-  await see('Write what the decision rests on.');
+  await expectText('Choose what stays in the record.');
+  await expectText('Write what the decision rests on.');
 
   await press('Elena Moretti: 1000 mL', 'radio');
   await settle();
@@ -75,10 +76,10 @@ test('an entry that one side removed is dropped only by a choice that says so', 
   await amend(race.elena, record, { reason: 'Never given', medications: [] });
   await openConflict(race);
   await settle();
-  await see('Choose what stays in the record.');
+  await expectText('Choose what stays in the record.');
 
   await press('Elena Moretti: Without this entry', 'radio');
-  await see('The other entry (Giulia Ferri) will stay only in the history.');
+  await expectText('The other entry (Giulia Ferri) will stay only in the history.');
   await settle();
   await expectStored(race, { hospital: 'Feltre', medications: [] });
 });
@@ -93,9 +94,9 @@ test('several rivals are settled one after another, each against the last result
   await phone.setAirplaneMode(true);
   await press('Elena Moretti: 1000 mL', 'radio');
   await settle('Settle and continue');
-  await see('“Her other phone”');
+  await expectText('“Her other phone”');
   await settle();
-  await see('Nothing to review');
+  await expectText('Nothing to review');
 
   await phone.setAirplaneMode(false);
   await expectStored(race, { version: 5, allergies: 'Penicillin', medications: [{ dose: 1000 }] });
@@ -108,8 +109,8 @@ test('a record that moves on is compared again, and the typed reason is kept', a
   await type('Reason for the decision', 'Half typed');
   await amend(race.giulia, current, { reason: 'Recounted', ...withDose(current, 800) });
   await reconnect(phone);
-  await see('The record has changed meanwhile');
-  await see('750 mL');
+  await expectText('The record has changed meanwhile');
+  await expectText('750 mL');
 
   await press('Compare again');
   await press('Giulia Ferri: 800 mL', 'radio');
@@ -126,7 +127,7 @@ test('a settlement that the disk refuses is reported, and the form keeps it', as
 
   await press('Elena Moretti: 1000 mL', 'radio');
   await settle();
-  await see(phone.t('errors.storage_write_failed'));
+  await expectText(phone.t('errors.storage_write_failed'));
 
   write.mockRestore();
   await press('Settle the conflict');
@@ -140,7 +141,7 @@ test('leaving a settlement half made asks first', async () => {
   await type('Reason for the decision', 'Half typed');
   await press('Back');
 
-  await see('Discard your changes?');
+  await expectText('Discard your changes?');
 });
 
 test('a draft that its author discarded while a coordinator closed it comes back closed', async () => {
@@ -150,7 +151,7 @@ test('a draft that its author discarded while a coordinator closed it comes back
   await revise(race.giulia, 'discard', draft);
   await revise(race.elena, 'close', draft, { outcome: 'withdrawn' });
   await openConflict(race);
-  await see(/the draft was discarded/);
+  await expectText(/the draft was discarded/);
   await settle();
 
   await expectStored(race, { status: 'closed', outcome: 'withdrawn', authorId: race.giulia.id });

@@ -6,21 +6,13 @@ import {
   expectNoText,
   expectText,
   failure,
-  interceptable,
   openHome,
+  openHomeOnLink,
   press,
   type,
-} from '../shell/steps.js';
-import { stageFakeRace } from '../support/render-app.jsx';
+} from '../support/steps.js';
 
 const accountOf = async ({ api }) => (await api.get('/me')).user;
-
-async function openHomeOverLink() {
-  const race = await stageFakeRace();
-  const link = interceptable(race.server);
-
-  return { link, ...(await openHome('giulia', { race, services: { transport: link.transport } })) };
-}
 
 test('a language chosen with no signal reaches the account when it returns, even after a relaunch', async () => {
   const { race, phone } = await openHome('giulia', { locale: 'it' });
@@ -38,7 +30,7 @@ test('a language chosen with no signal reaches the account when it returns, even
 });
 
 test('a captive portal does not pass for a changed password', async () => {
-  const { race, link } = await openHomeOverLink();
+  const { race, link } = await openHomeOnLink();
 
   await press('Settings');
   await press('Change password');
@@ -52,7 +44,7 @@ test('a captive portal does not pass for a changed password', async () => {
 });
 
 test('erasure can be requested only once nothing is unsent', async () => {
-  const { phone, link } = await openHomeOverLink();
+  const { phone, link } = await openHomeOnLink();
 
   link.answer = ({ url }) => url === '/sync' && failure(500, 'server_error');
   await closeRecord(phone, '377');

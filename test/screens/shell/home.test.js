@@ -4,7 +4,7 @@ import { selectRecordCounts, selectUnfinished } from '#src/screens/events/home/h
 
 import { createManualClock } from '../../support/memory-device.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { closeRecord, expectNoText, expectText, openHome, press, startDraft } from './steps.js';
+import { closeRecord, expectNoText, expectText, openHome, press, startDraft } from '../support/steps.js';
 
 test('home counts the day’s records of the post, and lists only one’s own drafts to finish', async () => {
   const race = await stageFakeRace();

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addHeatStroke, amend, closeAnother, sendAnyway } from '../../support/race-disputes.js';
 import { stageFakeRace } from '../support/render-app.jsx';
-import { openTile, press, see, type } from './steps.js';
+import { expectText, press, type } from '../support/steps.js';
+import { openTile } from './steps.js';
 
 test('a refused amendment shows what it would change, and accepting applies it', async () => {
   const race = await stageFakeRace();
@@ -10,12 +11,12 @@ test('a refused amendment shows what it would change, and accepting applies it',
   await amend(race.paolo, await race.addRecord(), { reason: 'She stopped', outcome: 'withdrawn' });
   await openTile(race, race.elena, 'To review');
   await press(/^Refused item · 377 · Élodie Marchand · Amendment · Paolo Riva/);
-  await see('from Back in the race or discharged to Withdrawn');
-  await see('She stopped');
+  await expectText('from Back in the race or discharged to Withdrawn');
+  await expectText('She stopped');
   await press('Accept');
   await press('Confirm');
 
-  await see(/Accepted · \d\d:\d\d$/);
+  await expectText(/Accepted · \d\d:\d\d$/);
   await waitFor(async () =>
     expect(await race.records()).toMatchObject([{ outcome: 'withdrawn', savedBy: race.paolo.id }]),
   );
@@ -31,19 +32,19 @@ test('an invalid record is shown whole and in words, and can only be dismissed w
 
   await phone.setAirplaneMode(true);
   await press(/^Refused item/);
-  await see(/Oxygen saturation: 120$/);
-  await see(/Sodium chloride 0.9% · 500 mL IV · B05BB01$/);
-  await see('III · Serious');
+  await expectText(/Oxygen saturation: 120$/);
+  await expectText(/Sodium chloride 0.9% · 500 mL IV · B05BB01$/);
+  await expectText('III · Serious');
   expect(screen.queryByText(/[0-9a-f]{8}-|\dT\d|_/)).toBeNull();
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
 
   await press('Dismiss');
   await press('Confirm');
-  await see('Write the reason for your decision.');
+  await expectText('Write the reason for your decision.');
   await type('Note', 'Entered again by Giulia');
   await press('Confirm');
   await press(/Dismissed · .* · to send$/);
-  await see(/^“Entered again by Giulia” Elena Moretti/);
+  await expectText(/^“Entered again by Giulia” Elena Moretti/);
 });
 
 test.each([
@@ -62,7 +63,7 @@ test.each([
   await openTile(race, race.elena, 'To review');
   await press(/^Refused item/);
 
-  await see('Still readable');
+  await expectText('Still readable');
   expect(screen.queryByText(/undefined|\[object|vocabulary\.|Invalid date/)).toBeNull();
 });
 
@@ -75,11 +76,11 @@ test('an acceptance that the server turns down leaves the item open, with the ca
   await press(/^Refused item/);
   await press('Accept');
   await press('Confirm');
-  await see('1 open');
+  await expectText('1 open');
   await press(/^Refused item/);
 
-  await see('Your decision was not applied');
-  await see('The record is already closed, and can only be amended.');
+  await expectText('Your decision was not applied');
+  await expectText('The record is already closed, and can only be amended.');
 });
 
 test('a record without a location is marked as seen with no note', async () => {
@@ -88,10 +89,10 @@ test('a record without a location is marked as seen with no note', async () => {
   await race.addRecord({ bib: '58', locationMissing: true });
   await openTile(race, race.elena, 'Da verificare', { locale: 'it' });
   await press(/^Scheda senza posizione · 58 · Sara D’Amico/);
-  await see('Non rilevata');
+  await expectText('Non rilevata');
   await press('Segna come vista');
   await press('Conferma');
 
-  await see('Niente da verificare');
-  await see(/Presa visione · \d\d:\d\d$/);
+  await expectText('Niente da verificare');
+  await expectText(/Presa visione · \d\d:\d\d$/);
 });
