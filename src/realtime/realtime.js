@@ -18,7 +18,7 @@ const isUnderWay = (event) => ['active', 'suspended'].includes(shownStatusOf(eve
 const isFollowed = (state, id) =>
   id === state.account.eventId || (selectIsCoordinator(state) && isUnderWay(selectRow(state, 'event', id, id)));
 
-/** What the phone does with its socket. A frame is only a fast path: whatever one says, a pull says too. */
+/** What the phone does with its socket. Losing a frame costs only time, since a pull brings the same rows. */
 export function createRealtime(workspace) {
   const { services, store, sync } = workspace;
   const watches = new Set();

@@ -5,8 +5,8 @@ import { itemQueued, itemWithdrawn, recordLocated } from '#src/store/outbox-slic
 import { makeItem } from '#src/sync/make-item.js';
 
 /**
- * Queues one editor's saves of one record. Its base is the revision it loaded, and then its own last save: pulls and
- * verdicts never move it, which is what lets the server see that two people edited the same version.
+ * Queues one editor's saves of one record. Each builds on the one before, and the first on what was opened, whatever
+ * has arrived since. That is what lets the server see that two people edited the same version.
  */
 export function createRecordWriter(workspace, { id, eventId, revision, place }) {
   const { store, commit, sync, services } = workspace;

@@ -39,7 +39,7 @@ export function createTokens(services, { userId, accessToken, onRefreshed, onRev
 
     if (closed) throw new RequestFailure({ code: 'signed_out' });
 
-    // The old token stays good until its successor is used, so a full disk need not keep anyone from the server.
+    // A full disk need not keep anyone out: the server takes the old token until it has seen the new one.
     await Promise.allSettled([secrets.write(name, granted.refreshToken), onRefreshed(granted)]);
     held = { accessToken: granted.accessToken, since: clock.now() };
 

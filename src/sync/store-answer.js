@@ -33,8 +33,8 @@ export const acceptedItems = (state, eventId) =>
     .map(({ item }) => item);
 
 /**
- * Three writes, in an order that is safe to interrupt anywhere: the rows, then their cursor, then the removal from the
- * outbox. Whatever a kill leaves undone, the next request repeats.
+ * Three writes that are safe to interrupt anywhere: a cursor never runs ahead of its rows, and the outbox lets go
+ * last. Whatever a kill leaves undone, the next request repeats.
  */
 export function storeAnswer({ store, commit, services }, { eventId, items, acceptedBefore }, answer) {
   const { rows, cursors, account } = store.getState();

@@ -121,7 +121,7 @@ export const FORMULARY = [
   },
   {
     id: 'oral-rehydration',
-    // Their own group, A07CA, has no 7-character code, so they carry that of oral sodium chloride.
+    // Borrowed from oral sodium chloride: ATC stops at A07CA for these salts.
     atcCode: 'A12CA01',
     names: { en: 'Oral rehydration salts', it: 'Sali reidratanti orali' },
     aliases: ['ORS', 'soluzione reidratante orale', 'Dicodral', 'Dioralyte', 'oral sodium chloride'],

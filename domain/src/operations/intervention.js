@@ -15,7 +15,7 @@ function foreseeRefused({ id, eventId }, ledger) {
   }
 }
 
-/** The revision that an item is judged against. A refused base stands for its own base, and is listed in `skipped`. */
+/** The revision that an item is judged against. It looks past refused bases, and lists them in `skipped`. */
 function resolveBase({ id, op, payload }, { ledger, actor }) {
   const current = ledger.get('intervention', payload.id);
   const skipped = [];

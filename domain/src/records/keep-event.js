@@ -1,4 +1,4 @@
-/** An event with records is closed, not deleted: otherwise nobody could reach one that arrives after the deletion. */
+/** A record that arrives after its event was deleted brings it back as closed, or nobody could reach the record. */
 export function keepEventOf({ eventId }, { ledger }) {
   const event = ledger.get('event', eventId);
 
