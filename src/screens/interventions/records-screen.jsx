@@ -16,7 +16,7 @@ import { selectOwnStation } from '#src/store/shift-selectors.js';
 import { ClassFilter, StatusFilter } from './record-filters.jsx';
 import { searchRecords, selectRecordIndex } from './record-search.js';
 
-const CARDS = { ...searchedRows(4, (record) => <RecordCard record={record} />), keyboardDismissMode: 'on-drag' };
+const CARDS = { ...searchedRows(5, (record) => <RecordCard record={record} />), keyboardDismissMode: 'on-drag' };
 
 const selectOwnStationName = (state) => selectOwnStation(state)?.name;
 

@@ -12,7 +12,7 @@ import { Caption } from '#src/components/text.jsx';
 
 import { ThingRow } from './thing-row.jsx';
 
-const IN_VIEW = 9;
+const IN_VIEW = 10;
 
 const foldedName = remembered(({ name }) => fold(name));
 
