@@ -14,7 +14,7 @@ export default {
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|@rneui|immer|react-error-boundary|react-redux|standard-navigation))',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/screens/support/setup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/screens/support/end-timers.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/support/quiet-console.js', '<rootDir>/test/screens/support/timers.js'],
   // React Native loads its modules on first use, so with a cold cache a file's first test also pays for Babel.
   testTimeout: 60_000,
 };
