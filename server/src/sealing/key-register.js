@@ -5,7 +5,7 @@ export async function registerDataKey(db, { keyIds }) {
   if (missing.length > 0) {
     throw new Error(
       `This database has been used with another DATA_KEY (id ${missing.map(({ id }) => id).join(', ')}). ` +
-        'Set that key again, or list it in OLD_DATA_KEYS. If it is lost, see docs/security.md.',
+        'Set that key again, or list it in OLD_DATA_KEYS. If it is lost, see docs/hosting.md.',
     );
   }
 
