@@ -1,6 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 
 import { emergency, ending, LANDSLIDE, suspension } from '../support/alert-items.js';
+import { readRequest } from '../support/read-request.js';
 import { answerAlert, incoming, phonesAtHome, raiseAlert } from './support/alerts.js';
 import {
   button,
@@ -53,7 +54,7 @@ async function growBacklog(phone, count) {
 
 function entitiesSent(request) {
   const body = request.postDataBuffer();
-  const { items = [] } = JSON.parse(request.headers()['content-encoding'] === 'gzip' ? gunzipSync(body) : body);
+  const { items = [] } = readRequest(request.headers()['content-encoding'] === 'gzip' ? gunzipSync(body) : body);
 
   return items.map(({ entity }) => entity);
 }
