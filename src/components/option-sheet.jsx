@@ -1,19 +1,17 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { Divider } from './divider.jsx';
-import { EmptyState } from './empty-state.jsx';
 import { filterOptions } from './filter-options.js';
 import { Column } from './layout/column.jsx';
 import { ListRow } from './list-row.jsx';
+import { NoResults } from './no-results.jsx';
 import { SearchField } from './search-field.jsx';
 import { Sheet } from './sheet.jsx';
 
 const Separator = () => <Divider inset />;
 
 export function OptionList({ onPick, options, searchPlaceholder, value }) {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
 
   return (
@@ -27,9 +25,7 @@ export function OptionList({ onPick, options, searchPlaceholder, value }) {
         ItemSeparatorComponent={Separator}
         keyboardShouldPersistTaps="handled"
         keyExtractor={(option) => String(option.value)}
-        ListEmptyComponent={
-          <EmptyState icon="magnify" message={t('common.noResultsHint')} title={t('common.noResults')} />
-        }
+        ListEmptyComponent={<NoResults />}
         renderItem={({ item }) => (
           <ListRow
             icon={item.icon}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { describeSeverity } from '#src/i18n/describe-severity.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { severityColors } from '#src/theme/colors.js';
 import { radius, size as sizes } from '#src/theme/metrics.js';
@@ -15,9 +16,7 @@ export function SeverityBadge({ severity, size = 'regular' }) {
   const colors = useColors();
 
   const palette = severityColors[severity];
-  const label = palette
-    ? t('common.severityClass', { name: t(`vocabulary.severity.${severity}`), severity })
-    : t('common.severityUnset');
+  const label = palette ? describeSeverity(t, severity) : t('common.severityUnset');
 
   return (
     <View

@@ -93,6 +93,10 @@ export const tableOf = (entity) => (state) => selectTable(state, entity);
 export const selectEvent = (state) => selectRow(state, 'event', state.account.eventId);
 export const selectCourse = (state) => selectRow(state, 'course', state.account.eventId);
 
+/** The name of a thing's event, unless that is the open one. */
+export const selectOtherEventName = (state, { eventId }) =>
+  eventId === state.account.eventId ? null : selectRow(state, 'event', eventId, eventId)?.name;
+
 export const selectOwnAssignment = (state, eventId) =>
   selectRows(state, 'assignment', eventId).find(({ userId }) => userId === state.account.user?.id);
 

@@ -86,11 +86,13 @@ export function describeEntry(list, entry, words) {
   );
 }
 
+export const describeParticipant = ({ bib, name }) => dotted([bib, name]);
+
 /** "1284 · Marco Bellini". `participant` is the roster's row for the record's `participantId`, if there is one. */
 export function describePatient(record, participant, { t }) {
   const { participantId, bib, patientKind, patientDescription } = record;
 
-  if (participant) return dotted([participant.bib, participant.name]);
+  if (participant) return describeParticipant(participant);
   if (bib) return dotted([t('record.patient.bib', { bib }), patientDescription]);
   if (participantId) return dotted([t('record.patient.unlisted'), patientDescription]);
   if (patientKind === 'runner') return dotted([t('record.patient.runner'), patientDescription]);

@@ -11,9 +11,10 @@ import { EmptyState } from '../empty-state.jsx';
 import { Column } from '../layout/column.jsx';
 import { Divided } from '../list-group.jsx';
 import { ListRow } from '../list-row.jsx';
+import { NoResults } from '../no-results.jsx';
 import { SearchField } from '../search-field.jsx';
 import { Caption } from '../text.jsx';
-import { describeSexAndAge } from './describe-participant.js';
+import { describeSexAndAge } from './describe-sex-and-age.js';
 import { useRoster } from './use-roster.js';
 
 const SHOWN = 10;
@@ -33,7 +34,7 @@ function Nobody({ query, roster }) {
   }
 
   return query.trim() ? (
-    <EmptyState icon="magnify" message={t('common.noResultsHint')} title={t('common.noResults')} />
+    <NoResults />
   ) : (
     <EmptyState icon="account-search-outline" message={t('rosterSearch.startHint')} title={t('rosterSearch.start')} />
   );

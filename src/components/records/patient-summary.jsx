@@ -9,7 +9,7 @@ import { Card } from '../card.jsx';
 import { Divider } from '../divider.jsx';
 import { Column } from '../layout/column.jsx';
 import { Row } from '../layout/row.jsx';
-import { describeSexAndAge } from '../participants/describe-participant.js';
+import { describeSexAndAge } from '../participants/describe-sex-and-age.js';
 import { SeverityBadge } from '../severity-badge.jsx';
 import { Text } from '../text.jsx';
 import { ValueRow } from '../value-row.jsx';

@@ -3,6 +3,7 @@ import { dotted } from '@staffetta/domain/records/describe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeSeverity } from '#src/i18n/describe-severity.js';
 import { useEditor, useFields } from '#src/screens/editor/editor-context.js';
 
 import { RaiseSheet } from './raise-sheet.jsx';
@@ -19,10 +20,7 @@ export function AlertOffer() {
   return (
     <RaiseSheet
       cancelLabel={t('alerts.notNow')}
-      initialMessage={dotted([
-        t('common.severityClass', { name: t(`vocabulary.severity.${severity}`), severity }),
-        complaint && t(`vocabulary.complaintShort.${complaint}`),
-      ])}
+      initialMessage={dotted([describeSeverity(t, severity), complaint && t(`vocabulary.complaintShort.${complaint}`)])}
       title={t('alerts.offer', { severity })}
       type="emergency"
       onClose={() => setOfferedAt(severity)}

@@ -14,8 +14,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
-import { selectEventId } from '#src/store/account-slice.js';
-import { selectRow } from '#src/store/view.js';
+import { selectOtherEventName } from '#src/store/view.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
 
@@ -29,9 +28,6 @@ import { useWayToMap } from './use-way-to-map.js';
 const REACTION_MS = 1000;
 const DISC = 88;
 const LINE = { large: true, tone: 'onFill' };
-
-const selectOtherEventName = (state, { eventId }) =>
-  eventId === selectEventId(state) ? null : selectRow(state, 'event', eventId, eventId)?.name;
 
 function Answers({ alert, onDone }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 import { SeverityDot } from '#src/components/severity-badge.jsx';
+import { describeSeverity } from '#src/i18n/describe-severity.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
@@ -32,7 +33,7 @@ export const ClassFilter = memo(function ClassFilter({ onChange, value }) {
   const options = SEVERITY_CLASSES.map((severity) => ({
     label: severity,
     leading: <SeverityDot severity={severity} />,
-    spokenLabel: t('common.severityClass', { name: t(`vocabulary.severity.${severity}`), severity }),
+    spokenLabel: describeSeverity(t, severity),
     value: severity,
   }));
 

@@ -13,9 +13,8 @@ import { Text } from '#src/components/text.jsx';
 import { describeRefusal } from '#src/errors/describe-refusal.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
-import { selectEventId } from '#src/store/account-slice.js';
 import { awaitsDecision } from '#src/store/outbox-selectors.js';
-import { selectRow } from '#src/store/view.js';
+import { selectOtherEventName, selectRow } from '#src/store/view.js';
 import { space } from '#src/theme/metrics.js';
 
 import { useItemWords } from './item-words.js';
@@ -60,9 +59,7 @@ export const EntryCard = memo(function EntryCard({ entry, now }) {
   const navigation = useNavigation();
   const { action, icon, subject } = useItemWords(item, eventId);
   const opens = useSelector((state) => !!selectRow(state, 'intervention', item.payload.id));
-  const otherEvent = useSelector((state) =>
-    eventId === selectEventId(state) ? null : selectRow(state, 'event', eventId, eventId)?.name,
-  );
+  const otherEvent = useSelector((state) => selectOtherEventName(state, { eventId }));
 
   const state = stateOf(entry);
   const explanation = explain(entry, t);

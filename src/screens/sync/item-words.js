@@ -1,6 +1,6 @@
 import { PATIENT_KINDS, STATION_TYPES } from '@staffetta/domain/clinical/vocabulary';
 import { operationOf } from '@staffetta/domain/operations/index';
-import { describePatient, dotted } from '@staffetta/domain/records/describe';
+import { describeParticipant, describePatient, dotted } from '@staffetta/domain/records/describe';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { useWords } from '#src/i18n/use-words.js';
@@ -21,7 +21,7 @@ const ENTITIES = {
     name: ({ stationType }, _rowOf, { t }) =>
       STATION_TYPES.includes(stationType) && t(`vocabulary.stationType.${stationType}`),
   },
-  participant: { icon: 'run', name: ({ bib, name }) => dotted([bib, name]) },
+  participant: { icon: 'run', name: describeParticipant },
   assignment: { icon: 'account-group-outline', name: ({ userId }, rowOf) => rowOf('person', userId)?.fullName },
   alert: { icon: 'alarm-light-outline', name: ({ message }) => message },
   alertAnswer: {

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
-import { describeSexAndAge } from '#src/components/participants/describe-participant.js';
+import { describeSexAndAge } from '#src/components/participants/describe-sex-and-age.js';
 import { useRoster } from '#src/components/participants/use-roster.js';
 import { SeverityBadge } from '#src/components/severity-badge.jsx';
 import { Caption, Text } from '#src/components/text.jsx';

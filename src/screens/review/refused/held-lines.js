@@ -1,5 +1,5 @@
 import { instant } from '@staffetta/domain/fields';
-import { describeEntry, dotted } from '@staffetta/domain/records/describe';
+import { describeEntry, describeParticipant, dotted } from '@staffetta/domain/records/describe';
 import { ENTRY_SCHEMAS } from '@staffetta/domain/records/entry-schemas';
 import { isObject, own } from '@staffetta/domain/untrusted-json';
 
@@ -36,7 +36,7 @@ const VOCABULARIES = {
 const KIND_VOCABULARIES = { injuries: 'injury', pathologies: 'pathology', treatments: 'treatment' };
 
 const REFERENCES = {
-  participantId: ['participant', ({ bib, name }) => dotted([bib, name])],
+  participantId: ['participant', describeParticipant],
   stationId: ['station', ({ name }) => name],
   userId: ['person', ({ fullName }) => fullName],
   vehicleId: ['vehicle', ({ callSign }) => callSign],

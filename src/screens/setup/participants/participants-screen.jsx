@@ -5,6 +5,7 @@ import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Row } from '#src/components/layout/row.jsx';
+import { NoResults } from '#src/components/no-results.jsx';
 import { useRoster } from '#src/components/participants/use-roster.js';
 import { Screen } from '#src/components/screen.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
@@ -35,7 +36,7 @@ export function ParticipantsScreen({ event, navigation }) {
   const list = {
     data: found ?? everyone,
     ...searchedRows(IN_VIEW, (participant) => <ParticipantRow participant={participant} onOpen={open} />),
-    ListEmptyComponent: <EmptyState icon="magnify" message={t('common.noResultsHint')} title={t('common.noResults')} />,
+    ListEmptyComponent: <NoResults />,
     ListFooterComponent:
       found?.length === MOST_FOUND ? <Caption align="center">{t('rosterSearch.more')}</Caption> : null,
   };

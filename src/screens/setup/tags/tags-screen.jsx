@@ -1,4 +1,5 @@
 import { LIMITS } from '@staffetta/domain/limits';
+import { describeParticipant } from '@staffetta/domain/records/describe';
 import { countTagged } from '@staffetta/domain/setup/readiness';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
@@ -18,7 +19,7 @@ import { selectRows } from '#src/store/view.js';
 import { ParticipantRow } from '../participants/participant-row.jsx';
 import { ProgressCard } from '../progress-card.jsx';
 import { TypedTag } from './typed-tag.jsx';
-import { useBinding, whoIs } from './use-binding.js';
+import { useBinding } from './use-binding.js';
 import { useTagStream } from './use-tag-stream.js';
 
 function Reader({ stream: { isOn, problem, toggle } }) {
@@ -55,12 +56,14 @@ function Reader({ stream: { isOn, problem, toggle } }) {
 function Binding({ roster, ...header }) {
   const { t } = useWords();
   const { bib, bind, chooseBib, last, participant, skip, undo } = useBinding(roster);
-  const prompt = participant ? t('setup.tags.prompt', { who: whoIs(participant) }) : t('setup.tags.bibFirst');
+  const prompt = participant
+    ? t('setup.tags.prompt', { who: describeParticipant(participant) })
+    : t('setup.tags.bibFirst');
   const stream = useTagStream({ onTag: bind, prompt });
   const tagged = useMemo(() => countTagged(roster), [roster]);
 
   const isComplete = tagged === roster.length;
-  const bound = last && t('setup.tags.bound', { who: whoIs(last.participant) });
+  const bound = last && t('setup.tags.bound', { who: describeParticipant(last.participant) });
 
   useAnnouncement(bound);
 

@@ -1,6 +1,6 @@
 import { nextWithoutTag } from '@staffetta/domain/participants/bib-order';
 import { findByBib } from '@staffetta/domain/participants/roster-search';
-import { dotted } from '@staffetta/domain/records/describe';
+import { describeParticipant } from '@staffetta/domain/records/describe';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +10,6 @@ import { describeError } from '#src/errors/describe-error.js';
 import { toast } from '#src/toast/toast.js';
 
 import { useSetupWrite } from '../use-setup-write.js';
-
-export const whoIs = ({ bib, name }) => dotted([bib, name]);
 
 /** Binds tags to one bib after another. `last` is the latest binding, which `undo` takes back. */
 export function useBinding(roster) {
@@ -34,9 +32,9 @@ export function useBinding(roster) {
     if (!holder && !participant.nfcUid) return true;
 
     const change = holder ? 'move' : 'replace';
-    const to = whoIs(participant);
+    const to = describeParticipant(participant);
     const effects = [
-      holder && t('setup.tags.move.message', { from: whoIs(holder), to }),
+      holder && t('setup.tags.move.message', { from: describeParticipant(holder), to }),
       participant.nfcUid && t('setup.tags.replace.message', { to }),
     ];
 
