@@ -38,22 +38,18 @@ function describeCharts(report, words) {
     return share > 0 && share < 1 ? '<1%' : `${Math.round(share)}%`;
   }
 
-  return Object.entries(labels).map(([key, labelOf]) => {
-    const most = Math.max(...report[key].map(({ count }) => count));
-
-    return {
-      key,
-      title: t(`report.${key}`),
-      bars: report[key].map((row) => ({
-        key: row.key,
-        label: labelOf(row),
-        value: format.number(row.count),
-        percent: percent(row.count),
-        length: row.count / most,
-        severity: key === 'byClass' ? row.key : null,
-      })),
-    };
-  });
+  return Object.entries(labels).map(([key, labelOf]) => ({
+    key,
+    title: t(`report.${key}`),
+    bars: report[key].map((row) => ({
+      key: row.key,
+      label: labelOf(row),
+      value: format.number(row.count),
+      percent: percent(row.count),
+      length: row.count / report.records,
+      severity: key === 'byClass' ? row.key : null,
+    })),
+  }));
 }
 
 function describeHours({ byHour }, { format }) {
@@ -123,7 +119,7 @@ export function describeReport(report, words) {
       t('report.method.counting'),
       unidentified > 0 && t('report.method.unidentified', { count: unidentified }),
       t('report.method.interval'),
-      t('report.method.asOf', { time: format.dateTime(madeAt), zone: event.timeZone }),
+      t('report.method.asOf', { time: format.dateTime(madeAt), zone: event.timeZone.replaceAll('_', ' ') }),
     ].filter(Boolean),
   };
 }

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { FORMULARY } from '../clinical/formulary.js';
+import { createFormat } from '../words/format.js';
+import { describeReport } from './describe-report.js';
 import { ageBand, encounterReader } from './encounters.js';
 import { raceReport } from './race-report.js';
 
@@ -32,6 +34,17 @@ test('a runner seen twice is one participant, whether the bib was picked or type
   ]);
 
   assert.deepEqual({ records, participants, unidentified }, { records: 6, participants: 2, unidentified: 2 });
+});
+
+test('a bar fills as much of its track as its percentage says', () => {
+  const report = reportOf([{}, {}, {}, { complaint: 'blisters' }]);
+  const { charts } = describeReport(report, { t: (key) => key, format: createFormat('en') });
+  const { bars } = charts.find(({ key }) => key === 'byComplaint');
+
+  assert.deepEqual(
+    bars.map(({ length, percent }) => `${length} ${percent}`),
+    ['0.75 75%', '0.25 25%'],
+  );
 });
 
 test('a typed bib finds its runner in any case or spacing, and a deleted one when nobody else wears it', () => {

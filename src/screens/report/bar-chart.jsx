@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -8,8 +8,11 @@ import { severityColors } from '#src/theme/colors.js';
 import { space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
 
+const PERCENT_WIDTH = space(11);
+
 function Bar({ label, length, percent, severity, value }) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
 
   const fill = { backgroundColor: severityColors[severity]?.fill ?? colors.primary, width: `${length * 100}%` };
 
@@ -18,7 +21,7 @@ function Bar({ label, length, percent, severity, value }) {
       <Row align="baseline" gap={1}>
         <Text grow>{label}</Text>
         <Text weight="bold">{value}</Text>
-        <Caption align="right" style={styles.percent}>
+        <Caption align="right" style={{ minWidth: PERCENT_WIDTH * fontScale }}>
           {percent}
         </Caption>
       </Row>
@@ -41,5 +44,4 @@ export function BarChart({ bars, title }) {
 
 const styles = StyleSheet.create({
   bar: { borderRadius: 4, height: 8, minWidth: 8 },
-  percent: { minWidth: space(10) },
 });

@@ -8,13 +8,15 @@ import { Grid } from '#src/components/layout/grid.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 export function RatesCard({ hasStarters, onEdit, rates: { basis, rows, title } }) {
   const { t } = useTranslation();
+  const isLargeText = useLargeText();
 
   return (
     <Card gap={2.5} title={title}>
-      <Grid>
+      <Grid columns={isLargeText ? 1 : 2}>
         {rows.map(({ encounters, interval, key, label, value }) => (
           <Column key={key} accessible>
             <Text>{label}</Text>
