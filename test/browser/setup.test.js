@@ -49,7 +49,7 @@ test('a new coordinator sets up a whole race, and an operator then finds a parti
     await row(/^Carica il percorso/).click();
     await chooseFile(phone, fixture('courses/trail-three-segments.gpx'));
     await expect(button(phone, 'files.course.replace')).toBeVisible();
-    await press('common.back');
+    await press('common.done');
     await expect(row(/^Percorso 21,7 km/)).toBeVisible();
     await back();
   });

@@ -31,7 +31,7 @@ export function ConsoleScreen({ navigation }) {
     <Screen
       actions={[settingsAction]}
       gap={4}
-      subtitle={dotted([fullName, t(`vocabulary.role.${role}`)])}
+      subtitle={dotted([t(`vocabulary.role.${role}`), fullName])}
       title={t('admin.title')}
     >
       {isAdmin ? <AccountTiles /> : null}

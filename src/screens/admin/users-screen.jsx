@@ -28,7 +28,7 @@ function UserRow({ onPress, user }) {
 
   return (
     <Card padding={0}>
-      <ListRow subtitle={describeJob(t, user)} title={user.fullName} onPress={onPress} {...look} />
+      <ListRow subtitle={`${describeJob(t, user)}\n${user.email}`} title={user.fullName} onPress={onPress} {...look} />
     </Card>
   );
 }

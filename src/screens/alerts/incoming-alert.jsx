@@ -1,6 +1,7 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { dotted } from '@staffetta/domain/records/describe';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { ROUTES } from '#src/navigation/routes.js';
 import { selectOtherEventName } from '#src/store/view.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
@@ -29,10 +31,13 @@ const REACTION_MS = 1000;
 const DISC = 88;
 const LINE = { large: true, tone: 'onFill' };
 
-function Answers({ alert, onDone }) {
+function Answers({ alert, onDone, waiting }) {
   const { t } = useTranslation();
   const { answer } = useAlertActions(alert);
   const openMap = useWayToMap(alert);
+  const navigation = use(NavigationContainerRefContext);
+
+  const isIdle = () => waiting === 0 && navigation.isReady() && navigation.getCurrentRoute().name === ROUTES.home;
 
   function reply(word, next) {
     answer(word);
@@ -48,7 +53,12 @@ function Answers({ alert, onDone }) {
 
   return (
     <>
-      <Button size="hero" title={t('alerts.answer.going')} variant="onAlert" onPress={() => reply('going')} />
+      <Button
+        size="hero"
+        title={t('alerts.answer.going')}
+        variant="onAlert"
+        onPress={() => reply('going', isIdle() ? openMap : null)}
+      />
       <Row align="stretch" gap={2}>
         {openMap ? (
           <Button grow title={t('map.title')} variant="onAlertOutline" onPress={() => reply('seen', openMap)} />
@@ -104,7 +114,7 @@ export function IncomingAlert({ alert, onDone, waiting }) {
           </Column>
         </ScrollView>
         <Column gap={3} style={[styles.column, styles.answers]}>
-          <Answers alert={alert} onDone={onDone} />
+          <Answers alert={alert} waiting={waiting} onDone={onDone} />
         </Column>
         <TapShield ms={REACTION_MS} />
       </View>

@@ -29,12 +29,14 @@ function helperRows(staff, answerOf, t) {
   return [...going.map((person) => ({ ...personRow(person, t), state: 'going' })), ...(seen.length > 0 ? [rest] : [])];
 }
 
+const postOf = (person) => (person.station ?? person.vehicle ?? person).id;
+
 /** Each post, and each person who has none. A post has heard once any of its crew has. */
 function postRows(staff, answerOf, t) {
   const crews = new Map();
 
   for (const person of staff) {
-    const { id } = person.station ?? person.vehicle ?? person;
+    const id = postOf(person);
 
     crews.set(id, [...(crews.get(id) ?? []), person]);
   }
@@ -56,6 +58,14 @@ function postRows(staff, answerOf, t) {
       };
     })
     .sort(silentFirst);
+}
+
+export function selectHasSilentPost(state, { answers, senderId }) {
+  const staff = selectStaff(state).filter(({ id }) => id !== senderId);
+  const answered = new Set(answers.map(({ userId }) => userId));
+  const heard = new Set(staff.filter(({ id }) => answered.has(id)).map(postOf));
+
+  return staff.some((person) => !heard.has(postOf(person)));
 }
 
 /** Who is going to an emergency; or, for a suspension or a resume, which posts must be told by radio. */

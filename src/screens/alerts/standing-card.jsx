@@ -12,27 +12,29 @@ import { useColors } from '#src/theme/use-colors.js';
 import { selectSenderPost } from './alert-facts.js';
 import { composeSms } from './alert-words.js';
 import { DialButton } from './dial-button.jsx';
+import { selectHasSilentPost } from './roll-call.jsx';
 import { useStanding } from './use-standing.js';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-function describeAdvice(alert, { enderName, standing, teamSize }, { format, t }) {
+function describeAdvice(alert, { enderName, hasSilentPost, standing }, { format, t }) {
   if (standing === 'refused') return describeError(t, alert.error);
   if (standing === 'ended')
     return t('alerts.advice.ended', { name: enderName ?? t('alerts.someone'), time: format.time(alert.endedAt) });
   if (standing !== 'answered') return alert.isOwn && t(`alerts.advice.${standing}`);
   if (alert.type === 'emergency') return !isHeeded(alert) && t('alerts.advice.nobodyGoing');
 
-  return alert.isOwn && alert.answers.length < teamSize && t('alerts.advice.radioThem');
+  return alert.isOwn && t(hasSilentPost ? 'alerts.advice.radioThem' : 'alerts.advice.allKnow');
 }
 
 /** Who has heard an alert, and for its sender the other ways to be heard when nobody has. */
 export function StandingCard({ alert }) {
   const words = useWords();
   const colors = useColors();
-  const { icon, standing, teamSize, title, tone } = useStanding(alert);
+  const { icon, standing, title, tone } = useStanding(alert);
   const event = useSelector(selectEvent, shallowEqual);
   const post = useSelector((state) => selectSenderPost(state, alert));
+  const hasSilentPost = useSelector((state) => selectHasSilentPost(state, alert));
   const enderName = useSelector((state) => selectRow(state, 'person', alert.endedBy)?.fullName);
 
   const isUnheard = alert.isOwn && needsRadio(standing);
@@ -44,7 +46,7 @@ export function StandingCard({ alert }) {
     <Card gap={3} style={isUnheard ? { borderColor: colors.danger } : null}>
       <Summary
         icon={icon}
-        message={describeAdvice(alert, { enderName, standing, teamSize }, words)}
+        message={describeAdvice(alert, { enderName, hasSilentPost, standing }, words)}
         title={title}
         tone={tone}
       />

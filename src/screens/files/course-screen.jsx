@@ -20,7 +20,7 @@ import { FileGuide } from './file-guide.jsx';
 import { UploadNotice } from './upload-notice.jsx';
 import { useUpload } from './use-upload.js';
 
-export function CourseScreen() {
+export function CourseScreen({ navigation }) {
   const { format, t } = useWords();
   const event = useSelector(selectEvent);
   const course = useSelector((state) => selectRow(state, 'course', event?.id));
@@ -63,7 +63,7 @@ export function CourseScreen() {
     <Card padding={0}>
       <ListRow
         dense
-        icon="map-marker-outline"
+        icon="flag-variant"
         subtitle={format.coordinates(item)}
         title={item.name || t('files.course.unnamed', { number: index + 1 })}
       />
@@ -82,6 +82,7 @@ export function CourseScreen() {
             variant={course ? 'outline' : 'primary'}
             onPress={choose}
           />
+          {isSuccess && course ? <Button title={t('common.done')} onPress={() => navigation.goBack()} /> : null}
         </>
       }
       list={

@@ -55,6 +55,20 @@ test('ended alerts and an old resume are listed, and do not ring', async () => {
   expect(phone.conditions.rings).toBe(0);
 });
 
+test('going to an alert opens its map from home, and leaves a record being written in front', async () => {
+  const { race } = await openLiveHome();
+
+  await sendAs(race, 'luca', emergency(race.event.id));
+  await press('I’m going');
+  expect(await screen.findByRole('heading', { name: 'Map' })).toBeOnTheScreen();
+
+  await press('Back');
+  await press('New intervention');
+  await sendAs(race, 'paolo', emergency(race.event.id));
+  await press('I’m going');
+  expect(screen.queryByRole('heading', { name: 'Map' })).toBeNull();
+});
+
 test('an answer given with no signal says that it has not left', async () => {
   const { phone, race } = await openLiveHome();
 

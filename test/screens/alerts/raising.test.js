@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { withAirplaneMode } from '../../../dev/stand-ins/airplane-mode.js';
-import { answerTo, emergency } from '../../support/alert-items.js';
+import { answerTo, emergency, suspension } from '../../support/alert-items.js';
 import { stageFakeRace } from '../support/render-app.jsx';
 import { expectNoText, expectText, openHome, press, pressLast, startDraft, type } from '../support/steps.js';
 import { openLiveHome, secondsAgo, sendAs } from './steps.js';
@@ -119,6 +119,19 @@ test('"seen" is not taken for help on its way', async () => {
   await press(/Your alert/);
   await expectText('Seen by 1 of 3');
   await expectText('Nobody is on the way yet.');
+});
+
+test('the radio is advised until someone at each station has seen a suspension', async () => {
+  const { race } = await openLiveHome('elena');
+  const alert = await sendAs(race, 'elena', suspension(race.event.id));
+
+  await sendAs(race, 'giulia', answerTo(alert, 'seen'));
+  await press(/^Event suspended since/);
+  await expectText('Radio the stations that have not answered.');
+
+  await sendAs(race, 'luca', answerTo(alert, 'seen'));
+  await expectText('Seen by 2 of 3');
+  await expectText('Every staffed station has answered.');
 });
 
 test('a phone that cannot call says to use the radio', async () => {

@@ -37,7 +37,7 @@ test('a second event takes its times in its own zone, and its end follows its st
   phone.pickDateTime(new Date('2027-10-17T12:00'));
   await press('Create event');
 
-  await expectText('Grand Raid · planned');
+  await expectText('Planned · Grand Raid');
   await waitFor(async () =>
     expect(await eventsOf(race.elena)).toContainEqual(
       expect.objectContaining({
@@ -69,6 +69,7 @@ test('starting early names what is still missing', async () => {
   await expectText(/^Still to do: Event and course, .*Checklists\./);
   await press('Start');
 
+  expect(await screen.findByRole('button', { name: 'New intervention' })).toBeOnTheScreen();
   await expectStored(race, 'event', { status: 'active' });
 });
 
@@ -110,7 +111,7 @@ test('a race called off while suspended is closed without a resume, and keeps it
 
   await expectStored(race, 'event', { status: 'suspended', statusOnResume: 'closed' });
   await expectText('Delete all medical histories');
-  await expectText(`${race.event.name} · closed`);
+  await expectText(`Closed · ${race.event.name}`);
   await expectText(new RegExp(LANDSLIDE));
   await press('Back');
   await press('Back');

@@ -68,6 +68,7 @@ export const alerts = {
     ended: 'At {{time}}, by {{name}}.',
     withdrawn: 'If you used the radio or an SMS, call it off there too.',
     nobodyGoing: 'Nobody is on the way yet.',
+    allKnow: 'Every staffed station has answered.',
     radioThem: 'Radio the stations that have not answered.',
   },
   unsent: {

@@ -68,6 +68,7 @@ export const alerts = {
     ended: 'Dalle {{time}}, per decisione di {{name}}.',
     withdrawn: 'Se hai usato la radio o un SMS, dai il contrordine anche lì.',
     nobodyGoing: 'Nessuno sta ancora arrivando.',
+    allKnow: 'Hanno risposto tutte le postazioni con personale.',
     radioThem: 'Chiama via radio le postazioni che non hanno risposto.',
   },
   unsent: {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Caption } from '#src/components/text.jsx';
+import { TileList } from '#src/components/tile.jsx';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
+import { ReportTile } from '#src/screens/report/report-tile.jsx';
 import { selectRows } from '#src/store/view.js';
 import { useColors } from '#src/theme/use-colors.js';
 
@@ -40,7 +41,8 @@ export function EventEndings({ actions, event }) {
       {event.status === 'suspended' ? (
         <Notice message={t(isClosed ? 'setup.hub.calledOff' : 'setup.hub.suspended')} tone="warning" />
       ) : null}
-      <ListGroup>
+      <TileList>
+        {isClosed ? <ReportTile /> : null}
         {isClosed ? (
           <Ending icon="lock-remove-outline" name="delete.histories" tone="danger" onPress={actions.removeHistories} />
         ) : null}
@@ -52,7 +54,7 @@ export function EventEndings({ actions, event }) {
         {hasRecords ? null : (
           <Ending icon="trash-can-outline" name="delete.event" tone="danger" onPress={actions.remove} />
         )}
-      </ListGroup>
+      </TileList>
       {hasRecords && !isClosed ? <Caption align="center">{t('errors.event_has_records')}</Caption> : null}
     </>
   );

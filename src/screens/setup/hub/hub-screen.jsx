@@ -37,7 +37,7 @@ export function HubScreen({ event, navigation }) {
           <Button title={t('setup.activate.action')} onPress={() => actions.activate(missing)} />
         ) : null
       }
-      subtitle={dotted([event.name, t(`vocabulary.eventStatus.${shownStatusOf(event)}`).toLowerCase()])}
+      subtitle={dotted([t(`vocabulary.eventStatus.${shownStatusOf(event)}`), event.name])}
       title={t('setup.title')}
     >
       {isClosed ? (

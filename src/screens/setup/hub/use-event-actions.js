@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useConfirmedRequest } from '#src/confirm/use-confirmed-request.js';
 import { useWords } from '#src/i18n/use-words.js';
+import { ROUTES } from '#src/navigation/routes.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { useDeleteHistoriesMutation } from '#src/store/api/files-api.js';
 import { toast } from '#src/toast/toast.js';
@@ -21,12 +22,12 @@ export function useEventActions({ id, name }) {
   const become = (status) => () => write('event', 'put', { id, status });
 
   return {
-    activate: (missing) =>
-      ask(
-        'setup.activate',
-        { context: missing.length > 0 ? 'early' : '', missing: missing.join(', ') },
-        become('active'),
-      ),
+    async activate(missing) {
+      const words = { context: missing.length > 0 ? 'early' : '', missing: missing.join(', ') };
+
+      if (await ask('setup.activate', words, become('active'))) navigation.popTo(ROUTES.home);
+    },
+
     close: () => ask('setup.close', {}, become('closed')),
     reopen: () => ask('setup.reopen', {}, become('active')),
 

@@ -76,7 +76,7 @@ export function StaffScreen({ event, navigation }) {
         footer={<Button icon="account-plus-outline" title={t('setup.staff.add')} onPress={() => add()} />}
         gap={4}
         list={{ data: groupsOf(team, stations, t), renderItem }}
-        subtitle={dotted([event.name, t('setup.hub.staff', { count: team.length })])}
+        subtitle={dotted([t('setup.hub.staff', { count: team.length }), event.name])}
         title={t('setup.staff.title')}
       >
         {team.length > 1 ? null : <Notice message={t('setup.staff.aloneHint')} title={t('setup.staff.alone')} />}
