@@ -20,7 +20,7 @@ export function Banner({ compact, icon, message, onPress, title, tone = 'warning
   const surfaceProps = onPress ? { onPress } : { role: urgent ? 'alert' : 'status' };
   const ink = urgent ? 'onFill' : tone;
   const backgroundColor = colors[urgent ? 'dangerFill' : `${tone}Tint`];
-  const textProps = { maxFontSizeMultiplier: maxFontScale.compact, tone: ink };
+  const textProps = { maxFontSizeMultiplier: maxFontScale.banner, tone: ink };
   const isLarge = urgent && !compact;
   const urgentLines = compact ? 1 : 3;
 

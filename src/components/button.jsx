@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
 import { radius, size as sizes, space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';
@@ -27,11 +28,14 @@ const ICON_SIZES = { compact: 20, regular: 24, hero: 28 };
 
 export function Button({ busy, grow, icon, onPress, size = 'regular', style, title, variant = 'primary', ...props }) {
   const colors = useColors();
+  const isLargeText = useLargeText();
   const [press, running] = useSinglePress(onPress);
 
   const { edge, fill, ink } = VARIANTS[variant];
   const isBare = !fill && !edge;
   const working = !!busy || running;
+  // A button that shares its row needs all of its width for large words.
+  const showsIcon = !!icon && !(grow && isLargeText);
 
   return (
     <Touchable
@@ -50,7 +54,7 @@ export function Button({ busy, grow, icon, onPress, size = 'regular', style, tit
       {...props}
     >
       <Row gap={isBare ? 1 : 2} style={[styles.face, working && styles.hidden]}>
-        {icon ? <Icon name={icon} size={ICON_SIZES[size]} tone={ink} /> : null}
+        {showsIcon ? <Icon name={icon} size={ICON_SIZES[size]} tone={ink} /> : null}
         <Text align="center" tone={ink} variant={TEXT_VARIANTS[size]}>
           {title}
         </Text>

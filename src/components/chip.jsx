@@ -2,6 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { radius, size, space } from '#src/theme/metrics.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';
@@ -14,6 +15,7 @@ const breakable = (label) => label.replace(/\/(?=\S{4})/g, '/\u200B');
 /** The tick sits on the corner, so that choosing a chip never rewraps its words or moves its neighbours. */
 export function Chip({ above, icon, label, leading, role = 'radio', selected = false, spokenLabel, ...props }) {
   const styles = useStyles();
+  const isLargeText = useLargeText();
 
   const tone = selected ? 'primary' : 'text';
 
@@ -28,7 +30,7 @@ export function Chip({ above, icon, label, leading, role = 'radio', selected = f
     >
       {above ? <View style={styles.above}>{above}</View> : null}
       <Row gap={1.5} justify="center" style={styles.words}>
-        {icon ? <Icon name={icon} size={20} tone={tone} /> : leading}
+        {icon && !isLargeText ? <Icon name={icon} size={20} tone={tone} /> : leading}
         <Text align="center" tone={tone} variant={above ? 'small' : 'label'} weight="semibold">
           {breakable(label)}
         </Text>

@@ -28,7 +28,7 @@ export function Sheet({ children, dirty, footer, onClose, scroll = true, subtitl
   return (
     <Overlay label={title} style={[styles.sheet, !scroll && styles.tall]} onDismiss={close}>
       <Row gap={2} style={styles.header}>
-        <Column grow>
+        <Column grow style={subtitle ? styles.titles : null}>
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -60,4 +60,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   tall: { flex: 1 },
   header: { paddingLeft: space(4), paddingRight: space(1), paddingTop: space(2) },
+  titles: { paddingTop: space(1.5) },
 }));

@@ -24,7 +24,7 @@ const STARTERS = {
     { en: 'Spare pads', it: 'Piastre di scorta' },
     { en: 'Child pads or key', it: 'Piastre o chiave pediatriche' },
     { en: 'Razor', it: 'Rasoio' },
-    { en: 'Clothing shears', it: 'Forbici tagliaabiti' },
+    { en: 'Clothing shears', it: 'Forbici taglia abiti' },
     { en: 'Gauze or towel', it: 'Garze o telino' },
     { en: 'Pocket mask', it: 'Pocket mask' },
     { en: 'Gloves', it: 'Guanti' },

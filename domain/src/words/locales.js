@@ -1,4 +1,4 @@
-export const LOCALES = ['en', 'it'];
+export const LOCALES = ['it', 'en'];
 
 /** Each in its own language, so that someone lost in the other one can find theirs. */
 export const LOCALE_NAMES = { en: 'English', it: 'Italiano' };

@@ -7,6 +7,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { useServices } from '#src/services/services-context.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 const EMERGENCY_NUMBER = '112';
 
@@ -15,6 +16,7 @@ export function DialButton({ note, onDial, ...button }) {
   const { t } = useTranslation();
   const { dialler } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
+  const isStacked = useLargeText();
 
   function dial() {
     setHasFailed(false);
@@ -24,9 +26,10 @@ export function DialButton({ note, onDial, ...button }) {
 
   return (
     <Column gap={1}>
+      {isStacked ? <Caption>{note}</Caption> : null}
       <Row gap={3}>
-        <Caption grow>{note}</Caption>
-        <Button grow={!note} {...button} onPress={dial} />
+        {isStacked ? null : <Caption grow>{note}</Caption>}
+        <Button grow={isStacked || !note} {...button} onPress={dial} />
       </Row>
       {hasFailed ? <FieldError message={t('alerts.fallback.failed')} /> : null}
     </Column>

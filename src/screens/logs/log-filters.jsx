@@ -36,7 +36,7 @@ export function LogFilters({ choices, empty, onChange, search }) {
 
   return (
     <>
-      <Grid aria-label={t('common.search')} columns={names.length} role="group">
+      <Grid aria-label={t('common.search')} columns={names.length} fixed={names.length <= 3} role="group">
         {names.map((name) => (
           <Chip
             key={name}

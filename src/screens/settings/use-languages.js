@@ -10,7 +10,7 @@ export function useLanguages() {
   const { i18n } = useTranslation();
   const session = useAppSession();
 
-  return LOCALES.toReversed().map((locale) => ({
+  return LOCALES.map((locale) => ({
     name: LOCALE_NAMES[locale],
     selected: locale === session.locale,
     choose() {

@@ -27,7 +27,7 @@ export const admin = {
     tile: 'Utenti',
     count_one: '{{number}} account',
     count_other: '{{number}} account',
-    search: 'Nome, e-mail o n. di iscrizione',
+    search: 'Nome, e-mail o n. albo',
     show: 'Account da mostrare',
     filters: { all: 'Tutti', approved: 'Attivi', suspended: 'Sospesi', rejected: 'Respinti' },
     noneHint: 'Cambia il filtro o digita meno lettere.',

@@ -2,7 +2,7 @@ export const checklists = {
   title: 'Checklist',
   heading: 'Controllo materiale',
   hint: 'Spunta ciò che è presente e funziona. Le voci senza spunta vengono segnalate al coordinatore.',
-  progress: '{{checked}} su {{total}}',
+  progress: '{{checked}} di {{total}}',
   addNote: 'Aggiungi una nota: {{label}}',
   noteOn: 'Nota: {{label}}',
   notePrompt: 'Che cosa manca o non va',
@@ -27,7 +27,7 @@ export const checklists = {
     back: 'Torna al controllo',
   },
   delivery: { sent: 'Inviata', waiting: 'Da inviare', refused: 'Rifiutata dal server' },
-  tile: { due: 'Da fare', begun: 'In corso: {{checked}} su {{total}}', done: 'Completata alle {{time}}' },
+  tile: { due: 'Da fare', begun: 'In corso: {{checked}} di {{total}}', done: 'Completata alle {{time}}' },
 
   noStation: {
     title: 'Non hai una postazione',

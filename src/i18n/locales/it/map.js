@@ -1,7 +1,7 @@
 export const map = {
   title: 'Mappa',
   tile: 'Squadre e mezzi',
-  label: 'Mappa dell’evento',
+  label: 'Mappa della gara',
   updated: 'Aggiornata {{ago}}',
   asOf: 'Ultimi dati: {{time}}',
   noPositions: 'Squadre non localizzate',
@@ -10,7 +10,7 @@ export const map = {
 
   showList: 'Mostra l’elenco',
   showMap: 'Mostra la mappa',
-  showAll: 'Mostra tutto l’evento',
+  showAll: 'Mostra tutta la gara',
   zoom: 'Ingrandisci qui',
   locate: 'Mostra dove sono',
   locating: 'Ricerca della tua posizione',
@@ -20,7 +20,7 @@ export const map = {
 
   layers: 'Cosa mostrare',
   layer: { alerts: 'Allarmi', stations: 'Postazioni', teams: 'Squadre', records: 'Interventi' },
-  search: 'Persona, mezzo o postazione',
+  search: 'Squadra o postazione',
   noMatchHint: 'Controlla il nome e i filtri.',
   noTiles: {
     title: 'La mappa non si carica',

@@ -1,6 +1,6 @@
 export const privacy = {
   title: 'Informativa privacy',
-  read: 'Leggi l’informativa privacy',
+  read: 'Leggi l’informativa',
   summary:
     'Staffetta conserva questi dati e registra le tue operazioni. Salva la tua posizione a inizio e fine turno, quando apri una scheda o invii un allarme, e la mostra alla squadra mentre sei in turno o reperibile.',
   intro:
@@ -13,7 +13,7 @@ export const privacy = {
     },
     location: {
       title: 'La tua posizione',
-      text: 'Viene salvata a ogni inizio e fine turno, con ogni scheda che apri e con ogni allarme che invii.\nMentre sei in servizio o reperibile la squadra la vede sulla mappa, anche con il telefono in tasca. Resta solo l’ultima posizione, mai il tuo tragitto.\nPuoi negare il permesso dalle impostazioni del telefono: le schede si salvano lo stesso, ma non potrai iniziare il turno.',
+      text: 'Viene salvata a ogni inizio e fine turno, con ogni scheda che apri e con ogni allarme che invii.\nMentre sei in turno o reperibile la squadra la vede sulla mappa, anche con il telefono in tasca. Resta solo l’ultima posizione, mai il tuo tragitto.\nPuoi negare il permesso dalle impostazioni del telefono: le schede si salvano lo stesso, ma non potrai iniziare il turno.',
     },
     activity: {
       title: 'Le tue operazioni',

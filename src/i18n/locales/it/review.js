@@ -84,7 +84,7 @@ export const review = {
       hint: 'L’invio resta conservato, ma non viene applicato. Chi lo ha scritto leggerà la tua nota.',
       done: 'Invio archiviato',
     },
-    alert: { emergency: 'Emergenza', suspend: 'Sospensione', resume: 'Ripresa', going: 'In arrivo', seen: 'Visto' },
+    alert: { emergency: 'Emergenza', suspend: 'Sospensione', resume: 'Ripresa', going: 'In arrivo', seen: 'Ricevuto' },
     field: {
       accuracyM: 'Precisione (m)',
       active: 'Attiva',

@@ -115,7 +115,7 @@ export const setup = {
     },
     checklistTemplate: {
       action: 'Elimina checklist',
-      question: 'Eliminare la checklist “{{name}}”?',
+      question: 'Eliminare la checklist «{{name}}»?',
       message: 'I controlli già fatti restano.',
       confirm: 'Elimina',
       done: 'Checklist eliminata',
@@ -185,9 +185,9 @@ export const setup = {
     active: 'Postazione attiva',
     activeHint: 'Disattivala quando viene smontata.',
     inactive: 'Non attiva',
-    waypoints: 'Punti del percorso',
+    waypoints: 'Punti di passaggio',
     waypointsHint: 'Toccane uno per farne una postazione.',
-    moreWaypoints: 'Per gli altri, aggiungi una postazione e scegli “Dal percorso”.',
+    moreWaypoints: 'Per gli altri, aggiungi una postazione e scegli «Dal percorso».',
   },
 
   position: {
@@ -300,9 +300,9 @@ export const setup = {
     },
     effect: {
       write:
-        'Sostituisci tutti e tre gli elenchi: uno vuoto vale “nulla di dichiarato”. L’anamnesi parte subito e non resta sul telefono.',
-      write_new: 'Un elenco vuoto vale “nulla di dichiarato”. L’anamnesi parte subito e non resta sul telefono.',
-      erase: 'Dopo il salvataggio l’anamnesi risulterà “non raccolta”.',
+        'Sostituisci tutti e tre gli elenchi: uno vuoto vale «nulla di dichiarato». L’anamnesi parte subito e non resta sul telefono.',
+      write_new: 'Un elenco vuoto vale «nulla di dichiarato». L’anamnesi parte subito e non resta sul telefono.',
+      erase: 'Dopo il salvataggio l’anamnesi risulterà «non raccolta».',
     },
     question: {
       write: 'Sostituire l’anamnesi di {{name}}?',

@@ -8,19 +8,19 @@ export const shifts = {
   blockedHint: 'La gara è sospesa. Puoi comunque registrare interventi e inviare allarmi.',
   searching: 'Ricerca della posizione…',
   refresh: 'Aggiorna',
-  openSettings: 'Apri impostazioni',
+  openSettings: 'Apri le impostazioni',
   notePrompt: 'Dove sei e perché',
   noteRequired: 'Scrivi perché sei fuori postazione.',
 
   in: {
     title: 'Inizio turno',
-    action: 'Inizia il turno',
+    action: 'Inizia turno',
     done: 'Turno iniziato alle {{time}}',
     withoutFix: 'Senza posizione non puoi iniziare il turno. Puoi comunque registrare interventi e inviare allarmi.',
   },
   out: {
     title: 'Fine turno',
-    action: 'Termina il turno',
+    action: 'Termina turno',
     done: 'Fine turno registrata alle {{time}}',
     withoutFix: 'Puoi terminare il turno lo stesso: il coordinatore vedrà che manca la posizione.',
   },

@@ -78,7 +78,7 @@ export function HistoryPage({ onClose, onDone, opened, participant }) {
     <Screen
       footer={
         <Row align="stretch" gap={2.5}>
-          <Button icon="lock-outline" title={t('history.closeNow')} variant="outline" onPress={onClose} />
+          <Button grow title={t('history.closeNow')} variant="outline" onPress={onClose} />
           <Button grow title={t('common.done')} onPress={onDone} />
         </Row>
       }

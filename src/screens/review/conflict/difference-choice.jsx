@@ -8,6 +8,7 @@ import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { Picked } from '#src/forms/form-fields.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { space } from '#src/theme/metrics.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { SideOption } from './side-option.jsx';
 
@@ -30,6 +31,7 @@ function hintOf(difference, choice, names, t) {
 function Sides({ difference, error, names, onChange, ref, value: chosen }) {
   const words = useWords();
   const { participantOf } = useRowLookup();
+  const isLargeText = useLargeText();
 
   const { t } = words;
   const { label, ...values } = describeDifference(difference, words, participantOf);
@@ -40,7 +42,7 @@ function Sides({ difference, error, names, onChange, ref, value: chosen }) {
     <Card>
       <Field ref={ref} error={error} hint={hintOf(difference, chosen, names, t)} label={label}>
         <Column aria-label={label} gap={2} role="radiogroup" style={{ marginVertical: space(1) }}>
-          <Grid columns={isLong ? 1 : 2}>
+          <Grid columns={isLong || isLargeText ? 1 : 2}>
             {['a', 'b'].map((side) => (
               <SideOption
                 key={side}

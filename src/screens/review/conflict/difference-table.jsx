@@ -27,7 +27,7 @@ export function DifferenceTable({ most, pair }) {
   return (
     <Column gap={1.5}>
       <Divided>
-        <Row aria-hidden align="flex-end" gap={2}>
+        <Row aria-hidden align="flex-end" gap={4}>
           {SIDES.map((side) => (
             <Text key={side} grow tone="primary" variant="small">
               {names[side]}
@@ -42,12 +42,12 @@ export function DifferenceTable({ most, pair }) {
           return (
             <Column key={difference.key} accessible aria-label={dotted([label, ...spoken])} role="group">
               <Caption>{label}</Caption>
-              <Row align="flex-start" gap={2}>
+              <Row align="flex-start" gap={4}>
                 {SIDES.map((side) => (
                   <Text
                     key={side}
                     grow
-                    numberOfLines={most ? 2 : undefined}
+                    numberOfLines={most ? 3 : undefined}
                     tone={values[side] ? 'text' : 'secondary'}
                     weight={values[side] ? 'semibold' : 'regular'}
                   >

@@ -5,13 +5,14 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '#src/components/badge.jsx';
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
-import { Row } from '#src/components/layout/row.jsx';
+import { Grid } from '#src/components/layout/grid.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { WholeRecord } from '#src/components/records/whole-record.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 
 function Side({ standing, tone, version }) {
   const { t, format } = useWords();
@@ -51,12 +52,14 @@ function Side({ standing, tone, version }) {
 
 /** Who wrote each of the two versions, when and why. */
 export function VersionSides({ pair }) {
+  const isLargeText = useLargeText();
+
   return (
-    <Row align="stretch" gap={2}>
+    <Grid columns={isLargeText ? 1 : 2}>
       <Side standing="current" tone="success" version={pair.current} />
       <Side standing="conflict" tone="danger" version={pair.rival} />
-    </Row>
+    </Grid>
   );
 }
 
-const styles = StyleSheet.create({ side: { flex: 1, justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ side: { flexGrow: 1, justifyContent: 'space-between' } });

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
-import { Grid } from '#src/components/layout/grid.jsx';
+import { Row } from '#src/components/layout/row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { OptionSheet } from '#src/components/option-sheet.jsx';
 import { TextField } from '#src/components/text-field.jsx';
@@ -81,8 +81,9 @@ export function PositionField({ control, onWaypoint }) {
         onBlur={field.onBlur}
         onChangeText={goTo}
       />
-      <Grid columns={waypoints.length > 0 ? 2 : 1}>
+      <Row align="stretch" gap={2}>
         <Button
+          grow
           icon="crosshairs-gps"
           size="compact"
           title={t('setup.position.here')}
@@ -91,6 +92,7 @@ export function PositionField({ control, onWaypoint }) {
         />
         {waypoints.length > 0 ? (
           <Button
+            grow
             icon="flag-variant"
             size="compact"
             title={t('setup.position.waypoint')}
@@ -98,7 +100,7 @@ export function PositionField({ control, onWaypoint }) {
             onPress={() => setChoosing(true)}
           />
         ) : null}
-      </Grid>
+      </Row>
       {gps.missing ? (
         <Notice
           action={FIXED_IN_SETTINGS.includes(gps.missing) ? settings : null}
