@@ -1,8 +1,10 @@
+import { isAlertEntity } from '@staffetta/domain/alerts/news';
 import { LIMITS } from '@staffetta/domain/limits';
 import { answerPull, failedPull, rebuildableRecords, syncAnswer } from '@staffetta/domain/sync/pull';
 import { readItem } from '@staffetta/domain/sync/read-item';
 import { syncRequestSchema } from '@staffetta/domain/sync/request';
 import { json, Router } from 'express';
+import pLimit from 'p-limit';
 
 import { parse } from '#server/http/parse.js';
 import { findCurrentRevisions } from '#server/interventions/queries.js';
@@ -12,8 +14,14 @@ import { countUnread, findReader, readFeed } from './feed-queries.js';
 import { pushBatch } from './push.js';
 import { loadRows } from './row-queries.js';
 
+// Of the pool's ten connections. The rest stay free for alerts and for a medic's look-ups, however many phones sync.
+const SYNCS_AT_ONCE = 7;
+
+const isAlertLane = ({ items, pull }) => !pull && items.every((item) => isAlertEntity(item?.entity));
+
 export function syncRoutes(context) {
   const { pool, keyring, clock, log } = context;
+  const inTurn = pLimit(SYNCS_AT_ONCE);
   const feed = {
     findReader: (reader) => findReader(pool, reader),
     read: (position) => readFeed(pool, position),
@@ -22,11 +30,8 @@ export function syncRoutes(context) {
     loadRows: (entity, ids) => loadRows({ db: pool, keyring }, entity, ids),
   };
 
-  return Router().post('/sync', json({ limit: LIMITS.requestBytes }), async ({ body, user }, response) => {
-    const { items, pull, sentAt } = parse(syncRequestSchema, body);
+  async function answer({ items, pull, sentAt }, user, receivedAt) {
     const submissions = items.map(readItem);
-    const receivedAt = new Date(clock.now()).toISOString();
-
     const { results, writes } = await pushBatch(context, { submissions, actor: user, receivedAt, sentAt, pull });
 
     sendPushes(context, writes);
@@ -42,6 +47,14 @@ export function syncRoutes(context) {
     const rebuildable = rebuildableRecords(submissions, writes);
     const pulled = pull ? await answerPull(pull, { user, rebuildable, feed }).catch(giveVerdictsAlone) : undefined;
 
-    response.json(syncAnswer({ results, pulled, serverTime: receivedAt }));
+    return syncAnswer({ results, pulled, serverTime: receivedAt });
+  }
+
+  return Router().post('/sync', json({ limit: LIMITS.requestBytes }), async ({ body, user }, response) => {
+    const request = parse(syncRequestSchema, body);
+    const receivedAt = new Date(clock.now()).toISOString();
+    const task = () => answer(request, user, receivedAt);
+
+    response.json(await (isAlertLane(request) ? task() : inTurn(task)));
   });
 }
