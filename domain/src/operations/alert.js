@@ -56,7 +56,7 @@ const create = {
   },
   auditedAs: ({ type }) => (type === 'emergency' ? 'create' : type),
   // The event's own lock and not that of its setup, which an import holds for seconds.
-  locks: ({ id, eventId, type }) => (type === 'emergency' ? [id] : [id, eventId]),
+  locks: ({ id, eventId, type }) => [`alert:${id}`, ...(type === 'emergency' ? [] : [eventId])],
   authorize: ({ payload: { type, eventId } }, context) =>
     (type === 'emergency' ? requireStaff : requireCoordinator)(eventId, context),
   verify(item, context) {
@@ -84,7 +84,7 @@ const create = {
 const end = {
   schema: z.object({ id: uuid, eventId: uuid }),
   // Ending a suspension writes the event too, but only in the batch that raised it, which holds the event's lock.
-  locks: ({ id }) => [id],
+  locks: ({ id }) => [`alert:${id}`],
   authorize(item, context) {
     const { actor } = context;
     const allowed = actor.role === 'coordinator' || (stored(item, context)?.senderId ?? actor.id) === actor.id;

@@ -23,6 +23,7 @@ function decision(status, { allows, verify, carryOut }) {
     schema: z.object({ id: uuid, eventId: uuid, entityId: uuid.nullish(), note: text(LIMITS.shortText).nullish() }),
     locks: ({ id, eventId, entityId }) => [
       entityId ?? id,
+      `alert:${entityId}`,
       // An accepted suspension or resumption writes the event.
       eventId,
       `setup:${eventId}`,

@@ -13,6 +13,8 @@ export function createPool(databaseUrl, log, options) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types,
+    // Statements that are not awaited one by one leave together, and still run in the order they were made.
+    pipeline: true,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
     // After a failover the old connections neither answer nor close, and would fill the pool until TCP gave up.

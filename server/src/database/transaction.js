@@ -16,3 +16,10 @@ export async function inTransaction(pool, task) {
     db.release(isBroken);
   }
 }
+
+/** Awaits statements that left together. Even when one fails it waits for all, so that none follows the rollback. */
+export async function allOf(statements) {
+  await Promise.allSettled(statements);
+
+  return Promise.all(statements);
+}

@@ -19,6 +19,17 @@ export function createBatchSource(store) {
     return found.get(value) ?? [];
   }
 
+  async function fetch({ entity, eventId, field, found, wanted }) {
+    const values = [...wanted];
+    const rows = await (eventId
+      ? loadRowsWhere(store, entity, eventId, field, values)
+      : loadRows(store, entity, values));
+
+    wanted.clear();
+    for (const value of values) found.set(value, []);
+    for (const row of rows) found.get(row[field]).push(row);
+  }
+
   return {
     get: (entity, id) => read(entity, null, 'id', id)[0],
     where: read,
@@ -27,16 +38,7 @@ export function createBatchSource(store) {
     async load() {
       const open = [...lookups.values()].filter(({ wanted }) => wanted.size > 0);
 
-      for (const { entity, eventId, field, found, wanted } of open) {
-        const values = [...wanted];
-        const rows = await (eventId
-          ? loadRowsWhere(store, entity, eventId, field, values)
-          : loadRows(store, entity, values));
-
-        wanted.clear();
-        for (const value of values) found.set(value, []);
-        for (const row of rows) found.get(row[field]).push(row);
-      }
+      await Promise.all(open.map(fetch));
 
       return open.length > 0;
     },

@@ -4,18 +4,14 @@ import { randomBytes } from 'node:crypto';
 import { changeNotices } from '#server/realtime/notices.js';
 import { announce } from '#server/realtime/queries.js';
 
-/** Adds the domain's `changeOf` entries to their feeds. Locks them until commit: only the audit entry comes later. */
-export async function publishChanges(db, changes, puller) {
-  await announce(db, changeNotices(changes, puller));
+async function addToFeed(db, eventId, changes) {
+  const rows = changes
+    .filter((change) => change.eventId === eventId)
+    .map(({ entity, id, readers, size }, index) => ({ entity, id, readers, size, seq: index + 1 }));
 
-  for (const eventId of [...new Set(changes.map((change) => change.eventId))].sort()) {
-    const rows = changes
-      .filter((change) => change.eventId === eventId)
-      .map(({ entity, id, readers, size }, index) => ({ entity, id, readers, size, seq: index + 1 }));
-
-    await db.query({
-      name: 'publish-changes',
-      text: `WITH feed AS (
+  await db.query({
+    name: 'publish-changes',
+    text: `WITH feed AS (
          INSERT INTO feeds (event_id, head, stamp) VALUES ($1, $2, $3)
          ON CONFLICT (event_id) DO UPDATE SET head = feeds.head + excluded.head, stamp = excluded.stamp
          RETURNING event_id, head, stamp
@@ -27,9 +23,18 @@ export async function publishChanges(db, changes, puller) {
        FROM feed, json_populate_recordset(NULL::feed_changes, $4)
        ON CONFLICT (id, entity, event_id)
        DO UPDATE SET seq = excluded.seq, readers = excluded.readers, size = excluded.size`,
-      values: [eventId, rows.length, randomBytes(4).toString('hex'), JSON.stringify(rows)],
-    });
-  }
+    values: [eventId, rows.length, randomBytes(4).toString('hex'), JSON.stringify(rows)],
+  });
+}
+
+/** Adds the domain's `changeOf` entries to their feeds. Locks them until commit: only the audit entry comes later. */
+export async function publishChanges(db, changes, puller) {
+  const eventIds = [...new Set(changes.map(({ eventId }) => eventId))].sort();
+
+  await Promise.all([
+    announce(db, changeNotices(changes, puller)),
+    ...eventIds.map((id) => addToFeed(db, id, changes)),
+  ]);
 }
 
 /** The user's assignment, and whether this database made the commit that their cursor names. */

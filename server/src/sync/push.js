@@ -1,4 +1,4 @@
-import { newsOf } from '@staffetta/domain/alerts/news';
+import { isAlertEntity, newsOf } from '@staffetta/domain/alerts/news';
 import { operationOf } from '@staffetta/domain/operations/index';
 import { changesOf } from '@staffetta/domain/sync/feed';
 import { judgeBatch } from '@staffetta/domain/sync/judge';
@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 
 import { appendAudit } from '#server/audit/trail.js';
 import { holdSession } from '#server/auth/queries.js';
-import { inTransaction } from '#server/database/transaction.js';
+import { allOf, inTransaction } from '#server/database/transaction.js';
 import { ApiError } from '#server/http/api-error.js';
 import { newsNotices } from '#server/realtime/notices.js';
 import { announce } from '#server/realtime/queries.js';
@@ -20,8 +20,8 @@ import { TABLES } from './tables.js';
 function locksOf({ id, item }) {
   const own = item ? operationOf(item).locks(item.payload) : [];
 
-  // With the item's id, two requests cannot both find it new.
-  return [id, ...own];
+  // With the item's id, two requests cannot both find it new. An alert takes no id, which a backlog could hold.
+  return item && isAlertEntity(item.entity) ? own : [id, ...own];
 }
 
 // A record's foreign key locks its participant's row, in no order: without this it could deadlock with a roster edit.
@@ -54,22 +54,33 @@ export async function pushBatch({ pool, keyring }, { submissions, actor, receive
 
   return inTransaction(pool, async (db) => {
     const source = createBatchSource({ db, keyring });
-    let outcome;
+
+    for (const submission of known) foresee(source, submission, actor);
+
+    const [isSignedIn] = await allOf([
+      holdSession(db, actor.sessionId),
+      takeLocks(db, known.flatMap(locksOf), known.flatMap(sharedLocksOf)),
+      source.load(),
+    ]);
 
     // On a weak link a body arrives long after its token was checked, perhaps after a suspension or an erasure.
-    if (!(await holdSession(db, actor.sessionId))) throw new ApiError(401, 'unauthenticated');
+    if (!isSignedIn) throw new ApiError(401, 'unauthenticated');
 
-    await takeLocks(db, known.flatMap(locksOf), [...new Set(known.flatMap(sharedLocksOf))]);
-    for (const submission of known) foresee(source, submission, actor);
+    let outcome = judgeWith(source);
+
     while (await source.load()) outcome = judgeWith(source);
 
-    for (const entity of Object.keys(TABLES).filter((name) => outcome.writes.has(name))) {
-      await saveRows({ db, keyring }, entity, writtenRows(outcome.writes, entity));
-    }
+    const { writes, trail } = outcome;
+    const changes = changesOf(writes);
+    const notices = newsNotices(newsOf(writes));
+    const written = Object.keys(TABLES).filter((entity) => writes.has(entity));
 
-    await announce(db, newsNotices(newsOf(outcome.writes)));
-    await publishChanges(db, changesOf(outcome.writes), { sessionId: actor.sessionId, eventId: pull?.eventId });
-    if (outcome.trail.length > 0) await appendAudit(db, outcome.trail);
+    await allOf([
+      ...written.map((entity) => saveRows({ db, keyring }, entity, writtenRows(writes, entity))),
+      announce(db, notices),
+      publishChanges(db, changes, { sessionId: actor.sessionId, eventId: pull?.eventId }),
+      appendAudit(db, trail),
+    ]);
 
     return outcome;
   });

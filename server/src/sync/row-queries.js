@@ -1,7 +1,8 @@
 import { TABLES } from './tables.js';
 
-// Ids share this many locks, so that no number of batches can fill PostgreSQL's lock table.
-const ID_LOCKS = 4096;
+// What PostgreSQL's lock table has room for in every transaction at once, by default.
+const MOST_ID_LOCKS = 64;
+const ALL_IDS = '*';
 
 // Not a prepared statement: a plan made while a table was small would go on scanning it once it is large.
 async function select({ db, keyring }, entity, condition, values) {
@@ -24,19 +25,27 @@ export async function saveRows({ db, keyring }, entity, rows) {
   await db.query({ name: `save-${entity}`, text: table.upsert, values: [JSON.stringify(stored)] });
 }
 
-/** Holds the named locks until the transaction ends. Everyone takes them in one order, so nobody deadlocks. */
+const isId = (name) => !name.includes(':');
+
+/**
+ * Holds the locks until the transaction ends. Everyone takes them in one order, so nobody deadlocks: `kind:id` names, then
+ * the lock that stands for all ids, then ids. Whoever has too many ids takes that one alone, and everyone else shares it.
+ */
 export async function takeLocks(db, exclusive, shared = []) {
+  const own = new Set(exclusive);
+  const wanted = [...new Set([...exclusive, ...shared])].sort();
+  const ids = wanted.filter(isId);
+  const names = wanted.filter((name) => !isId(name));
+
+  if (ids.length > 0) names.push(ALL_IDS);
+  if (ids.length > MOST_ID_LOCKS) own.add(ALL_IDS);
+  else names.push(...ids);
+
   await db.query({
     name: 'take-locks',
-    text: `SELECT CASE WHEN exclusive THEN pg_advisory_xact_lock(class, key) ELSE pg_advisory_xact_lock_shared(class, key) END
-     FROM (
-       SELECT named::integer + 100 AS class, hashtext(name) & CASE WHEN named THEN -1 ELSE $3::integer END AS key,
-              bool_or(position <= cardinality($1::text[])) AS exclusive
-       FROM unnest($1::text[] || $2::text[]) WITH ORDINALITY AS locks (name, position),
-            LATERAL (SELECT name LIKE '%:%' AS named) kind
-       GROUP BY class, key
-       ORDER BY class DESC, key
-     ) sorted`,
-    values: [exclusive, shared, ID_LOCKS - 1],
+    text: `SELECT CASE WHEN exclusive THEN pg_advisory_xact_lock(hashtextextended(name, 0))
+                       ELSE pg_advisory_xact_lock_shared(hashtextextended(name, 0)) END
+           FROM unnest($1::text[], $2::boolean[]) AS locks (name, exclusive)`,
+    values: [names, names.map((name) => own.has(name))],
   });
 }
