@@ -6,6 +6,7 @@ import { syncRequestSchema } from '@staffetta/domain/sync/request';
 import { json, Router } from 'express';
 import pLimit from 'p-limit';
 
+import { ApiError } from '#server/http/api-error.js';
 import { parse } from '#server/http/parse.js';
 import { findCurrentRevisions } from '#server/interventions/queries.js';
 import { sendPushes } from '#server/push/gateway.js';
@@ -16,6 +17,8 @@ import { loadRows } from './row-queries.js';
 
 // Of the pool's ten connections. The rest stay free for alerts and for a medic's look-ups, however many phones sync.
 const SYNCS_AT_ONCE = 7;
+// A phone gives up after 15 s and asks again. Past this, a busy server would work only for phones that have hung up.
+const LONGEST_WAIT_MS = 10_000;
 
 const isAlertLane = ({ items, pull }) => !pull && items.every((item) => isAlertEntity(item?.entity));
 
@@ -53,7 +56,12 @@ export function syncRoutes(context) {
   return Router().post('/sync', json({ limit: LIMITS.requestBytes }), async ({ body, user }, response) => {
     const request = parse(syncRequestSchema, body);
     const receivedAt = new Date(clock.now()).toISOString();
-    const task = () => answer(request, user, receivedAt);
+
+    function task() {
+      if (clock.now() - Date.parse(receivedAt) > LONGEST_WAIT_MS) throw new ApiError(503, 'server_error');
+
+      return answer(request, user, receivedAt);
+    }
 
     response.json(await (isAlertLane(request) ? task() : inTurn(task)));
   });
