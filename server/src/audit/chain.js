@@ -1,9 +1,10 @@
-import canonicalize from 'canonicalize';
 import { hash as digest } from 'node:crypto';
+
+import { canonicalJson } from '#server/sealing/canonical-json.js';
 
 export const FIRST_PREV_HASH = '0'.repeat(64);
 
-export const hashEntry = (prevHash, entry) => digest('sha256', prevHash + canonicalize(entry));
+export const hashEntry = (prevHash, entry) => digest('sha256', prevHash + canonicalJson(entry));
 
 /** Locks the chain until the transaction ends, and gives the entries with their `position`, `prevHash` and `hash`. */
 export async function linkToChain(db, chain, entries) {

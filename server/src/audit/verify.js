@@ -16,7 +16,8 @@ async function* pagesOf(db, { table, columns }) {
     next.catch(() => {});
     // The pool sends a query on the next tick, which hashing would otherwise hold up.
     await new Promise(process.nextTick);
-    yield rows;
+    // Emptied, since the timer of the query keeps its result alive until a full collection.
+    yield rows.splice(0);
     ({ rows } = await next);
   }
 }

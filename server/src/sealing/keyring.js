@@ -1,5 +1,6 @@
-import canonicalize from 'canonicalize';
 import { createCipheriv, createDecipheriv, createHmac, createSecretKey, hkdfSync, randomBytes } from 'node:crypto';
+
+import { canonicalJson } from './canonical-json.js';
 
 const CIPHER = 'aes-256-gcm';
 
@@ -53,10 +54,10 @@ export function createKeyring({ dataKey, oldDataKeys }) {
       return JSON.parse(plain.toString());
     },
 
-    digest: (value) => hmac(current, canonicalize(value)),
+    digest: (value) => hmac(current, canonicalJson(value)),
 
     matches(digest, value) {
-      const canonical = canonicalize(value);
+      const canonical = canonicalJson(value);
 
       return keys.some((key) => hmac(key, canonical) === digest);
     },
