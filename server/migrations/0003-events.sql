@@ -64,7 +64,8 @@ CREATE TABLE participants (
 
 CREATE TABLE participant_histories (
   id uuid PRIMARY KEY REFERENCES participants,
-  event_id uuid NOT NULL REFERENCES events,
+  -- The participant's own, whose key is checked there.
+  event_id uuid NOT NULL,
   -- NULL: not collected.
   sealed bytea
 );

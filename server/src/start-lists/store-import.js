@@ -3,6 +3,7 @@ import { changeOf } from '@staffetta/domain/sync/feed';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
+import { allOf } from '#server/database/transaction.js';
 import { openBulkChanges } from '#server/sync/bulk-changes.js';
 import { loadRows } from '#server/sync/row-queries.js';
 import { TABLES } from '#server/sync/tables.js';
@@ -61,7 +62,7 @@ async function writesOf(part, { eventId, keyring, known, newIds }) {
 
 export async function storeImport({ db, keyring }, eventId, accepted) {
   const feed = await openBulkChanges(db, eventId);
-  const save = (writes) => writes && saveParticipants(db, writes.rows);
+  const save = (writes) => writes && allOf([saveParticipants(db, writes.rows), feed.add(writes.changes)]);
   // In order, each id goes next to the one before it in three indexes.
   const newIds = accepted
     .filter(({ stored }) => !stored)
@@ -77,8 +78,7 @@ export async function storeImport({ db, keyring }, eventId, accepted) {
     const known = await loadHistories({ db, keyring }, part);
 
     // Each part is sealed while PostgreSQL writes the one before it.
-    [, ready] = await Promise.all([save(ready), writesOf(part, { eventId, keyring, known, newIds })]);
-    await feed.add(ready.changes);
+    [, ready] = await allOf([save(ready), writesOf(part, { eventId, keyring, known, newIds })]);
   }
 
   await save(ready);
