@@ -35,8 +35,9 @@ async function loadHistories(store, part) {
   const ids = part
     .filter(({ read, stored }) => read.history && stored?.has === 'history')
     .map(({ stored }) => stored.id);
+  const histories = ids.length > 0 ? await loadRows(store, 'history', ids) : [];
 
-  return new Map((await loadRows(store, 'history', ids)).map((history) => [history.id, history]));
+  return new Map(histories.map((history) => [history.id, history]));
 }
 
 /** Only what differs, so that a list imported again costs the phones no download. */
@@ -57,12 +58,13 @@ async function writesOf(part, { eventId, keyring, known, newIds }) {
   return {
     rows: { created: JSON.stringify(created), changed: JSON.stringify(changed), histories: JSON.stringify(histories) },
     changes: [...created, ...changed].map((participant) => changeOf('participant', participant)),
+    allNew: changed.length === 0,
   };
 }
 
 export async function storeImport({ db, keyring }, eventId, accepted) {
   const feed = await openBulkChanges(db, eventId);
-  const save = (writes) => writes && allOf([saveParticipants(db, writes.rows), feed.add(writes.changes)]);
+  const save = (writes) => writes && allOf([saveParticipants(db, writes.rows), feed.add(writes.changes, writes)]);
   // In order, each id goes next to the one before it in three indexes.
   const newIds = accepted
     .filter(({ stored }) => !stored)

@@ -1,4 +1,4 @@
-import { publishChanges } from './feed-queries.js';
+import { publishChanges, REPLACE_EARLIER } from './feed-queries.js';
 
 // Far more changes than an event's staff could make while one import is being written.
 const HEADROOM = 1_000_000;
@@ -15,20 +15,21 @@ export async function openBulkChanges(db, eventId) {
   let last;
 
   return {
-    async add(changes) {
-      last = changes.at(-1) ?? last;
+    /** The changes share their entity and readers. Rows that are `allNew` skip the slower upsert. */
+    async add(changes, { allNew }) {
+      if (changes.length === 0) return;
+
+      const after = seq;
+
+      last = changes.at(-1);
+      seq += changes.length;
 
       await db.query(
         `INSERT INTO feed_changes (event_id, entity, id, seq, readers, size)
-         SELECT $1, entity, id, seq, readers, size FROM json_populate_recordset(NULL::feed_changes, $2)
-         ON CONFLICT (id, entity, event_id)
-         DO UPDATE SET seq = excluded.seq, readers = excluded.readers, size = excluded.size`,
-        [
-          eventId,
-          JSON.stringify(
-            changes.map(({ entity, id, readers, size }) => ({ entity, id, readers, size, seq: (seq += 1) })),
-          ),
-        ],
+         SELECT $1, $2, id, $3 + position, $4, size
+         FROM unnest($5::uuid[], $6::integer[]) WITH ORDINALITY AS given (id, size, position)
+         ${allNew ? '' : REPLACE_EARLIER}`,
+        [eventId, last.entity, after, last.readers, changes.map(({ id }) => id), changes.map(({ size }) => size)],
       );
     },
 

@@ -4,6 +4,9 @@ import { randomBytes } from 'node:crypto';
 import { changeNotices } from '#server/realtime/notices.js';
 import { announce } from '#server/realtime/queries.js';
 
+export const REPLACE_EARLIER = `ON CONFLICT (id, entity, event_id)
+  DO UPDATE SET seq = excluded.seq, readers = excluded.readers, size = excluded.size`;
+
 async function addToFeed(db, eventId, changes) {
   const rows = changes
     .filter((change) => change.eventId === eventId)
@@ -21,8 +24,7 @@ async function addToFeed(db, eventId, changes) {
        INSERT INTO feed_changes (event_id, entity, id, seq, readers, size)
        SELECT feed.event_id, entity, id, feed.head - $2 + seq, readers, size
        FROM feed, json_populate_recordset(NULL::feed_changes, $4)
-       ON CONFLICT (id, entity, event_id)
-       DO UPDATE SET seq = excluded.seq, readers = excluded.readers, size = excluded.size`,
+       ${REPLACE_EARLIER}`,
     values: [eventId, rows.length, randomBytes(4).toString('hex'), JSON.stringify(rows)],
   });
 }
