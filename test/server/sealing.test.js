@@ -19,6 +19,12 @@ describe('the keyring', () => {
     assert.throws(() => keyring.open(sealed, 'row 2'));
   });
 
+  it('never uses a nonce twice', () => {
+    const sealed = Array.from({ length: 1000 }, () => keyring.seal(HISTORY, 'row').toString('hex'));
+
+    assert.equal(new Set(sealed).size, sealed.length);
+  });
+
   it('opens nothing in which any byte has changed', () => {
     const sealed = keyring.seal(HISTORY, 'row');
 

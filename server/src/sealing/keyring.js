@@ -19,11 +19,21 @@ function deriveKeys(dataKey) {
   };
 }
 
+/** Drawn many at a time: asking the system for each one costs as much as the encryption. */
+function* randomNonces() {
+  for (;;) {
+    const bytes = randomBytes(256 * NONCE_BYTES);
+
+    for (let start = 0; start < bytes.length; start += NONCE_BYTES) yield bytes.subarray(start, start + NONCE_BYTES);
+  }
+}
+
 const hmac = (key, canonical) => createHmac('sha256', key.digesting).update(canonical).digest('hex');
 
 export function createKeyring({ dataKey, oldDataKeys }) {
   const keys = [dataKey, ...oldDataKeys].map(deriveKeys);
   const [current] = keys;
+  const nonces = randomNonces();
 
   return {
     /** The first is that of the key which seals. */
@@ -31,7 +41,7 @@ export function createKeyring({ dataKey, oldDataKeys }) {
 
     /** Binds the value to its row, so that it does not open when copied into another. */
     seal(value, rowId) {
-      const nonce = randomBytes(NONCE_BYTES);
+      const nonce = nonces.next().value;
       const cipher = createCipheriv(CIPHER, current.sealing, nonce).setAAD(Buffer.from(rowId));
       const ciphertext = cipher.update(JSON.stringify(value));
 

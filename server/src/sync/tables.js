@@ -9,9 +9,10 @@ function table(name, columns, { sealRest = false, appendOnly = false } = {}) {
   const stored = sealRest ? [...fields, 'sealed'] : fields;
   const names = stored.map(snakeCase);
   const updates = names.slice(1).map((column) => `${column} = excluded.${column}`);
+  const columnOf = Object.fromEntries(fields.map((field, index) => [field, names[index]]));
 
   return {
-    columnOf: Object.fromEntries(fields.map((field, index) => [field, names[index]])),
+    columnOf,
     select: `SELECT ${stored.map((field, index) => `${names[index]} AS "${field}"`)} FROM ${name}`,
     upsert: `INSERT INTO ${name} (${names}) SELECT ${names} FROM json_populate_recordset(NULL::${name}, $1)
              ${appendOnly ? '' : `ON CONFLICT (id) DO UPDATE SET ${updates}`}`,
@@ -19,10 +20,15 @@ function table(name, columns, { sealRest = false, appendOnly = false } = {}) {
     fromStored: ({ sealed, ...row }, keyring) => (sealed ? { ...keyring.open(sealed, row.id), ...row } : row),
 
     toStored(row, keyring) {
-      const values = Object.fromEntries(fields.map((field, index) => [names[index], row[field]]));
-      const rest = sealRest ? Object.entries(row).filter(([key, value]) => value != null && !fields.includes(key)) : [];
+      const values = {};
+      let rest;
 
-      if (rest.length > 0) values.sealed = `\\x${keyring.seal(Object.fromEntries(rest), row.id).toString('hex')}`;
+      for (const field in row) {
+        if (Object.hasOwn(columnOf, field)) values[columnOf[field]] = row[field];
+        else if (sealRest && row[field] != null) (rest ??= {})[field] = row[field];
+      }
+
+      if (rest) values.sealed = `\\x${keyring.seal(rest, row.id).toString('hex')}`;
 
       return values;
     },
