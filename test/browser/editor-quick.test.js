@@ -59,18 +59,16 @@ for (const locale of ['it', 'en']) {
 
     await expect(phone.getByText(phone.t('editor.done.closed'))).toBeVisible();
     await phone.setAirplaneMode(false);
-    await expect
-      .poll(race.records)
-      .toMatchObject([
-        {
-          ...TIER_1,
-          outcome: 'transferred_hospital',
-          participantId: race.participants.find(({ bib }) => bib === '377').id,
-          stationId: race.stations.rifugio.id,
-          locationMissing: false,
-          status: 'closed',
-        },
-      ]);
+    await expect.poll(race.records).toMatchObject([
+      {
+        ...TIER_1,
+        outcome: 'transferred_hospital',
+        participantId: race.participants.find(({ bib }) => bib === '377').id,
+        stationId: race.stations.rifugio.id,
+        locationMissing: false,
+        status: 'closed',
+      },
+    ]);
   });
 }
 
