@@ -11,7 +11,7 @@ async function apply(phone, fullName, email) {
   await press(phone, 'Send the request');
 }
 
-test('acceptance 1 and 2: a new user awaits approval, and reaches the event picker once approved as an operator', async ({
+test('acceptance 1, acceptance 2: a new user awaits approval, and reaches the event picker once approved as an operator', async ({
   race,
   openPhone,
 }) => {
