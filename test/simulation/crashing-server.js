@@ -17,10 +17,11 @@ export async function startCrashingServer() {
 
   function countStatements(client) {
     const query = client.query.bind(client);
+    let ending;
 
     client.query = (...values) => {
       statementsLeft -= 1;
-      if (hasCrashed()) client.end();
+      if (hasCrashed() && !ending) ending = client.end();
 
       return query(...values);
     };
