@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radius, space } from '#src/theme/metrics.js';
@@ -7,7 +8,7 @@ import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';
 import { Text } from './text.jsx';
 
-export function Badge({ icon, label, outline, tone = 'primary' }) {
+export const Badge = memo(function Badge({ icon, label, outline, tone = 'primary' }) {
   const colors = useColors();
 
   const surface = outline ? { borderColor: colors[tone], borderWidth: 1 } : { backgroundColor: colors[`${tone}Tint`] };
@@ -23,7 +24,7 @@ export function Badge({ icon, label, outline, tone = 'primary' }) {
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   holder: { flexShrink: 1 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
@@ -10,7 +11,7 @@ import { Text } from './text.jsx';
 
 const LONG_BIB = 6;
 
-export function BibPlate({ bib }) {
+export const BibPlate = memo(function BibPlate({ bib }) {
   const { t } = useWords();
   const styles = useStyles();
 
@@ -35,7 +36,7 @@ export function BibPlate({ bib }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   plate: {

@@ -1,3 +1,4 @@
+import { memoControl } from './memo-part.jsx';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useSinglePress } from '#src/hooks/use-single-press.js';
@@ -26,7 +27,7 @@ const VARIANTS = {
 const TEXT_VARIANTS = { compact: 'label', regular: 'button', hero: 'title' };
 const ICON_SIZES = { compact: 20, regular: 24, hero: 28 };
 
-export function Button({ busy, grow, icon, onPress, size = 'regular', style, title, variant = 'primary', ...props }) {
+export const Button = memoControl(function Button({ busy, grow, icon, onPress, size = 'regular', style, title, variant = 'primary', ...props }) {
   const colors = useColors();
   const isLargeText = useLargeText();
   const [press, running] = useSinglePress(onPress);
@@ -62,7 +63,7 @@ export function Button({ busy, grow, icon, onPress, size = 'regular', style, tit
       {working ? <ActivityIndicator aria-hidden color={colors[ink]} style={StyleSheet.absoluteFill} /> : null}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,13 +1,14 @@
+import { memoPart } from './memo-part.jsx';
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { radius } from '#src/theme/metrics.js';
 
-import { Column } from './layout/column.jsx';
+import { flexStyle } from './layout/flex-style.js';
 import { SectionHeading } from './section.jsx';
 import { Touchable } from './touchable.jsx';
 
-export function Card({
+export const Card = memoPart(function Card({
   action,
   children,
   footer,
@@ -24,17 +25,24 @@ export function Card({
 
   const Surface = onPress ? Touchable : View;
   const pressProps = onPress && { 'aria-label': label, onPress, pressedStyle: styles.pressed };
+  const heading = title ? <SectionHeading action={action} title={title} trailing={trailing} /> : null;
+  const inner = flexStyle(gap, padding);
 
-  return (
+  return footer === undefined ? (
+    <Surface style={[styles.card, inner, style]} {...pressProps} {...props}>
+      {heading}
+      {children}
+    </Surface>
+  ) : (
     <Surface style={[styles.card, style]} {...pressProps} {...props}>
-      <Column gap={gap} padding={padding}>
-        {title ? <SectionHeading action={action} title={title} trailing={trailing} /> : null}
+      <View style={inner}>
+        {heading}
         {children}
-      </Column>
+      </View>
       {footer}
     </Surface>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {

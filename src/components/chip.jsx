@@ -1,3 +1,4 @@
+import { memoControl } from './memo-part.jsx';
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
@@ -13,7 +14,7 @@ import { Touchable } from './touchable.jsx';
 const breakable = (label) => label.replace(/\/(?=\S{4})/g, '/\u200B');
 
 /** The tick sits on the corner, so that choosing a chip never rewraps its words or moves its neighbours. */
-export function Chip({ above, icon, label, leading, role = 'radio', selected = false, spokenLabel, ...props }) {
+export const Chip = memoControl(function Chip({ above, icon, label, leading, role = 'radio', selected = false, spokenLabel, ...props }) {
   const styles = useStyles();
   const isLargeText = useLargeText();
 
@@ -42,7 +43,7 @@ export function Chip({ above, icon, label, leading, role = 'radio', selected = f
       ) : null}
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   chip: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { space } from '#src/theme/metrics.js';
@@ -10,8 +11,8 @@ const lineOf = sharedStyle((backgroundColor, inset) => ({
   marginHorizontal: inset ? space(3.5) : 0,
 }));
 
-export function Divider({ inset }) {
+export const Divider = memo(function Divider({ inset }) {
   const colors = useColors();
 
   return <View style={lineOf(colors.hairline, inset)} />;
-}
+});

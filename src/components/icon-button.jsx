@@ -1,3 +1,4 @@
+import { memoControl } from './memo-part.jsx';
 import { StyleSheet } from 'react-native';
 
 import { useSinglePress } from '#src/hooks/use-single-press.js';
@@ -6,7 +7,7 @@ import { size } from '#src/theme/metrics.js';
 import { Icon } from './icon.jsx';
 import { Touchable } from './touchable.jsx';
 
-export function IconButton({ icon, label, onPress, style, tone = 'secondary', ...props }) {
+export const IconButton = memoControl(function IconButton({ icon, label, onPress, style, tone = 'secondary', ...props }) {
   const [press] = useSinglePress(onPress);
 
   return (
@@ -20,7 +21,7 @@ export function IconButton({ icon, label, onPress, style, tone = 'secondary', ..
       <Icon name={icon} tone={tone} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

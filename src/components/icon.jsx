@@ -12,7 +12,7 @@ export const Icon = memo(function Icon({ name, size = 24, tone = 'text' }) {
   return <MaterialDesignIcons aria-hidden color={colors[tone]} name={name} size={size} />;
 });
 
-export function IconDisc({ name, size = sizes.disc, tone = 'primary' }) {
+export const IconDisc = memo(function IconDisc({ name, size = sizes.disc, tone = 'primary' }) {
   const colors = useColors();
   const disc = { backgroundColor: colors[`${tone}Tint`], borderRadius: size / 2, height: size, width: size };
 
@@ -21,4 +21,4 @@ export function IconDisc({ name, size = sizes.disc, tone = 'primary' }) {
       <Icon name={name} size={Math.round(size * 0.56)} tone={tone} />
     </View>
   );
-}
+});

@@ -1,7 +1,9 @@
+import { memoControl } from './memo-part.jsx';
 import { makeStyles } from '@rneui/themed';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, space } from '#src/theme/metrics.js';
+import { sharedStyle } from '#src/theme/shared-style.js';
 
 import { Icon, IconDisc } from './icon.jsx';
 import { Column } from './layout/column.jsx';
@@ -12,8 +14,21 @@ import { Touchable } from './touchable.jsx';
 // With less room than this for the title, what trails it moves underneath.
 const MIN_TITLE_WIDTH = 104;
 
+const roomOf = sharedStyle((fontScale) => ({ flexBasis: MIN_TITLE_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 }));
+
+function Trailed({ children, trailing }) {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Row grow wrap style={trailed.line}>
+      <View style={roomOf(fontScale)}>{children}</View>
+      {typeof trailing === 'string' ? <Caption style={trailed.value}>{trailing}</Caption> : trailing}
+    </Row>
+  );
+}
+
 /** `trailing` is part of the row. A button of its own goes in `accessory`, since buttons cannot nest. */
-export function ListRow({
+export const ListRow = memoControl(function ListRow({
   accessory,
   chevron,
   dense,
@@ -29,7 +44,6 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
 
   const Surface = onPress ? Touchable : View;
   const isChoice = selected !== undefined;
@@ -37,40 +51,39 @@ export function ListRow({
   const choiceProps = isChoice && { 'aria-checked': selected, role: 'radio' };
   const showsChevron = chevron ?? (!!onPress && !trailing && !accessory && !isChoice);
 
-  return (
+  const words = (
+    <>
+      <Text variant="heading">{title}</Text>
+      <Caption>{subtitle}</Caption>
+    </>
+  );
+  const row = (
+    <Surface
+      style={[styles.row, !!accessory && styles.shared, dense && styles.dense, selected && styles.highlighted]}
+      {...pressProps}
+      {...choiceProps}
+      {...props}
+    >
+      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
+      {trailing ? <Trailed trailing={trailing}>{words}</Trailed> : <Column grow>{words}</Column>}
+      {selected ? <Icon name="check" tone="primary" /> : null}
+      {showsChevron ? <Icon name="chevron-right" tone="secondary" /> : null}
+    </Surface>
+  );
+
+  return accessory ? (
     <Row>
-      <Surface
-        style={[styles.row, dense && styles.dense, selected && styles.highlighted]}
-        {...pressProps}
-        {...choiceProps}
-        {...props}
-      >
-        {icon ? <IconDisc name={icon} tone={tone} /> : leading}
-        <Row grow wrap style={styles.middle}>
-          <Column style={{ flexBasis: MIN_TITLE_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 }}>
-            <Text variant="heading">{title}</Text>
-            <Caption>{subtitle}</Caption>
-          </Column>
-          {typeof trailing === 'string' ? (
-            <Text style={styles.value} tone="secondary" variant="caption">
-              {trailing}
-            </Text>
-          ) : (
-            trailing
-          )}
-        </Row>
-        {selected ? <Icon name="check" tone="primary" /> : null}
-        {showsChevron ? <Icon name="chevron-right" tone="secondary" /> : null}
-      </Surface>
+      {row}
       {accessory}
     </Row>
+  ) : (
+    row
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   row: {
     alignItems: 'center',
-    flex: 1,
     flexDirection: 'row',
     gap: space(3),
     minHeight: size.control,
@@ -78,7 +91,11 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space(2.5),
   },
   dense: { gap: space(2.5), paddingHorizontal: space(3), paddingVertical: space(2) },
-  middle: { columnGap: space(2), rowGap: space(1) },
+  shared: { flex: 1 },
   highlighted: { backgroundColor: colors.primaryTint },
-  value: { maxWidth: '40%', textAlign: 'right' },
 }));
+
+const trailed = StyleSheet.create({
+  line: { columnGap: space(2), rowGap: space(1) },
+  value: { maxWidth: '40%', textAlign: 'right' },
+});

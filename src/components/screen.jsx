@@ -1,10 +1,11 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
-import { use, useEffect, useState } from 'react';
+import { use } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { toastClearance } from '#src/toast/toast.js';
+import { sharedStyle } from '#src/theme/shared-style.js';
+import { useToastClearance } from '#src/toast/use-toast-clearance.js';
 
 import { Footer } from './frame/footer.jsx';
 import { FrameContext } from './frame/frame-context.js';
@@ -12,27 +13,20 @@ import { Header } from './frame/header.jsx';
 import { ListArea } from './frame/list-area.jsx';
 import { ScrollArea } from './frame/scroll-area.jsx';
 
+const insetOf = sharedStyle((paddingLeft, paddingRight, paddingTop) => ({ paddingLeft, paddingRight, paddingTop }));
+
 /** The one frame. It also works outside the navigator, so it reads the navigation contexts and not their hooks. */
 export function Screen({ banners, children, footer, gap, hero, list, onBack, ref, scroll = true, ...header }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { left, right, top } = useSafeAreaInsets();
   const frame = use(FrameContext);
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
-  const [footerHeight, setFooterHeight] = useState(0);
-
-  useEffect(() => {
-    const liftToasts = () => toastClearance.set(footerHeight);
-
-    if (navigation?.isFocused() ?? true) liftToasts();
-
-    return navigation?.addListener('focus', liftToasts);
-  }, [footerHeight, navigation]);
+  const liftToasts = useToastClearance(navigation);
 
   // canGoBack() answers for the top of the stack, so it would give a covered first screen an arrow.
   const isPushed = navigation?.getState().routes.findIndex(({ key }) => key === route?.key) > 0;
   const goBack = isPushed ? () => navigation.goBack() : null;
-  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
   function content() {
     if (list)
@@ -54,15 +48,15 @@ export function Screen({ banners, children, footer, gap, hero, list, onBack, ref
   return (
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      <View style={[styles.bar, sides, { paddingTop: insets.top }]}>
+      <View style={[styles.bar, insetOf(left, right, top)]}>
         {hero ? null : (
           <Header trailing={frame.headerAction} onBack={onBack === undefined ? goBack : onBack} {...header} />
         )}
       </View>
       {frame.banners}
       {banners}
-      <View style={[styles.body, sides]}>{content()}</View>
-      <Footer onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</Footer>
+      <View style={[styles.body, insetOf(left, right)]}>{content()}</View>
+      <Footer onLayout={liftToasts}>{footer}</Footer>
     </View>
   );
 }

@@ -4,41 +4,45 @@ import { View } from 'react-native';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 
+import { memoControl } from './memo-part.jsx';
 import { Text } from './text.jsx';
 import { Touchable } from './touchable.jsx';
+
+const Segment = memoControl(function Segment({ label, selected, spokenLabel, ...props }) {
+  const styles = useStyles();
+
+  return (
+    <Touchable aria-checked={selected} aria-label={spokenLabel} role="radio" style={styles.segment} {...props}>
+      <View style={[styles.face, selected && styles.selected]}>
+        <Text
+          align="center"
+          maxFontSizeMultiplier={maxFontScale.segment}
+          tone={selected ? 'primary' : 'secondary'}
+          variant="label"
+          weight="semibold"
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
 
 export function Segmented({ label, onChange, options, value }) {
   const styles = useStyles();
 
   return (
     <View aria-label={label} role="radiogroup" style={styles.track}>
-      {options.map((option) => {
-        const selected = option.value === value;
-
-        return (
-          <Touchable
-            key={option.value}
-            aria-checked={selected}
-            aria-label={option.spokenLabel}
-            disabled={option.disabled}
-            role="radio"
-            style={styles.segment}
-            onPress={() => onChange(option.value)}
-          >
-            <View style={[styles.face, selected && styles.selected]}>
-              <Text
-                align="center"
-                maxFontSizeMultiplier={maxFontScale.segment}
-                tone={selected ? 'primary' : 'secondary'}
-                variant="label"
-                weight="semibold"
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          disabled={option.disabled}
+          label={option.label}
+          selected={option.value === value}
+          spokenLabel={option.spokenLabel}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeSeverity } from '#src/i18n/describe-severity.js';
@@ -11,7 +12,7 @@ import { Icon } from './icon.jsx';
 import { Text } from './text.jsx';
 
 /** The numeral of a class on its colour; a grey plate while the class is not chosen. */
-export function SeverityBadge({ severity, size = 'regular' }) {
+export const SeverityBadge = memo(function SeverityBadge({ severity, size = 'regular' }) {
   const { t } = useWords();
   const colors = useColors();
 
@@ -34,7 +35,7 @@ export function SeverityBadge({ severity, size = 'regular' }) {
       )}
     </View>
   );
-}
+});
 
 /** For beside a written class, never in its place. */
 export function SeverityDot({ severity }) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { space } from '#src/theme/metrics.js';
@@ -7,7 +8,7 @@ import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';
 import { Text } from './text.jsx';
 
-export function StatusStrip({ icon, label, tone = 'primary' }) {
+export const StatusStrip = memo(function StatusStrip({ icon, label, tone = 'primary' }) {
   const colors = useColors();
 
   return (
@@ -18,6 +19,6 @@ export function StatusStrip({ icon, label, tone = 'primary' }) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ strip: { paddingHorizontal: space(3.5), paddingVertical: space(1.5) } });

@@ -1,3 +1,4 @@
+import { memoPart } from '../memo-part.jsx';
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { contentStyle } from './content-style.js';
 const PADDING = space(2.5);
 
 /** Holds the main actions above the keyboard or the home bar. Empty, it still keeps the content clear of both. */
-export function Footer({ children, onLayout }) {
+export const Footer = memoPart(function Footer({ children, onLayout }) {
   const styles = useStyles();
   const { bar, keyboard } = useBottomInset();
 
@@ -20,7 +21,7 @@ export function Footer({ children, onLayout }) {
       <View style={styles.actions}>{children}</View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   footer: { backgroundColor: colors.card, borderTopColor: colors.hairline, borderTopWidth: 1, paddingTop: PADDING },

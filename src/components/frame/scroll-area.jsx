@@ -1,3 +1,4 @@
+import { memoPart } from '../memo-part.jsx';
 import { createContext, useImperativeHandle, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,7 +12,7 @@ const MARGIN = space(3);
 /** The nearest scrolling area: `scrollTo(ref)`, `scrollToTop()` and `keepInView(ref)`, which returns its undoing. */
 export const ScrollContext = createContext(null);
 
-export function ScrollArea({ children, gap = 3, hero, ref }) {
+export const ScrollArea = memoPart(function ScrollArea({ children, gap = 3, hero, ref }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const viewport = useRef({ height: 0, top: 0 });
@@ -71,6 +72,6 @@ export function ScrollArea({ children, gap = 3, hero, ref }) {
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({ fill: { flexGrow: 1 }, underHero: { paddingHorizontal: space(6) } });

@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column } from './column.jsx';
+import { flexStyle } from './flex-style.js';
 
-export function Row({ align = 'center', style, wrap, ...props }) {
-  return <Column align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+export function Row({ align = 'center', gap, grow, justify, padding, style, wrap, ...props }) {
+  return <View style={[flexStyle(gap, padding, align, justify, grow), styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });
