@@ -23,6 +23,11 @@ const banned = {
   node: { regex: '^(node:|pg$|express$)', message: 'This code also runs on the phone.' },
   native: { regex: `^(${NATIVE_ONLY.join('|')})`, message: 'Wrap it in src/device/ and hand it in as a service.' },
   device: { regex: '^(#src|\\.+)/device/', message: 'Only index.js imports an adapter. Call useServices().' },
+  perMount: {
+    regex: '^(@rneui/themed|react-i18next)$',
+    importNames: ['makeStyles', 'useTranslation'],
+    message: 'It does its work again at each mount. Use #src/theme/make-styles.js or useWords().',
+  },
 };
 
 const importsExcept = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
@@ -134,7 +139,7 @@ export default defineConfig([
   },
   {
     files: [`src/${SOURCE}`],
-    rules: importsExcept(banned.tooling, banned.server, banned.node, banned.native, banned.device),
+    rules: importsExcept(banned.tooling, banned.server, banned.node, banned.native, banned.device, banned.perMount),
   },
   {
     files: [`src/device/${SOURCE}`, 'index.js'],

@@ -1,6 +1,7 @@
 import moment from 'moment/moment.js';
 import { useEffect, useId, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '#src/i18n/use-words.js';
 
 import './date-time-picker.css';
 
@@ -8,7 +9,7 @@ const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 /** The browser's own date or time field, in place of the system's dialog. */
 export function DateTimePicker({ mode, value, title, onPick, onCancel }) {
-  const { i18n } = useTranslation();
+  const { i18n } = useWords();
   const dialog = useRef(null);
   const fieldId = useId();
 

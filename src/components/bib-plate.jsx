@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 

@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
 
@@ -11,7 +11,7 @@ import { Text } from './text.jsx';
 
 /** The mark and the name over a mountain skyline, for a `Screen`'s `hero`. */
 export function BrandHero() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const colors = useColors();
   const styles = useStyles();
 

@@ -1,4 +1,3 @@
-import { memoControl } from './memo-part.jsx';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useSinglePress } from '#src/hooks/use-single-press.js';
@@ -8,6 +7,7 @@ import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';
+import { memoControl } from './memo-part.jsx';
 import { Text } from './text.jsx';
 import { Touchable } from './touchable.jsx';
 
@@ -27,7 +27,17 @@ const VARIANTS = {
 const TEXT_VARIANTS = { compact: 'label', regular: 'button', hero: 'title' };
 const ICON_SIZES = { compact: 20, regular: 24, hero: 28 };
 
-export const Button = memoControl(function Button({ busy, grow, icon, onPress, size = 'regular', style, title, variant = 'primary', ...props }) {
+export const Button = memoControl(function Button({
+  busy,
+  grow,
+  icon,
+  onPress,
+  size = 'regular',
+  style,
+  title,
+  variant = 'primary',
+  ...props
+}) {
   const colors = useColors();
   const isLargeText = useLargeText();
   const [press, running] = useSinglePress(onPress);

@@ -1,10 +1,10 @@
-import { memoPart } from './memo-part.jsx';
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius } from '#src/theme/metrics.js';
 
 import { flexStyle } from './layout/flex-style.js';
+import { memoPart } from './memo-part.jsx';
 import { SectionHeading } from './section.jsx';
 import { Touchable } from './touchable.jsx';
 

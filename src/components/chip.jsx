@@ -1,12 +1,12 @@
-import { memoControl } from './memo-part.jsx';
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { Icon } from './icon.jsx';
 import { Row } from './layout/row.jsx';
+import { memoControl } from './memo-part.jsx';
 import { Text } from './text.jsx';
 import { Touchable } from './touchable.jsx';
 
@@ -14,7 +14,16 @@ import { Touchable } from './touchable.jsx';
 const breakable = (label) => label.replace(/\/(?=\S{4})/g, '/\u200B');
 
 /** The tick sits on the corner, so that choosing a chip never rewraps its words or moves its neighbours. */
-export const Chip = memoControl(function Chip({ above, icon, label, leading, role = 'radio', selected = false, spokenLabel, ...props }) {
+export const Chip = memoControl(function Chip({
+  above,
+  icon,
+  label,
+  leading,
+  role = 'radio',
+  selected = false,
+  spokenLabel,
+  ...props
+}) {
   const styles = useStyles();
   const isLargeText = useLargeText();
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useFormat } from '#src/i18n/use-format.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 
 import { Field } from './field.jsx';
@@ -9,7 +9,7 @@ import { PickerBox } from './picker-box.jsx';
 /** Moves an ISO instant to another day and keeps its time, so that it can share a value with a `TimeField`. */
 export function DateField({ disabled, onChange, placeholder, value, ...field }) {
   const { clock, DateTimePicker } = useServices();
-  const format = useFormat();
+  const { format } = useWords();
   const [anchor, setAnchor] = useState(null);
 
   function pick(day) {

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { describeError } from '#src/errors/describe-error.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { EmptyState } from './empty-state.jsx';
 
 /** Having no signal is normal on a mountain, so `offline` is amber and not red. */
 export function ErrorState({ error, message, offline, onRetry, title }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <EmptyState

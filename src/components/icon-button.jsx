@@ -1,13 +1,20 @@
-import { memoControl } from './memo-part.jsx';
 import { StyleSheet } from 'react-native';
 
 import { useSinglePress } from '#src/hooks/use-single-press.js';
 import { size } from '#src/theme/metrics.js';
 
 import { Icon } from './icon.jsx';
+import { memoControl } from './memo-part.jsx';
 import { Touchable } from './touchable.jsx';
 
-export const IconButton = memoControl(function IconButton({ icon, label, onPress, style, tone = 'secondary', ...props }) {
+export const IconButton = memoControl(function IconButton({
+  icon,
+  label,
+  onPress,
+  style,
+  tone = 'secondary',
+  ...props
+}) {
   const [press] = useSinglePress(onPress);
 
   return (

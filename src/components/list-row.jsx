@@ -1,13 +1,13 @@
-import { memoControl } from './memo-part.jsx';
-import { makeStyles } from '@rneui/themed';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { makeStyles } from '#src/theme/make-styles.js';
 import { size, space } from '#src/theme/metrics.js';
 import { sharedStyle } from '#src/theme/shared-style.js';
 
 import { Icon, IconDisc } from './icon.jsx';
 import { Column } from './layout/column.jsx';
 import { Row } from './layout/row.jsx';
+import { memoControl } from './memo-part.jsx';
 import { Caption, Text } from './text.jsx';
 import { Touchable } from './touchable.jsx';
 

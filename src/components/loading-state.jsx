@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useWords } from '#src/i18n/use-words.js';
 import { useColors } from '#src/theme/use-colors.js';
 
 import { Column } from './layout/column.jsx';
 import { Text } from './text.jsx';
 
 export function LoadingState({ message }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const colors = useColors();
 
   return (

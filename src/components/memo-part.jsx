@@ -27,6 +27,6 @@ export function memoControl(Control) {
   return function SteadyControl({ onPress, ...props }) {
     const press = useLatestCallback(onPress);
 
-    return <Drawn {...props} onPress={onPress && press} />;
+    return <Drawn {...props} onPress={onPress ? press : null} />;
   };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '#src/i18n/use-words.js';
 
 import { Field } from './field.jsx';
 import { OptionSheet } from './option-sheet.jsx';
@@ -16,7 +17,7 @@ export function OptionField({
   value,
   ...field
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [open, setOpen] = useState(false);
 
   const chosen = options.find((option) => option.value === value);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useWords } from '#src/i18n/use-words.js';
 import { space } from '#src/theme/metrics.js';
 
 import { Icon } from './icon.jsx';
@@ -11,7 +11,7 @@ import { useFieldBox } from './use-field-box.js';
 
 /** The face of a field whose value is picked. Without `onPress` it is only a picture, under the real control. */
 export function PickerBox({ disabled, focused, icon = 'menu-down', invalid, label, onPress, placeholder, text }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const box = useFieldBox({ focused, invalid });
 
   const shown = text ?? placeholder ?? t('common.choose');

@@ -1,9 +1,9 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { use } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { makeStyles } from '#src/theme/make-styles.js';
 import { sharedStyle } from '#src/theme/shared-style.js';
 import { useToastClearance } from '#src/toast/use-toast-clearance.js';
 

@@ -1,11 +1,12 @@
 import { LIMITS } from '@staffetta/domain/limits';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '#src/i18n/use-words.js';
 
 import { IconButton } from './icon-button.jsx';
 import { TextField } from './text-field.jsx';
 
 export function SearchField({ label, onChangeText, placeholder, trailing, value, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const prompt = placeholder ?? t('common.search');
 

@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 

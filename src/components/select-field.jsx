@@ -1,9 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { fonts } from '#src/theme/typography.js';
 
 import { Button } from './button.jsx';
@@ -13,7 +13,7 @@ import { Sheet } from './sheet.jsx';
 
 /** The system's picker: lying unseen over our box, or on iOS, where it is a tall wheel, in a sheet. */
 export function SelectField({ clearable, disabled, onChange, options, placeholder, value, ...field }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const [active, setActive] = useState(false);
 

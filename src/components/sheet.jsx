@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConfirmOutlet } from '#src/confirm/confirm-outlet.jsx';
 import { confirmDiscard } from '#src/confirm/confirm.js';
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 
 import { Footer } from './frame/footer.jsx';
@@ -16,7 +16,7 @@ import { Caption, Text } from './text.jsx';
 
 /** With `dirty` it asks before closing. With `scroll={false}` it takes the full height, for a list of its own. */
 export function Sheet({ children, dirty, footer, onClose, scroll = true, subtitle, title, visible = true }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
 
   if (!visible) return null;

@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View } from 'react-native';
 
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { size, space } from '#src/theme/metrics.js';
 import { fonts, maxFontScale, typography } from '#src/theme/typography.js';
 import { useColors } from '#src/theme/use-colors.js';
@@ -38,7 +38,7 @@ export function TextField({
   value,
   ...input
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const colors = useColors();
   const styles = useStyles();
   const scroll = use(ScrollContext);

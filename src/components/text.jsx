@@ -17,7 +17,16 @@ const emphasisOf = sharedStyle((weight, struck) => ({
   ...(struck && { textDecorationLine: 'line-through' }),
 }));
 
-export const Text = memo(function Text({ align, grow, struck, style, tone = 'text', variant = 'body', weight, ...props }) {
+export const Text = memo(function Text({
+  align,
+  grow,
+  struck,
+  style,
+  tone = 'text',
+  variant = 'body',
+  weight,
+  ...props
+}) {
   const colors = useColors();
 
   return (

@@ -1,7 +1,7 @@
 import { pickedTime } from '@staffetta/domain/records/picked-time';
 import { useState } from 'react';
 
-import { useFormat } from '#src/i18n/use-format.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 
 import { Field } from './field.jsx';
@@ -29,7 +29,7 @@ export function TimeDialog({ keepDay, onChange, onClose, title, value }) {
 
 export function TimeField({ disabled, keepDay, onChange, placeholder, value, ...field }) {
   const { clock } = useServices();
-  const format = useFormat();
+  const { format } = useWords();
   const [open, setOpen] = useState(false);
 
   const text = value ? format.when(value, keepDay ? value : clock.now()) : null;

@@ -1,6 +1,4 @@
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
@@ -8,6 +6,8 @@ import { Overlay } from '#src/components/frame/overlay.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { createSharedState, useSharedState } from '#src/hooks/shared-state.js';
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, space } from '#src/theme/metrics.js';
 
 import { currentQuestion } from './confirm.js';
@@ -16,7 +16,7 @@ import { currentQuestion } from './confirm.js';
 const outlets = createSharedState([]);
 
 export function ConfirmOutlet() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const id = useId();
   const question = useSharedState(currentQuestion);

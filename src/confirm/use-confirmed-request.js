@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { describeError } from '#src/errors/describe-error.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { toast } from '#src/toast/toast.js';
 
 import { confirm } from './confirm.js';
@@ -10,7 +9,7 @@ import { confirm } from './confirm.js';
  * if there is one. The words under `key` are `question`, `message`, `confirm` and, for a toast, `done`.
  */
 export function useConfirmedRequest() {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useWords();
 
   return async function ask(key, { danger, ...values }, mutate) {
     const word = (part) => t(`${key}.${part}`, values);

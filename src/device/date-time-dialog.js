@@ -1,13 +1,14 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '#src/i18n/use-words.js';
 
 /**
  * Android's own dialog, opened once. The library's component opens it again whenever a handler changes, which puts the
  * hands back each time the screen behind redraws.
  */
 export function DateTimeDialog({ mode, onCancel, onPick, value }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const pick = useEffectEvent((date) => onPick(date));
   const cancel = useEffectEvent(() => onCancel());

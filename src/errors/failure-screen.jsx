@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 export function FailureScreen({ message, onRetry, title }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <Screen footer={<Button icon="refresh" title={t('common.retry')} onPress={onRetry} />} title={t('common.appName')}>

@@ -1,5 +1,4 @@
 import { use, useImperativeHandle, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { DateField } from '#src/components/date-field.jsx';
@@ -8,6 +7,7 @@ import { OptionField } from '#src/components/option-field.jsx';
 import { SelectField } from '#src/components/select-field.jsx';
 import { TextField } from '#src/components/text-field.jsx';
 import { TimeField } from '#src/components/time-field.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useFormField } from './use-form-field.js';
 
@@ -19,7 +19,7 @@ export function FormText({ control, messages, name, onChangeText, ...props }) {
 
 /** Binds a control that takes `value`, `onChange`, `error` and a `ref` to its view. */
 export function Picked({ as: Control, control, messages, name, onChange, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const scroll = use(ScrollContext);
   const viewRef = useRef(null);
   const required = messages?.default ?? t('common.invalid.not_chosen');

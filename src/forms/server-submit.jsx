@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { isNoSignal } from '#src/errors/no-signal.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 export function FailureNotice({ failure, needsSignal }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   if (isNoSignal(failure.code)) {
     const message = needsSignal ?? t('common.needsSignal');

@@ -1,12 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { confirmDiscard } from '#src/confirm/confirm.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 /** Asks before a `dirty` screen is left. Call what it returns once the form is saved, to leave with no question. */
 export function useDiscardGuard(dirty) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const saved = useRef(false);
 

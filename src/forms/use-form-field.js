@@ -1,11 +1,12 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '#src/i18n/use-words.js';
 
 import { describeInvalid } from './describe-invalid.js';
 
 /** react-hook-form's `field`, with its `error` in words. `onChange` hears of a change after the form has it. */
 export function useFormField({ control, messages, name, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { field, fieldState } = useController({ control, name });
 
   const code = fieldState.error?.message;

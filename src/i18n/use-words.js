@@ -10,6 +10,7 @@ const wordsIn = weakMapMemoize((i18n, language) => {
   return {
     t: (key, options) => (options || Array.isArray(key) ? translate(key, options) : (plain[key] ??= translate(key))),
     format: createFormat(language),
+    i18n,
   };
 });
 
@@ -20,8 +21,8 @@ const languageWatch = weakMapMemoize((i18n) => (listener) => {
 });
 
 /**
- * The `{ t, format }` that the domain's describe functions take. Every component shares the one for the language, so a
- * list's rows use this: `useTranslation` copies the i18next instance each time it mounts.
+ * The `{ t, format }` that the domain's describe functions take, with `i18n`. Every component shares the one for the
+ * language, whereas `useTranslation` copies the i18next instance each time it mounts.
  */
 export function useWords() {
   const { i18n } = use(I18nContext);

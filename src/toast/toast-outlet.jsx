@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Touchable } from '#src/components/touchable.jsx';
 import { useSharedState } from '#src/hooks/shared-state.js';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
 import { useServices } from '#src/services/services-context.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { toneIcons } from '#src/theme/tone-icons.js';
 

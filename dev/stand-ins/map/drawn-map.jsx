@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 're
 
 import { MapMarker } from '#src/components/map/map-marker.jsx';
 import { anchorOf, COURSE_STROKES, fitPadding } from '#src/components/map/map-metrics.js';
-import { useFormat } from '#src/i18n/use-format.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useMapColors } from '#src/theme/map-colors.js';
 
 import { STATIONS } from '../../demo/places.js';
@@ -67,7 +67,7 @@ function Pin({ camera, marker: { id, lat, lon, spokenLabel, ...look }, onPress }
 }
 
 function ScaleBar({ camera }) {
-  const format = useFormat();
+  const { format } = useWords();
 
   const longest = 110 * metresPerPixel(camera);
   const metres = [5, 2, 1]

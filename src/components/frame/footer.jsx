@@ -1,10 +1,10 @@
-import { memoPart } from '../memo-part.jsx';
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 
 import { useBottomInset } from '#src/hooks/use-bottom-inset.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { space } from '#src/theme/metrics.js';
 
+import { memoPart } from '../memo-part.jsx';
 import { contentStyle } from './content-style.js';
 
 const PADDING = space(2.5);

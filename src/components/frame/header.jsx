@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { maxFontScale } from '#src/theme/typography.js';
 
@@ -15,7 +15,7 @@ import { Touchable } from '../touchable.jsx';
 const ONE_LINE = { maxFontSizeMultiplier: maxFontScale.header, numberOfLines: 1 };
 
 export function Header({ actions = [], onBack, onSubtitlePress, subtitle, subtitleLabel, title, trailing }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
 
   return (

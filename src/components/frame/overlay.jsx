@@ -1,10 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { use, useEffect, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createSharedState } from '#src/hooks/shared-state.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { space } from '#src/theme/metrics.js';
 
 import { Rise } from './rise.jsx';

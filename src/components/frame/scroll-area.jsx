@@ -1,10 +1,10 @@
-import { memoPart } from '../memo-part.jsx';
 import { createContext, useImperativeHandle, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '#src/theme/metrics.js';
 
 import { Column } from '../layout/column.jsx';
+import { memoPart } from '../memo-part.jsx';
 import { contentStyle } from './content-style.js';
 
 const MARGIN = space(3);

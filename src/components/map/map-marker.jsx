@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { severityColors } from '#src/theme/colors.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { markerColors, markerEdge } from '#src/theme/map-colors.js';
 import { radius } from '#src/theme/metrics.js';
 

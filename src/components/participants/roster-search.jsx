@@ -1,9 +1,9 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { findByBib, searchRoster } from '@staffetta/domain/participants/roster-search';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 
 import { BibPlate } from '../bib-plate.jsx';
@@ -21,7 +21,7 @@ const SHOWN = 10;
 const BIB_LIKE = /^\S*\d\S*$/;
 
 function Nobody({ query, roster }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   if (roster.length === 0) {
     return (
@@ -41,7 +41,7 @@ function Nobody({ query, roster }) {
 }
 
 function Results({ onPick, onUnlisted, query }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { clock } = useServices();
   const roster = useRoster();
 
@@ -86,7 +86,7 @@ function Results({ onPick, onUnlisted, query }) {
  * `onUnlisted`, a bib that the roster lacks can be chosen too.
  */
 export function RosterSearch({ autoFocus = true, initialQuery = '', onPick, onUnlisted }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [query, setQuery] = useState(initialQuery);
 
   return (

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useWords } from '#src/i18n/use-words.js';
 import { selectEventId, selectUser } from '#src/store/account-slice.js';
 import { selectLedger } from '#src/store/view.js';
 
 /** For a page that names many things of the open event: `rowOf(entity, id)`, and `nameOf(userId)` in words. */
 export function useRowLookup() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const ledger = useSelector((state) => selectLedger(state, selectEventId(state)));
   const user = useSelector(selectUser);
 

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { describeSign, describeVital } from '@staffetta/domain/records/describe';
 import { inTimeOrder } from '@staffetta/domain/records/timeline';
 import { hasSign, readingLevel, SHOWN_SIGNS } from '@staffetta/domain/records/trend';
@@ -6,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 
 import { Badge } from '../badge.jsx';

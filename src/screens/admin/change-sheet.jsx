@@ -1,6 +1,5 @@
 import { roleSchema } from '@staffetta/domain/accounts/account-schemas';
 import { ROLES } from '@staffetta/domain/accounts/roles';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '#src/components/field.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
@@ -8,6 +7,7 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { ServerFormSheet } from '#src/forms/server-submit.jsx';
 import { useFormField } from '#src/forms/use-form-field.js';
 import { useServerForm } from '#src/forms/use-server-form.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectUser, userKnown } from '#src/store/account-slice.js';
 import { useActOnAccountMutation } from '#src/store/api/admin-api.js';
@@ -17,7 +17,7 @@ import { NameSheet } from './name-sheet.jsx';
 import { ReasonSheet } from './reason-sheet.jsx';
 
 function RoleSheet({ onClose, send, user, words }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const form = useServerForm({ defaultValues: { role: user.role ?? 'operator' }, schema: roleSchema, send });
   const { error, onChange, value } = useFormField({ control: form.control, name: 'role' });
 
@@ -48,7 +48,7 @@ function RoleSheet({ onClose, send, user, words }) {
 
 /** Asks for the role, name or reason that `verb` needs: `approve`, `role`, `rename` or `reject`. */
 export function ChangeSheet({ onClose, user, verb }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { commit, store } = useWorkspace();
   const [act] = useActOnAccountMutation();
   const words = `admin.verbs.${verb}`;

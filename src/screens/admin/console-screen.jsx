@@ -1,5 +1,4 @@
 import { dotted } from '@staffetta/domain/records/describe';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Badge } from '#src/components/badge.jsx';
@@ -7,6 +6,7 @@ import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { LatestActivity } from '#src/screens/logs/latest-activity.jsx';
 import { useSettingsAction } from '#src/screens/settings/use-settings-action.js';
@@ -21,7 +21,7 @@ const LOGS = {
 };
 
 export function ConsoleScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const settingsAction = useSettingsAction();
   const { fullName, role } = useSelector(selectUser);
 

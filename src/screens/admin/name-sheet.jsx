@@ -1,13 +1,13 @@
 import { nameSchema } from '@staffetta/domain/accounts/account-schemas';
-import { useTranslation } from 'react-i18next';
 
 import { Caption } from '#src/components/text.jsx';
 import { ServerFormSheet } from '#src/forms/server-submit.jsx';
 import { useServerForm } from '#src/forms/use-server-form.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { NameField } from '#src/screens/auth/account-fields.jsx';
 
 export function NameSheet({ onClose, send, user: { fullName }, words }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const form = useServerForm({ defaultValues: { fullName }, schema: nameSchema, send });
 
   return (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ServerListScreen } from '#src/components/server-list-screen.jsx';
 import { useFresh } from '#src/hooks/use-fresh.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useAccountsQuery } from '#src/store/api/admin-api.js';
 
 import { ChangeSheet } from './change-sheet.jsx';
@@ -10,7 +10,7 @@ import { applicantsAmong } from './standings.js';
 import { UserCard } from './user-card.jsx';
 
 export function RegistrationsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const accounts = useFresh(useAccountsQuery());
   const [change, setChange] = useState(null);
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { changesOpenTo } from '@staffetta/domain/accounts/account-changes';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { byPerson } from '#src/screens/logs/log-search.js';
 import { useColors } from '#src/theme/use-colors.js';
@@ -13,7 +13,7 @@ import { useColors } from '#src/theme/use-colors.js';
 import { useAccountVerb } from './use-account-verb.js';
 
 function VerbRow({ onPress, verb, ...row }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { primary } = useColors();
   const [press, busy] = useSinglePress(() => onPress(verb));
 
@@ -29,7 +29,7 @@ function VerbRow({ onPress, verb, ...row }) {
 }
 
 export function UserActions({ onChange, onCode, user }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const run = useAccountVerb(user);
 

@@ -1,14 +1,14 @@
 import { changesOpenTo } from '@staffetta/domain/accounts/account-changes';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { AccountCard } from '#src/screens/settings/account-card.jsx';
 
 /** An account as an admin sees it, with the verdicts that its registration can still be given. */
 export function UserCard({ footer, onChange, user }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const open = changesOpenTo(user.status);
   const verdicts = (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '#src/components/screen.jsx';
 import { ServerAnswer } from '#src/components/server-answer.jsx';
 import { StatusStrip } from '#src/components/status-strip.jsx';
 import { useFresh } from '#src/hooks/use-fresh.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useAccountQuery } from '#src/store/api/admin-api.js';
 
 import { ChangeSheet } from './change-sheet.jsx';
@@ -15,7 +15,7 @@ import { UserCard } from './user-card.jsx';
 import { UserPhones } from './user-phones.jsx';
 
 export function UserScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const account = useFresh(useAccountQuery(route.params.userId));
   const [verb, setVerb] = useState(null);
   const [resetCode, setResetCode] = useState(null);

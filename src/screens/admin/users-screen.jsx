@@ -1,6 +1,5 @@
 import { searchPeople } from '@staffetta/domain/accounts/search-people';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '#src/components/badge.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -9,6 +8,7 @@ import { SearchField } from '#src/components/search-field.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 import { ServerListScreen } from '#src/components/server-list-screen.jsx';
 import { useFresh } from '#src/hooks/use-fresh.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { describeJob } from '#src/screens/settings/account-card.jsx';
 import { useAccountsQuery } from '#src/store/api/admin-api.js';
@@ -18,7 +18,7 @@ import { STANDINGS } from './standings.js';
 const FILTERS = ['all', 'approved', 'suspended', 'rejected'];
 
 function UserRow({ onPress, user }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const { icon, tone } = STANDINGS[user.status];
   const look =
@@ -34,7 +34,7 @@ function UserRow({ onPress, user }) {
 }
 
 export function UsersScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const accounts = useFresh(useAccountsQuery());
   const [words, setWords] = useState('');
   const [filter, setFilter] = useState('all');

@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { dotted } from '@staffetta/domain/records/describe';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Banner } from '#src/components/banner.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectAlerts } from '#src/store/alert-selectors.js';
 import { selectAlertFailure } from '#src/store/live-slice.js';
@@ -15,7 +15,7 @@ import { useStanding } from './use-standing.js';
 const isUnheard = ({ delivery }) => delivery !== 'delivered';
 
 function OwnBanner({ alert, isBrief, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { icon, title, tone } = useStanding(alert);
 
   const subject = t(`alerts.banner.own.${alert.type}`);
@@ -25,7 +25,7 @@ function OwnBanner({ alert, isBrief, onPress }) {
 }
 
 function TeamBanner({ alert, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isStuck = useSelector((state) => Boolean(selectAlertFailure(state) && selectUnsentWord(state, alert)));
 
   return (
@@ -41,7 +41,7 @@ function TeamBanner({ alert, onPress }) {
 
 /** At most two lines: how the user's own alert stands, and the team's open emergencies. */
 export function AlertBanners() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { name } = useRoute();
   const alerts = useSelector((state) => selectAlerts(state));

@@ -1,7 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -9,8 +7,10 @@ import { Divider } from '#src/components/divider.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectEvent } from '#src/store/view.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { size, space } from '#src/theme/metrics.js';
 
 import { ALERT_ICONS } from './alert-words.js';
@@ -40,7 +40,7 @@ function SuspensionOffer({ onPress }) {
 
 /** In every header of an event, and labelled on its home. */
 export function AlertButton() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const isLabelled = useRoute().name === ROUTES.home;
   const isRoomy = useWindowDimensions().width >= ROOMY_WIDTH;

@@ -1,16 +1,16 @@
 import { offersAlert } from '@staffetta/domain/alerts/standing';
 import { dotted } from '@staffetta/domain/records/describe';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeSeverity } from '#src/i18n/describe-severity.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useEditor, useFields } from '#src/screens/editor/editor-context.js';
 
 import { RaiseSheet } from './raise-sheet.jsx';
 
 /** Offers the alert as class III or IV is chosen. A reopened draft has had its offer, and an amendment is history. */
 export function AlertOffer() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { record } = useEditor();
   const [severity, complaint] = useFields('schwellnus', 'complaint');
   const [offeredAt, setOfferedAt] = useState(severity);

@@ -1,6 +1,5 @@
 import { isLocated } from '@staffetta/domain/geo';
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -13,6 +12,7 @@ import { Freshness, OnceDownloaded, selectIsCutOff } from '#src/components/recor
 import { Screen } from '#src/components/screen.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useLasting } from '#src/hooks/use-lasting.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectAlert } from '#src/store/alert-selectors.js';
@@ -31,7 +31,7 @@ import { useAlertActions } from './use-alert-actions.js';
 const PATIENCE_MS = 3000;
 
 function useFooter(alert, onResume) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { answer, end } = useAlertActions(alert);
   const isCoordinator = useSelector(selectIsCoordinator);
   const step = useSelector(selectSuspensionStep);
@@ -69,7 +69,7 @@ function useFooter(alert, onResume) {
 }
 
 function AlertPage({ alert, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isResuming, setIsResuming] = useState(false);
   const footer = useFooter(alert, () => setIsResuming(true));
   const eventName = useSelector((state) => selectEvent(state)?.name);
@@ -112,7 +112,7 @@ function AlertPage({ alert, navigation }) {
 }
 
 export function AlertScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const alert = useSelector((state) => selectAlert(state, route.params.alertId));
 
   if (alert) {

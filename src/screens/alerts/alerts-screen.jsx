@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/records/pull-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectAlerts } from '#src/store/alert-selectors.js';
 import { selectEvent } from '#src/store/view.js';
 
@@ -15,7 +15,7 @@ import { RaiseSheet } from './raise-sheet.jsx';
 import { selectSuspensionStep, SuspensionButton } from './suspension-button.jsx';
 
 export function AlertsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const now = usePhoneNow();
   const alerts = useSelector((state) => selectAlerts(state));
   const eventName = useSelector((state) => selectEvent(state)?.name);

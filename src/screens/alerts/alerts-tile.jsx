@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Tile } from '#src/components/tile.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectAlerts } from '#src/store/alert-selectors.js';
 
 import { isPressing } from './alert-facts.js';
 
 export function AlertsTile() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const count = useSelector((state) => selectAlerts(state).filter(isPressing).length);
 

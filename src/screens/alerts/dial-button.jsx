@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { FieldError } from '#src/components/field.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Caption } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
@@ -13,7 +13,7 @@ const EMERGENCY_NUMBER = '112';
 
 /** Opens the dialler or a message, beside an optional `note`, and says so where the phone has neither. */
 export function DialButton({ note, onDial, ...button }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { dialler } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
   const isStacked = useLargeText();
@@ -37,7 +37,7 @@ export function DialButton({ note, onDial, ...button }) {
 }
 
 export function EmergencyCall(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <DialButton

@@ -1,8 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { dotted } from '@staffetta/domain/records/describe';
 import { use, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -15,8 +13,10 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectOtherEventName } from '#src/store/view.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
 
@@ -32,7 +32,7 @@ const DISC = 88;
 const LINE = { large: true, tone: 'onFill' };
 
 function Answers({ alert, onDone, waiting }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { answer } = useAlertActions(alert);
   const openMap = useWayToMap(alert);
   const navigation = use(NavigationContainerRefContext);
@@ -70,7 +70,7 @@ function Answers({ alert, onDone, waiting }) {
 }
 
 export function IncomingAlert({ alert, onDone, waiting }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -7,6 +6,7 @@ import { TapShield } from '#src/components/frame/tap-shield.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { describeError } from '#src/errors/describe-error.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectDuty } from '#src/pager/duty.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectEventId } from '#src/store/account-slice.js';
@@ -14,7 +14,7 @@ import { onCallChanged } from '#src/store/pager-slice.js';
 
 /** For whoever cannot clock in: the phone rings and shares its position as on shift, with no shift record. */
 export function OnCallButton({ variant = 'tint' }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { commit } = useWorkspace();
   const eventId = useSelector(selectEventId);
   const isOnCall = useSelector((state) => selectDuty(state)?.kind === 'call');

@@ -1,14 +1,14 @@
 import { dotted } from '@staffetta/domain/records/describe';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 const PHRASES = ['aed', 'doctor', 'ambulance', 'unconscious'];
 
 /** Puts phrases into the message and takes them out again, for whoever cannot type in gloves. */
 export function QuickMessages({ control }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { field } = useController({ control, name: 'message' });
 
   const phrases = PHRASES.map((key) => t(`alerts.quick.${key}`));

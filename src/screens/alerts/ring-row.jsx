@@ -1,7 +1,6 @@
 import { dotted } from '@staffetta/domain/records/describe';
 import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ListGroup } from '#src/components/list-group.jsx';
@@ -11,6 +10,7 @@ import { selectIsCutOff } from '#src/components/records/pull-state.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { useSharedState } from '#src/hooks/shared-state.js';
 import { useLasting } from '#src/hooks/use-lasting.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectDuty } from '#src/pager/duty.js';
 import { usePager } from '#src/pager/pager-context.js';
 import { useServices } from '#src/services/services-context.js';
@@ -54,7 +54,7 @@ function useRingState(duty, isClosed) {
 
 /** Says whether this phone will ring for an alert, and leads to whatever would make it. */
 export function RingRow() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const pager = usePager();
   const { location, notifications } = useServices();
   const duty = useSelector((state) => selectDuty(state)?.kind);

@@ -1,5 +1,4 @@
 import { dotted } from '@staffetta/domain/records/describe';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Badge } from '#src/components/badge.jsx';
@@ -7,6 +6,7 @@ import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { PROFESSION_ICONS, STATION_ICONS, VEHICLE_ICON } from '#src/components/map/map-icons.js';
 import { Section } from '#src/components/section.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { describeCrew } from '#src/screens/map/describe-thing.js';
 import { selectStaff } from '#src/screens/map/things.js';
 
@@ -70,7 +70,7 @@ export function selectHasSilentPost(state, { answers, senderId }) {
 
 /** Who is going to an emergency; or, for a suspension or a resume, which posts must be told by radio. */
 export function RollCall({ alert }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const staff = useSelector(selectStaff).filter(({ id }) => id !== alert.senderId);
 
   const isEmergency = alert.type === 'emergency';

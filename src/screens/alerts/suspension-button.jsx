@@ -1,7 +1,7 @@
 import { isEventClosed } from '@staffetta/domain/setup/event-phase';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectAlerts } from '#src/store/alert-selectors.js';
 import { selectEvent } from '#src/store/view.js';
@@ -21,7 +21,7 @@ export function selectSuspensionStep(state) {
 }
 
 export function SuspensionButton({ onPress, step, ...button }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <Button

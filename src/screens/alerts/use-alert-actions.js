@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { confirm } from '#src/confirm/confirm.js';
 import { describeError } from '#src/errors/describe-error.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { toast } from '#src/toast/toast.js';
 
 export function useAlertActions({ delivery, eventId, id }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { newId, services, submit } = useWorkspace();
 
   function say(word, ...operation) {

@@ -1,7 +1,7 @@
 import { standingOf } from '@staffetta/domain/alerts/standing';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useWords } from '#src/i18n/use-words.js';
 import { useServerNow } from '#src/realtime/use-server-now.js';
 import { selectAlertFailure } from '#src/store/live-slice.js';
 
@@ -10,7 +10,7 @@ import { describeStanding } from './alert-words.js';
 
 /** An alert's `standing` and `teamSize`, with the `icon`, `title` and `tone` that show it. */
 export function useStanding(alert) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const now = useServerNow(alert.endedAt || alert.answers.length > 0 ? undefined : 3000);
   const hasFailed = Boolean(useSelector(selectAlertFailure));
   const teamSize = useSelector((state) => selectTeamSize(state, alert));

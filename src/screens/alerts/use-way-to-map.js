@@ -1,10 +1,10 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { currentQuestion } from '#src/confirm/confirm.js';
 import { describeError } from '#src/errors/describe-error.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectEventId } from '#src/store/account-slice.js';
@@ -15,7 +15,7 @@ import { toast } from '#src/toast/toast.js';
  * change the event under the screens in use.
  */
 export function useWayToMap({ eventId, id, type }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = use(NavigationContainerRefContext);
   const { openEvent } = useWorkspace();
   const isOpen = useSelector(selectEventId) === eventId;

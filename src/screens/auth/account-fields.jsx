@@ -1,11 +1,11 @@
 import { ACCOUNT_LIMITS } from '@staffetta/domain/accounts/account-schemas';
 import { LIMITS } from '@staffetta/domain/limits';
-import { useTranslation } from 'react-i18next';
 
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 export function NameField(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <FormText
@@ -22,7 +22,7 @@ export function NameField(props) {
 }
 
 export function EmailField(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <FormText
@@ -39,7 +39,7 @@ export function EmailField(props) {
 }
 
 export function NewPasswordField(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const rule = t('auth.passwordRule', { min: ACCOUNT_LIMITS.passwordMin });
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { IconDisc } from '#src/components/icon.jsx';
@@ -7,6 +5,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 const DISCS = {
   account_pending: { name: 'account-clock-outline', tone: 'warning' },
@@ -18,7 +17,7 @@ const DISCS = {
 export const isStanding = (failure) => Object.hasOwn(DISCS, failure?.code);
 
 export function AccountStanding({ busy, onCheck, onLeave, onReapply, refusal: { code, reason } }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const title = t(`auth.standing.${code}.title`);
   const isRejected = code === 'account_rejected';
 

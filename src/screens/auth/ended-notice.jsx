@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '#src/components/notice.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useAppSession } from '#src/session/session-context.js';
 
 /** Why the server signed the last user out, and what of theirs it still lacks. */
 export function EndedNotice() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { ended } = useAppSession();
 
   if (!ended) return null;

@@ -1,16 +1,15 @@
-import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '#src/components/icon.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useLanguages } from '#src/screens/settings/use-languages.js';
 import { size, space } from '#src/theme/metrics.js';
 
 export function LanguageSwitch() {
-  const { t } = useTranslation();
-  const styles = useStyles();
+  const { t } = useWords();
   const languages = useLanguages();
 
   return (
@@ -27,7 +26,7 @@ export function LanguageSwitch() {
   );
 }
 
-const useStyles = makeStyles({
+const styles = StyleSheet.create({
   languages: { marginTop: 'auto' },
   language: { justifyContent: 'center', minHeight: size.target, paddingHorizontal: space(2.5) },
 });

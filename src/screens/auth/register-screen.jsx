@@ -1,7 +1,6 @@
 import { ACCOUNT_LIMITS, registrationSchema } from '@staffetta/domain/accounts/account-schemas';
 import { needsLicence, PROFESSIONS } from '@staffetta/domain/accounts/roles';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
@@ -11,6 +10,7 @@ import { leadingTo } from '#src/forms/leading-to.js';
 import { ServerSubmit } from '#src/forms/server-submit.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useServerForm } from '#src/forms/use-server-form.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
@@ -18,7 +18,7 @@ import { EmailField, NameField, NewPasswordField } from './account-fields.jsx';
 import { useSignedOutPost } from './use-signed-out-post.js';
 
 export function RegisterScreen({ navigation, route }) {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useWords();
   const register = useSignedOutPost('/auth/register', 201);
   const form = useServerForm({
     defaultValues: { fullName: '', email: '', password: '', profession: null, licenceNo: '', ...route.params },

@@ -1,5 +1,4 @@
 import { passwordResetSchema } from '@staffetta/domain/accounts/account-schemas';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
@@ -9,6 +8,7 @@ import { leadingTo } from '#src/forms/leading-to.js';
 import { ServerSubmit } from '#src/forms/server-submit.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useServerForm } from '#src/forms/use-server-form.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { toast } from '#src/toast/toast.js';
 
@@ -16,7 +16,7 @@ import { EmailField, NewPasswordField } from './account-fields.jsx';
 import { useSignedOutPost } from './use-signed-out-post.js';
 
 export function ResetPasswordScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const resetPassword = useSignedOutPost('/auth/reset-password', 204);
   const form = useServerForm({
     defaultValues: { email: '', code: '', newPassword: '', ...route.params },

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
@@ -7,13 +6,14 @@ import { Text } from '#src/components/text.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
 import { leadingTo } from '#src/forms/leading-to.js';
 import { FailureNotice } from '#src/forms/server-submit.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { EmailField } from './account-fields.jsx';
 import { EndedNotice } from './ended-notice.jsx';
 
 export function SignInForm({ busy, failure, form, onSubmit }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
 
   const open = (route) => navigation.navigate(route, { email: form.getValues('email') });

@@ -1,13 +1,13 @@
 import { signInSchema } from '@staffetta/domain/accounts/account-schemas';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { BrandHero } from '#src/components/brand-hero.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { schemaResolver } from '#src/forms/schema-resolver.js';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { useAppSession } from '#src/session/session-context.js';
 import { toast } from '#src/toast/toast.js';
@@ -19,7 +19,7 @@ import { SignInForm } from './sign-in-form.jsx';
 
 /** Registering and resetting a password both end here, with `{ credentials, refusal }` in the route's params. */
 export function SignInScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { signIn } = useAppSession();
   const [failure, setFailure] = useState(route.params?.refusal);
   const form = useForm({

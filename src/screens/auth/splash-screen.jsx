@@ -1,12 +1,12 @@
-import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 
 import { Mark } from '#src/components/mark.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 /** Continues the system's launch screen while the disk is read. */
 export function SplashScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
 
   return (

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { FailureScreen } from '#src/errors/failure-screen.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useAppSession } from '#src/session/session-context.js';
 
 export function UnreadableScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { failure, open } = useAppSession();
 
   const cause = failure === 'storage_newer' ? failure : 'storage_unreadable';

@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -11,6 +10,7 @@ import { Screen } from '#src/components/screen.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { confirm } from '#src/confirm/confirm.js';
 import { FailureNotice } from '#src/forms/server-submit.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useDutySubmit } from '#src/screens/shifts/use-duty-submit.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { draftDropped, itemAnswered } from '#src/store/checklists-slice.js';
@@ -20,7 +20,7 @@ import { ChecklistItem } from './checklist-item.jsx';
 import { countChecked } from './use-own-checklist.js';
 
 export function ChecklistForm({ draft, station, template }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { commit } = useWorkspace();
   const isCutOff = useSelector(selectIsCutOff);
   const [submit, submitFailure] = useDutySubmit('checklistRun');

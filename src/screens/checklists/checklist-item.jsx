@@ -1,6 +1,5 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CheckboxRow } from '#src/components/checkbox-row.jsx';
@@ -8,10 +7,11 @@ import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { TextField } from '#src/components/text-field.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { size, space } from '#src/theme/metrics.js';
 
 export const ChecklistItem = memo(function ChecklistItem({ answer, item: { id, label }, onAnswer }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isWriting, setIsWriting] = useState(false);
 
   const showsNote = isWriting || Boolean(answer?.note);

@@ -1,15 +1,15 @@
 import { missingItems } from '@staffetta/domain/checklists/runs';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '#src/components/icon.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Section } from '#src/components/section.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 export const labelOf = ({ label }, t) => label ?? t('checklists.removedItem');
 
 function Results({ icon, results, title, tone }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   if (results.length === 0) return null;
 
@@ -31,7 +31,7 @@ function Results({ icon, results, title, tone }) {
 }
 
 export function RunResults({ run }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const checked = run.results.filter(({ ok }) => ok);
 

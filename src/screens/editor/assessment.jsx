@@ -1,5 +1,4 @@
 import { COMPLAINTS, OUTCOMES, QUICK_COMPLAINTS, SEVERITY_CLASSES } from '@staffetta/domain/clinical/vocabulary';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
@@ -8,6 +7,7 @@ import { SeverityBadge } from '#src/components/severity-badge.jsx';
 import { Text } from '#src/components/text.jsx';
 import { confirm } from '#src/confirm/confirm.js';
 import { FormChoice } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { space } from '#src/theme/metrics.js';
 
@@ -16,7 +16,7 @@ import { QuickChoice } from './quick-choice.jsx';
 
 /** The three choices that every record needs: complaint, class and outcome. */
 export function Assessment() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { change, form, showSheet } = useEditor();
 
   async function confirmDeath() {

@@ -1,14 +1,14 @@
 import { dotted } from '@staffetta/domain/records/describe';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useEditor, useFields } from './editor-context.js';
 
 /** The way to the optional fields, which shows those that are filled in. */
 export function DetailsRow() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { showSheet } = useEditor();
   const [outcome, allergies, careRefused, ...others] = useFields(
     'outcome',

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Banner } from '#src/components/banner.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { useSharedState } from '#src/hooks/shared-state.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useEditor } from './editor-context.js';
 
 export function FailureBanner() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const editor = useEditor();
   const failure = useSharedState(editor.failure);
 

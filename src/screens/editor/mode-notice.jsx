@@ -1,15 +1,15 @@
 import { LIMITS } from '@staffetta/domain/limits';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '#src/components/card.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useEditor } from './editor-context.js';
 
 /** What sets an amendment, or the closing of someone else's draft, apart from one's own draft. */
 export function ModeNotice() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { form, record } = useEditor();
 
   if (record.mode === 'draft') return null;

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Chip } from '#src/components/chip.jsx';
 import { OptionSheet } from '#src/components/option-sheet.jsx';
 import { FormChoice } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 
 /** Chips for the `quick` keys of a vocabulary, and one that searches `all` of it and then shows what was found. */
 export function QuickChoice({ all, form, label, name, quick, vocabulary, chipVocabulary = vocabulary, ...grid }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const value = useWatch({ control: form.control, name });
   const [searching, setSearching] = useState(false);
 

@@ -1,7 +1,6 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { dotted } from '@staffetta/domain/records/describe';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
@@ -25,7 +24,7 @@ import { VitalsSection } from './vitals/vitals-section.jsx';
 
 // The header follows each digit of the bib, and the form and the buttons under it need not.
 const RecordForm = memo(function RecordForm({ readingRef }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { form } = useEditor();
   const [tier] = useFields('tier');
 
@@ -64,7 +63,7 @@ const RecordForm = memo(function RecordForm({ readingRef }) {
 });
 
 const Endings = memo(function Endings({ endings, mode }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <Row align="stretch" gap={2}>

@@ -1,15 +1,15 @@
 import { dotted } from '@staffetta/domain/records/describe';
 import { TIERS } from '@staffetta/domain/records/tiers';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Segmented } from '#src/components/segmented.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { toast } from '#src/toast/toast.js';
 
 import { useEditor, useFields } from './editor-context.js';
 
 export function TierSelector() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const editor = useEditor();
   const [tier] = useFields('tier');
 

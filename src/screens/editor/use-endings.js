@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { contentOf } from '@staffetta/domain/records/record-schema';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { confirm, confirmDiscard } from '#src/confirm/confirm.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { isBlank, isSameContent } from '#src/records/content.js';
 import { selectRow } from '#src/store/view.js';
@@ -15,7 +15,7 @@ const SCREEN_ORDER = ['reason', 'vitals', 'complaint', 'schwellnus', 'outcome'];
 
 /** The ways out of the editor, going back included. `readingRef` is the new reading's form. */
 export function useEndings(editor, readingRef) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const store = useStore();
   const { form, record } = editor;

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Badge } from '#src/components/badge.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 const LOOKS = {
   planned: { icon: 'calendar-clock-outline', tone: 'primary' },
@@ -10,7 +9,7 @@ const LOOKS = {
 };
 
 export function EventStatusBadge({ status }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return <Badge label={t(`vocabulary.eventStatus.${status}`)} {...LOOKS[status]} />;
 }

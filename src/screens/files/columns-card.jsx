@@ -1,6 +1,5 @@
 import { IMPORT_FIELDS, REQUIRED_FIELDS } from '@staffetta/domain/participants/start-list-columns';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '#src/components/card.jsx';
@@ -10,13 +9,14 @@ import { Divided } from '#src/components/list-group.jsx';
 import { OptionSheet } from '#src/components/option-sheet.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { size, space } from '#src/theme/metrics.js';
 
 import { columnNames } from './column-names.js';
 import { ColumnsSheet } from './columns-sheet.jsx';
 
 function MatchRow({ label, required, value, ...press }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const shown = value || t(required ? 'files.columns.toChoose' : 'files.columns.none');
   const emptyTone = required ? 'warning' : 'secondary';
@@ -35,7 +35,7 @@ function MatchRow({ label, required, value, ...press }) {
 }
 
 export function ColumnsCard({ disabled, layout, onColumns, onSheet }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [open, setOpen] = useState(null);
 
   const { columns, headings, sheet, sheets } = layout;

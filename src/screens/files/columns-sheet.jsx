@@ -1,6 +1,5 @@
 import { MOST_PER_FIELD, takesSeveral } from '@staffetta/domain/participants/start-list-columns';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { CheckboxRow } from '#src/components/checkbox-row.jsx';
@@ -8,11 +7,12 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Divided } from '#src/components/list-group.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { columnNames, columnPlace } from './column-names.js';
 
 export function ColumnsSheet({ field, layout: { columns, headings }, onChange, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [chosen, setChosen] = useState(columns[field]);
 
   const title = t(`files.field.${field}`);

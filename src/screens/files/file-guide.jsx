@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 const GUIDES = {
   list: { icon: 'file-table-outline', points: { needs: 'table-check', again: 'refresh', history: 'lock-outline' } },
@@ -11,7 +10,7 @@ const GUIDES = {
 
 /** What shows before there is a file: which one to choose, and what comes of it. */
 export function FileGuide({ kind }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const { icon, points } = GUIDES[kind];
   const words = (key) => t(`files.${kind}.guide.${key}`);

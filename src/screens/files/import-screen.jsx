@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Card } from '#src/components/card.jsx';
 import { LoadingState } from '#src/components/loading-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Summary } from '#src/components/summary.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectEvent } from '#src/store/view.js';
 
 import { ColumnsCard } from './columns-card.jsx';
@@ -17,7 +17,7 @@ import { SpellingRow } from './spelling-row.jsx';
 import { useImport } from './use-import.js';
 
 function Result({ summary }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <>
@@ -44,7 +44,7 @@ function Preview({ state: { busy, layout, preview, setColumns, setEncoding, setS
 }
 
 export function ImportScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const event = useSelector(selectEvent);
   const state = useImport();
 

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 const listed = ({ names }) => names.join(', ');
 
 /** An old text format does not say how its accents are written, but a person sees at once which spelling is right. */
 export function SpellingRow({ disabled, layout: { encoding, spellings }, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isOpen, setOpen] = useState(false);
 
   const current = spellings.find((spelling) => spelling.encoding === encoding);

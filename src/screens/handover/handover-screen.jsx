@@ -2,13 +2,13 @@ import { handoverOf, handoverText } from '@staffetta/domain/handover/handover';
 import { describePatient } from '@staffetta/domain/records/describe';
 import { createFormat } from '@staffetta/domain/words/format';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { LanguageChoice } from '#src/components/language-choice.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Screen } from '#src/components/screen.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { EmergencyCall } from '#src/screens/alerts/dial-button.jsx';
 import { useServices } from '#src/services/services-context.js';
 import { toast } from '#src/toast/toast.js';
@@ -17,7 +17,7 @@ import { PartCard } from './part-card.jsx';
 import { useScene } from './use-scene.js';
 
 export function HandoverScreen({ route }) {
-  const { i18n, t } = useTranslation();
+  const { i18n, t } = useWords();
   const { share } = useServices();
   const scene = useScene(route.params);
   const [locale, setLocale] = useState(i18n.language);

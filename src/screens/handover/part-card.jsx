@@ -1,11 +1,10 @@
-import { makeStyles } from '@rneui/themed';
-
 import { Card } from '#src/components/card.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Divided } from '#src/components/list-group.jsx';
 import { Text } from '#src/components/text.jsx';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, space } from '#src/theme/metrics.js';
 
 import { HistoryLines } from './history-lines.jsx';

@@ -1,6 +1,5 @@
 import { SEVERITY_CLASSES } from '@staffetta/domain/clinical/vocabulary';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
@@ -28,7 +27,7 @@ export function StatusFilter({ counts, onChange, total, value }) {
 }
 
 export const ClassFilter = memo(function ClassFilter({ onChange, value }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const options = SEVERITY_CLASSES.map((severity) => ({
     label: severity,

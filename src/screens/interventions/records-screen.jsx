@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -9,6 +8,7 @@ import { RecordCard } from '#src/components/records/record-card.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
 import { searchedRows } from '#src/components/searched-rows.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectOwnStation } from '#src/store/shift-selectors.js';
@@ -21,7 +21,7 @@ const CARDS = { ...searchedRows(5, (record) => <RecordCard record={record} />), 
 const selectOwnStationName = (state) => selectOwnStation(state)?.name;
 
 export function RecordsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const index = useSelector(selectRecordIndex);
   const isCoordinator = useSelector(selectIsCoordinator);
   const post = useSelector(selectOwnStationName);

@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { dotted } from '@staffetta/domain/records/describe';
 import { describeRevision } from '@staffetta/domain/records/standing';
 import { View } from 'react-native';
@@ -10,6 +9,7 @@ import { ChangeList } from '#src/components/records/change-list.jsx';
 import { useRowLookup } from '#src/components/records/use-row-lookup.js';
 import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, space } from '#src/theme/metrics.js';
 
 const BADGES = {

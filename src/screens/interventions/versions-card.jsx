@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
@@ -8,12 +7,13 @@ import { LoadingState } from '#src/components/loading-state.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useRecordHistory } from './use-record-history.js';
 import { VersionStep } from './version-step.jsx';
 
 export function VersionsCard({ record }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const now = usePhoneNow();
   const { error, loading, missing, retry, steps } = useRecordHistory(record);
   const [withDrafts, setWithDrafts] = useState(false);

@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '#src/i18n/use-words.js';
 
 import { AccessCard } from './access-card.jsx';
 import { LogScreen } from './log-screen.jsx';
 import { ACCESS_CHOICES } from './log-search.js';
 
 export function AccessLogScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [search, setSearch] = useState({});
 
   return (

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '#src/components/list-row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { describeAuditEntry, describeKind } from './describe-entry.js';
 
 export function AuditRow({ entry, time, ...row }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const { action, actor, icon, subject, tone } = describeAuditEntry(t, entry);
   const isAboutActor = entry.entityId === entry.actorId;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '#src/components/chip.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
@@ -8,6 +7,7 @@ import { Grid } from '#src/components/layout/grid.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { ServerOptionSheet } from '#src/components/server-option-sheet.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useLogNamesQuery } from '#src/store/api/logs-api.js';
 
 import { DatesSheet } from './dates-sheet.jsx';
@@ -23,7 +23,7 @@ const ICONS = {
 const NamesSheet = (props) => <ServerOptionSheet query={useLogNamesQuery()} {...props} />;
 
 export function LogFilters({ choices, empty, onChange, search }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [open, setOpen] = useState(null);
 
   const names = [...Object.keys(choices), 'dates'];

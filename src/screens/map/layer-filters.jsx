@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Chip } from '#src/components/chip.jsx';
 import { Row } from '#src/components/layout/row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
 
 /** Alerts are no layer: they cannot be hidden. */
 export function LayerFilters({ hidden, onChange, style }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isCoordinator = useSelector(selectIsCoordinator);
 
   const layers = isCoordinator ? ['stations', 'teams', 'records'] : ['stations', 'teams'];

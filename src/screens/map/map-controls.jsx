@@ -1,10 +1,10 @@
-import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { size, space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
 
@@ -14,7 +14,7 @@ export const CONTROLS_HEIGHT = space(3) + size.target;
 
 /** What floats over the map. The bottom left corner stays free for Google's logo, which must show. */
 export function MapControls({ hidden, onHiddenChange, onLocate, onShowAll }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const colors = useColors();
   const styles = useStyles();
   const [locate, isLocating] = useSinglePress(onLocate);

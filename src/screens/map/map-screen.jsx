@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { isLocated } from '@staffetta/domain/geo';
 import { isStale, latestOf } from '@staffetta/domain/whereabouts';
 import { useEffect, useMemo, useState } from 'react';
@@ -14,6 +13,7 @@ import { useWords } from '#src/i18n/use-words.js';
 import { useServerNow } from '#src/realtime/use-server-now.js';
 import { useServices } from '#src/services/services-context.js';
 import { selectTable } from '#src/store/view.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { space } from '#src/theme/metrics.js';
 
 import { LayerFilters } from './layer-filters.jsx';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Tile } from '#src/components/tile.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 export function MapTile() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
 
   return (

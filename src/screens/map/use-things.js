@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useSharedState } from '#src/hooks/shared-state.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { lastFixOf } from '#src/location/last-fix.js';
 import { takeFix } from '#src/location/take-fix.js';
 import { useWatchPositions } from '#src/realtime/use-watch-positions.js';
@@ -16,7 +16,7 @@ import { placeAlerts, placeTeams, selectRecords, selectStaff, selectStations, se
 
 /** The event's things by layer, and `locate()`, which puts the user among them without telling anyone else. */
 export function useThings(alertId) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const services = useServices();
   const positions = useWatchPositions();
   const userId = useSelector((state) => selectUser(state)?.id);

@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { BibPlate } from '#src/components/bib-plate.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { describeSexAndAge } from '#src/components/participants/describe-sex-and-age.js';
 import { Caption, Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
 export function IdentityCard({ large, participant }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { clock } = useServices();
   const isLargeText = useLargeText();
 

@@ -1,10 +1,10 @@
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { EarlierCare } from './care/earlier-care.jsx';
@@ -14,7 +14,7 @@ import { useFinder } from './scan/use-finder.jsx';
 
 /** The scanner, and then the card in its place: with no screen to slide in, the name shows as the tag is read. */
 export function ParticipantScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [participant, setParticipant] = useState(null);
   const finder = useFinder({ onPick: setParticipant });
   // The name is drawn first, and does not wait for a search of the event's records.

@@ -1,18 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Field } from '#src/components/field.jsx';
 import { LanguageChoice } from '#src/components/language-choice.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { FailureNotice } from '#src/forms/server-submit.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 
 import { download } from './download.js';
 
 /** Shares one of `documents`, each a button's props with a `url`, in the language chosen here. */
 export function ExportSheet({ children, documents, ...sheet }) {
-  const { i18n, t } = useTranslation();
+  const { i18n, t } = useWords();
   const { http, services } = useWorkspace();
   const [locale, setLocale] = useState(i18n.language);
   const [failure, setFailure] = useState(null);

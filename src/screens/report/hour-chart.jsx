@@ -1,11 +1,11 @@
-import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 
 const TALLEST = 72;
 
@@ -13,7 +13,7 @@ const TALLEST = 72;
 const TICK = { align: 'center', allowFontScaling: false, variant: 'small' };
 
 function Strip({ columns, days }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
 
   const spoken = columns
@@ -47,7 +47,7 @@ function Strip({ columns, days }) {
 }
 
 export function HourChart({ strips }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <Card gap={2.5} title={t('report.byHour')}>

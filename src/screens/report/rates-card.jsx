@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { Divider } from '#src/components/divider.jsx';
@@ -8,10 +6,11 @@ import { Grid } from '#src/components/layout/grid.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
 export function RatesCard({ hasStarters, onEdit, rates: { basis, rows, title } }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isLargeText = useLargeText();
 
   return (

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectSyncState } from '#src/store/outbox-selectors.js';
 
 import { ExportSheet } from './export-sheet.jsx';
 
 export function RecordPdfSheet({ onClose, recordId }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const syncState = useSelector((state) => selectSyncState(state, recordId));
 
   // A PDF made now would show the dose that this phone has just corrected.

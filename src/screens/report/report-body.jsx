@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { describeReport } from '@staffetta/domain/reports/describe-report';
 import { createFormat } from '@staffetta/domain/words/format';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Card } from '#src/components/card.jsx';
@@ -13,6 +12,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { Section } from '#src/components/section.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { BarChart } from './bar-chart.jsx';
@@ -39,7 +39,7 @@ function CountsCard({ empty, rows, title }) {
 }
 
 export function ReportBody({ onEditStarters, report }) {
-  const { i18n, t } = useTranslation();
+  const { i18n, t } = useWords();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   const { apart, caution, charts, drugs, figures, hours, method, rates } = useMemo(

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { ServerAnswer } from '#src/components/server-answer.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectEvent } from '#src/store/view.js';
 
 import { ExportSheet } from './export-sheet.jsx';
@@ -14,7 +14,7 @@ import { StartersSheet } from './starters-sheet.jsx';
 import { useReport } from './use-report.js';
 
 function RaceExportSheet({ event, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <ExportSheet
@@ -33,7 +33,7 @@ function RaceExportSheet({ event, onClose }) {
 const SHEETS = { export: RaceExportSheet, starters: StartersSheet };
 
 export function ReportScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const event = useSelector(selectEvent, shallowEqual);
   const { isBehind, query } = useReport();
   const [sheet, setSheet] = useState(null);

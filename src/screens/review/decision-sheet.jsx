@@ -1,7 +1,6 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -9,6 +8,7 @@ import { Sheet } from '#src/components/sheet.jsx';
 import { Text } from '#src/components/text.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { toast } from '#src/toast/toast.js';
 
@@ -17,7 +17,7 @@ import { toast } from '#src/toast/toast.js';
  * the label: the operation's own rule refuses a decision that lacks one.
  */
 export function DecisionSheet({ decision, onClose, onDecided, review, subject }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const workspace = useWorkspace();
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { note: '' } });
   const [failure, setFailure] = useState(null);

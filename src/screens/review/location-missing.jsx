@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
 import { OriginCard } from '#src/components/records/origin-card.jsx';
 import { RecordCard } from '#src/components/records/record-card.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectRow } from '#src/store/view.js';
 
 import { markAsSeen } from './mark-as-seen.js';
@@ -12,7 +12,7 @@ import { patientOf } from './patient-of.js';
 const icon = 'map-marker-off-outline';
 
 function Body({ review }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const record = useSelector((state) => selectRow(state, 'intervention', review.entityId));
 
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { EmptyState } from '#src/components/empty-state.jsx';
@@ -6,6 +5,7 @@ import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/re
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { space } from '#src/theme/metrics.js';
 
 import { kindOf } from './kinds.js';
@@ -13,7 +13,7 @@ import { ReviewRow } from './review-row.jsx';
 import { selectReviews } from './review-selectors.js';
 
 export function ReviewsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const now = usePhoneNow();
   const { closed, open } = useSelector(selectReviews);
   const behind = useSelector((state) => selectMayBeBehind(state, open.length > 0));

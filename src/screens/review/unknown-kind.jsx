@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '#src/components/notice.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 function Body() {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return <Notice icon="update" message={t('review.unknown.hint')} tone="warning" />;
 }

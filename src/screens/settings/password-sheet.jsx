@@ -1,17 +1,17 @@
 import { passwordChangeSchema } from '@staffetta/domain/accounts/account-schemas';
-import { useTranslation } from 'react-i18next';
 
 import { Caption } from '#src/components/text.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
 import { leadingTo } from '#src/forms/leading-to.js';
 import { ServerFormSheet } from '#src/forms/server-submit.jsx';
 import { useServerForm } from '#src/forms/use-server-form.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { NewPasswordField } from '#src/screens/auth/account-fields.jsx';
 import { useChangePasswordMutation } from '#src/store/api/account-api.js';
 import { toast } from '#src/toast/toast.js';
 
 export function PasswordSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [changePassword] = useChangePasswordMutation();
   const form = useServerForm({
     defaultValues: { currentPassword: '', newPassword: '' },

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '#src/components/button.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { TopicCard } from './topic-card.jsx';
 
@@ -16,7 +15,7 @@ const TOPICS = {
 };
 
 export function PrivacyScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <Screen title={t('privacy.title')}>

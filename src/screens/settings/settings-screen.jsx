@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ListGroup } from '#src/components/list-group.jsx';
@@ -7,6 +6,7 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
 import { Caption } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectUser } from '#src/store/account-slice.js';
 import { useOwnAccountQuery } from '#src/store/api/account-api.js';
@@ -18,7 +18,7 @@ import { SignOutButton } from './sign-out-button.jsx';
 import { useLanguages } from './use-languages.js';
 
 export function SettingsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const languages = useLanguages();
   const user = useSelector(selectUser);
   const erasure = useOwnAccountQuery().data?.erasureRequest;

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { confirm } from '#src/confirm/confirm.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useAppSession } from '#src/session/session-context.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectPendingCount } from '#src/store/outbox-selectors.js';
 
 export function SignOutButton() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const session = useAppSession();
   const unsent = useSelector(selectPendingCount);
   const cutOff = useSelector((state) => selectLink(state).failure !== null);

@@ -1,13 +1,13 @@
 import { LOCALE_NAMES, LOCALES } from '@staffetta/domain/words/locales';
-import { useTranslation } from 'react-i18next';
 
 import { describeError } from '#src/errors/describe-error.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useAppSession } from '#src/session/session-context.js';
 import { toast } from '#src/toast/toast.js';
 
 /** Each language as `{ name, selected, choose }`. */
 export function useLanguages() {
-  const { i18n } = useTranslation();
+  const { i18n } = useWords();
   const session = useAppSession();
 
   return LOCALES.map((locale) => ({

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '#src/components/button.jsx';
 import { useConfirmedRequest } from '#src/confirm/use-confirmed-request.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useSetupWrite } from './use-setup-write.js';
 
 /** Deletes what a `useSetupForm` is editing, once that is confirmed. */
 export function DeleteButton({ form: { entity, id, leave }, name }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const ask = useConfirmedRequest();
   const write = useSetupWrite();
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '#src/components/screen.jsx';
 import { ServerSubmit } from '#src/forms/server-submit.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 export function FormScreen({ action, form, needsSignal, ...screen }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <Screen

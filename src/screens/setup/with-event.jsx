@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { OnceDownloaded } from '#src/components/records/pull-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectPullState } from '#src/store/cursors-slice.js';
 import { confirmedTable } from '#src/store/tables.js';
 import { selectEvent } from '#src/store/view.js';
@@ -16,7 +16,7 @@ const selectIsWhole = (state) =>
 /** Hands a screen the open `event` once the phone has all of it: before that, "missing" could mean "not downloaded". */
 export const withEvent = (Page) =>
   function EventPage(props) {
-    const { t } = useTranslation();
+    const { t } = useWords();
     const event = useSelector(selectEvent, shallowEqual);
     const isWhole = useSelector(selectIsWhole);
 

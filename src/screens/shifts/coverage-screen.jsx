@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Badge } from '#src/components/badge.jsx';
@@ -10,12 +9,13 @@ import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/re
 import { Screen } from '#src/components/screen.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { selectCoverage, selectLatestRuns } from './coverage-selectors.js';
 import { TeamCard } from './team-card.jsx';
 
 function Totals({ elsewhere, posts }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const covered = posts.filter(({ isCovered }) => isCovered).length;
   const members = [...posts.flatMap(({ team }) => team), ...elsewhere];
@@ -37,7 +37,7 @@ function Totals({ elsewhere, posts }) {
 }
 
 export function CoverageScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const now = usePhoneNow();
   const { elsewhere, posts } = useSelector(selectCoverage);
   const runs = useSelector(selectLatestRuns);

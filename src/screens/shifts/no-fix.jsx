@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '#src/components/card.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { Notice } from '#src/components/notice.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { OnCallButton } from '#src/screens/alerts/on-call-button.jsx';
 import { useServices } from '#src/services/services-context.js';
 
 /** Why there is no fix and how to mend it, and what that means for clocking in or out. */
 export function NoFix({ cause, kind }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { location } = useServices();
 
   const settings = { icon: 'cog-outline', onPress: location.openSettings, title: t('shifts.openSettings') };

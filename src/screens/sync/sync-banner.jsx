@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { dotted } from '@staffetta/domain/records/describe';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Banner } from '#src/components/banner.jsx';
 import { isNoSignal } from '#src/errors/no-signal.js';
 import { useLasting } from '#src/hooks/use-lasting.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectPendingCount } from '#src/store/outbox-selectors.js';
@@ -27,7 +27,7 @@ function describeLink({ failure, count }, t) {
 }
 
 function OutboxBanner() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const failure = useSelector((state) => selectLink(state).failure);
   const count = useSelector(selectPendingCount);

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -10,6 +9,7 @@ import { SectionHeading } from '#src/components/section.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectPending, selectPendingCount } from '#src/store/outbox-selectors.js';
@@ -30,7 +30,7 @@ const selectLines = createSelector([selectHeld, selectPending, selectDecided], (
 );
 
 export function SyncScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { commit, store, sync } = useWorkspace();
   const now = usePhoneNow();
   const summary = useOutboxSummary();

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Tile } from '#src/components/tile.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { useOutboxSummary } from './use-outbox-summary.js';
 
 export function SyncTile() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { icon, title, tone } = useOutboxSummary();
 

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useWords } from '#src/i18n/use-words.js';
 import { selectPendingCount } from '#src/store/outbox-selectors.js';
 
 import { selectHeldCount, selectUnnoticedCount } from './sync-selectors.js';
 
 /** The pending counter as `{ icon, tone, title, message }`. It never says "everything sent" over a refusal. */
 export function useOutboxSummary() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const count = useSelector(selectPendingCount);
   const held = useSelector(selectHeldCount);
   const tone = useSelector(selectUnnoticedCount) > 0 ? 'danger' : 'neutral';

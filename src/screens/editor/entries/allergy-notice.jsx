@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { Icon } from '#src/components/icon.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Span } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useEditor, useFields, usePatient } from '../editor-context.js';
 import { DeclaredAllergies } from './declared-allergies.jsx';
 
 /** What the patient said of their allergies, and their history. An empty field is a question to ask, never "none". */
 export function AllergyNotice() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { showSheet } = useEditor();
   const { participant } = usePatient();
   const [allergies] = useFields('allergies');

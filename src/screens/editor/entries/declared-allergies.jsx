@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { dotted } from '@staffetta/domain/records/describe';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '#src/components/icon.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Span } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { describeEmptyList, useOpenHistory } from '#src/screens/participants/history/use-open-history.js';
 
 /** The way to the history from the drug screen, and its allergies while it is open. They never enter the record. */
 export function DeclaredAllergies({ participant }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const opened = useOpenHistory(participant.id);
 

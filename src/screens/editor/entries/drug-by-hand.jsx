@@ -1,9 +1,9 @@
 import { LIMITS } from '@staffetta/domain/limits';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useEditor } from '../editor-context.js';
 import { NO_DRUG } from './drug-search.jsx';
@@ -14,7 +14,7 @@ const CODE_LENGTH = 12;
 
 /** Any drug that the formulary lacks, by its name and ATC code. */
 export function DrugByHand({ form, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { startEntry } = useEditor();
 
   function recordAsTreatment() {

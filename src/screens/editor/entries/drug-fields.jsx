@@ -2,12 +2,12 @@ import { formularyDrug } from '@staffetta/domain/clinical/formulary';
 import { QUICK_ROUTES } from '@staffetta/domain/clinical/quick-picks';
 import { ROUTES, UNITS } from '@staffetta/domain/clinical/vocabulary';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FieldError } from '#src/components/field.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { describeInvalid } from '#src/forms/describe-invalid.js';
 import { FormSelect, FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 
 import { QuickChoice } from '../quick-choice.jsx';
@@ -22,7 +22,7 @@ import { useGivenDoses } from './use-given-doses.js';
 const DOSE_LENGTH = 10;
 
 function Administration({ drug, form }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { errors } = useFormState({ control: form.control });
 
   const doseError = describeInvalid(t, errors.dose?.message, {

@@ -15,9 +15,9 @@ import {
 import { LIMITS } from '@staffetta/domain/limits';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormChoice, FormOption, FormText, FormTime } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
@@ -25,20 +25,20 @@ import { QuickChoice } from '../quick-choice.jsx';
 import { ReadingFields } from '../vitals/reading-fields.jsx';
 
 export function EntryTime({ form }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return <FormTime control={form.control} label={t('record.entryField.at')} name="at" />;
 }
 
 function Kind(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const columns = useLargeText() ? 1 : 2;
 
   return <QuickChoice columns={columns} label={t('record.entryField.kind')} name="kind" {...props} />;
 }
 
 function Description({ form, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <FormText
@@ -53,7 +53,7 @@ function Description({ form, ...props }) {
 }
 
 export function InjuryFields({ form }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const region = useWatch({ control: form.control, name: 'bodyRegion' });
 
   return (
@@ -82,7 +82,7 @@ export function InjuryFields({ form }) {
 }
 
 export function TreatmentFields({ form }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const kind = useWatch({ control: form.control, name: 'kind' });
 
   // Either a kind or a description will do, and the error for having neither sits on the description.
@@ -98,7 +98,7 @@ export function TreatmentFields({ form }) {
 }
 
 export function PathologyFields({ form }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <>

@@ -2,7 +2,6 @@ import { LIMITS } from '@staffetta/domain/limits';
 import { dotted, entryPhrases } from '@staffetta/domain/records/describe';
 import { inTimeOrder } from '@staffetta/domain/records/timeline';
 import { toTypedEntry } from '@staffetta/domain/records/typed-entry';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '#src/components/layout/column.jsx';
@@ -19,7 +18,7 @@ import { useEditor, useFields } from '../editor-context.js';
 export const isFull = (entries) => entries.length >= LIMITS.recordEntries;
 
 export function FullNotice() {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return <Notice message={t('editor.listFull', { limit: LIMITS.recordEntries })} tone="warning" />;
 }

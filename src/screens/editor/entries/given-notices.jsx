@@ -1,8 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { dosesRepeatedBy, isNsaid, possibleNsaids } from '@staffetta/domain/participants/earlier-care';
 import { dotted } from '@staffetta/domain/records/describe';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '#src/components/icon.jsx';
@@ -10,6 +8,8 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, space } from '#src/theme/metrics.js';
 import { typography } from '#src/theme/typography.js';
 
@@ -45,7 +45,7 @@ function Digest({ caveat, doses, tone }) {
 
 /** One height until it is pressed: the server's answer must not move the list of drugs under a finger. */
 export function GivenSummary({ given }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
@@ -92,7 +92,7 @@ export function GivenSummary({ given }) {
 }
 
 function NsaidCaution({ doses }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const suspects = possibleNsaids(doses);
   const isKnown = suspects.some(({ atcCode }) => atcCode);
@@ -110,7 +110,7 @@ function NsaidCaution({ doses }) {
 
 /** What to weigh before giving the chosen drug. It informs, and never stops the entry. */
 export function DrugCautions({ doses, ...drug }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   if (isNsaid(drug.atcCode)) return <NsaidCaution doses={doses} />;
 

@@ -1,8 +1,8 @@
 import { EVERYDAY_TREATMENTS } from '@staffetta/domain/clinical/quick-picks';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '#src/components/chip.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { toast } from '#src/toast/toast.js';
 
@@ -10,7 +10,7 @@ import { useEditor, useFields } from '../editor-context.js';
 
 /** One tap records a treatment as given now. A second tap opens it, so a finger that bounces never records two. */
 export function QuickTreatments() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { form, putEntry, record, removeEntry, startEntry } = useEditor();
   const [treatments] = useFields('treatments');
 

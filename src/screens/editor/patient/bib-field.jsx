@@ -1,12 +1,12 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { findByBib } from '@staffetta/domain/participants/roster-search';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BibPlate } from '#src/components/bib-plate.jsx';
 import { TextField } from '#src/components/text-field.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { size, space } from '#src/theme/metrics.js';
 
 import { useEditor } from '../editor-context.js';
@@ -16,7 +16,7 @@ const WIDTH = 104;
 
 /** The record follows every digit, so the next tap has only to put the keypad away. The field then becomes a plate. */
 export function BibField({ bib, roster }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { change, record } = useEditor();
   const { fontScale } = useWindowDimensions();
   // Apart from the record's bib, which becomes 007 while a 7 may still be on its way to 71.

@@ -1,14 +1,14 @@
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '#src/components/icon-button.jsx';
 import { Icon } from '#src/components/icon.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { useEarlierCare } from '#src/screens/participants/care/use-earlier-care.js';
 import { useServices } from '#src/services/services-context.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 
 import { useEditor } from '../editor-context.js';
@@ -27,7 +27,7 @@ function useIsSettled(participantId) {
 
 /** The end of the patient's card: that they were seen before, or else the scan button. `compact` is for a full card. */
 export function PatientAction({ compact, patient: { bib, participantId } }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
   const { record, showSheet } = useEditor();
   const isSettled = useIsSettled(participantId);

@@ -1,7 +1,6 @@
 import { PATIENT_KINDS } from '@staffetta/domain/clinical/vocabulary';
 import { LIMITS } from '@staffetta/domain/limits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
@@ -11,6 +10,7 @@ import { RosterSearch } from '#src/components/participants/roster-search.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { space } from '#src/theme/metrics.js';
 
@@ -18,7 +18,7 @@ import { useEditor, usePatient } from '../editor-context.js';
 import { listedPatient, patientWithoutBib, unlistedPatient } from './patient-fields.js';
 
 export function PatientSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { change, form } = useEditor();
   const { bib, participant, patientDescription, patientKind } = usePatient();
   const [hasBib, setHasBib] = useState(Boolean(bib) || !(patientKind || patientDescription));

@@ -1,7 +1,6 @@
 import { findByBib } from '@staffetta/domain/participants/roster-search';
 import { dotted } from '@staffetta/domain/records/describe';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '#src/components/card.jsx';
@@ -12,6 +11,7 @@ import { useRoster } from '#src/components/participants/use-roster.js';
 import { SeverityBadge } from '#src/components/severity-badge.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { size, space } from '#src/theme/metrics.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
@@ -43,7 +43,7 @@ function linesOf(
 
 /** One height in every state, so that nothing under it moves when the bib is taken. */
 export function PatientStrip() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { form, showSheet } = useEditor();
   const isLargeText = useLargeText();
   const patient = usePatient();

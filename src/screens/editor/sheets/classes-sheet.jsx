@@ -1,15 +1,15 @@
 import { SEVERITY_CLASSES } from '@staffetta/domain/clinical/vocabulary';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { SeverityBadge } from '#src/components/severity-badge.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useEditor, useFields } from '../editor-context.js';
 
 export function ClassesSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { change } = useEditor();
   const [chosen] = useFields('schwellnus');
 

@@ -1,11 +1,11 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { CheckboxRow } from '#src/components/checkbox-row.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useEditor, useFields } from '../editor-context.js';
 
@@ -14,7 +14,7 @@ const hasTransfer = ({ hospital, outcome, transferVehicle }) =>
   outcome === 'transferred_hospital' || Boolean(hospital || transferVehicle);
 
 export function DetailsSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { change, content, form } = useEditor();
   const [careRefused] = useFields('careRefused');
   const [isTransfer] = useState(() => hasTransfer(content()));

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { useEditor } from '../editor-context.js';
 
 export function MenuSheet({ onClose, onDiscard, onHandOver }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { record, showSheet } = useEditor();
 

@@ -1,7 +1,6 @@
 import { dotted } from '@staffetta/domain/records/describe';
 import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { Notice } from '#src/components/notice.jsx';
@@ -45,7 +44,7 @@ function PlaceNotice({ place: { fix, missing } }) {
 }
 
 export function PlaceSheet({ onClose, place }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { change } = useEditor();
   const [startedAt, closedAt] = useFields('startedAt', 'closedAt');
   const [refused, setRefused] = useState(null);

@@ -1,14 +1,14 @@
 import { VITAL_MARKS, VITAL_SIGNS } from '@staffetta/domain/clinical/vitals';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 
 /** Puts a mark in place of a sign's number. By mark, since an arrest makes several signs absent at once. */
 export function MarksSheet({ form, marks, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   function setSigns(mark, signs) {
     const others = Object.entries(marks).filter(([, given]) => given !== mark);

@@ -2,7 +2,6 @@ import { TEMPERATURE_SITES, VITALS } from '@staffetta/domain/clinical/vitals';
 import { isHalfTyped } from '@staffetta/domain/records/typed-entry';
 import { Fragment, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
@@ -12,6 +11,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
 import { leadingTo } from '#src/forms/leading-to.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
@@ -30,7 +30,7 @@ const ROWS_OF_TWO = [['hr', 'spo2'], ['sbp', 'dbp'], ['tempC', 'rr'], ['gcs', 'g
 
 /** A reading's signs, each refused under its own row as it is typed. `error` is about the reading as a whole. */
 export function ReadingFields({ error, form }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const isLargeText = useLargeText();
   const { control } = form;
   const values = useWatch({ control });

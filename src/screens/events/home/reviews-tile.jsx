@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Tile } from '#src/components/tile.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { selectOpenReviewCount } from './home-selectors.js';
 
 export function ReviewsTile() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const count = useSelector(selectOpenReviewCount);
 

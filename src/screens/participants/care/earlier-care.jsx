@@ -1,17 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { useEarlierCare } from './use-earlier-care.js';
 import { VisitCard } from './visit-card.jsx';
 
 /** With `onOpen`, the records that this phone holds can be pressed. */
 export function EarlierCare({ exceptId, onOpen, patient }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const now = usePhoneNow();
   const { caveat, reach, visits } = useEarlierCare(patient, { exceptId });
 

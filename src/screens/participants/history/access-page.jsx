@@ -7,7 +7,6 @@ import { ACCESS_REASONS } from '@staffetta/domain/clinical/vocabulary';
 import { LIMITS } from '@staffetta/domain/limits';
 import { isEventClosed } from '@staffetta/domain/setup/event-phase';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '#src/components/notice.jsx';
@@ -17,6 +16,7 @@ import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
 import { FailureNotice, ServerSubmit } from '#src/forms/server-submit.jsx';
 import { useDiscardGuard } from '#src/forms/use-discard-guard.js';
 import { useServerForm } from '#src/forms/use-server-form.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectEvent } from '#src/store/view.js';
@@ -33,7 +33,7 @@ function selectObstacle(state) {
 }
 
 function JustificationField({ control }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const justification = useWatch({ control, name: 'justification' });
 
   const count = MIN_JUSTIFICATION_LENGTH - justificationLength(justification);
@@ -54,7 +54,7 @@ function JustificationField({ control }) {
 }
 
 export function AccessPage({ hasExpired, participant, reasonCategory = null }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { histories } = useWorkspace();
   const obstacle = useSelector(selectObstacle);
   const form = useServerForm({

@@ -1,5 +1,4 @@
 import { HISTORY_ACCESS_MS } from '@staffetta/domain/accounts/history-access';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
@@ -11,6 +10,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { ProgressBar } from '#src/components/progress-bar.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { IdentityCard } from '../identity-card.jsx';
 import { describeEmptyList } from './use-open-history.js';
@@ -24,7 +24,7 @@ const LISTS = {
 const ENDING_MS = 60_000;
 
 function Countdown({ leftMs }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const seconds = Math.ceil(leftMs / 1000);
   const tone = leftMs <= ENDING_MS ? 'warning' : 'primary';
@@ -46,7 +46,7 @@ function Countdown({ leftMs }) {
 }
 
 function ListCard({ list, opened }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const entries = opened.history[list];
   const { icon, tone } = LISTS[list];
@@ -72,7 +72,7 @@ function ListCard({ list, opened }) {
 }
 
 export function HistoryPage({ onClose, onDone, opened, participant }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <Screen

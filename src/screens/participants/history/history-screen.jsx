@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TapShield } from '#src/components/frame/tap-shield.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { useSharedState } from '#src/hooks/shared-state.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 
 import { AccessPage } from './access-page.jsx';
@@ -12,7 +12,7 @@ import { useOpenHistory } from './use-open-history.js';
 
 export function HistoryScreen({ navigation, route }) {
   const { participant, reasonCategory } = route.params;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { histories } = useWorkspace();
   const opened = useOpenHistory(participant.id);
   const isOpen = participant.id in useSharedState(histories.state);

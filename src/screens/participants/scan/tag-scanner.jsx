@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
@@ -7,6 +6,7 @@ import { ScrollArea } from '#src/components/frame/scroll-area.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 import { space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
@@ -25,7 +25,7 @@ const LOOKS = {
 };
 
 function Waiting() {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <Column align="center" gap={2} justify="center" padding={4} style={styles.waiting}>
@@ -41,7 +41,7 @@ function Waiting() {
 }
 
 function Outcome({ onScanAgain, stage }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { nfc } = useServices();
   const { primary } = useColors();
 
@@ -65,7 +65,7 @@ function Outcome({ onScanAgain, stage }) {
 
 /** Reads a wristband and gives its participant to `onFound`, or calls `onAbsent` on a phone that has no reader. */
 export function TagScanner({ onAbsent, onFound }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [stage, scanAgain] = useTagScan({ onAbsent, onFound });
 
   useAnnouncement(t(`scan.${stage}.title`));

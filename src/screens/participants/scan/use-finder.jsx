@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '#src/components/banner.jsx';
 import { Button } from '#src/components/button.jsx';
 import { RosterSearch } from '#src/components/participants/roster-search.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { TagScanner } from './tag-scanner.jsx';
 
@@ -12,7 +12,7 @@ import { TagScanner } from './tag-scanner.jsx';
  * shows it. `onPick` and `onUnlisted` are those of `RosterSearch`.
  */
 export function useFinder({ onPick, onUnlisted }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [way, setWay] = useState('tag');
 
   if (way === 'tag') {

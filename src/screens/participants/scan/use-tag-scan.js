@@ -1,9 +1,9 @@
 import { findByTag } from '@staffetta/domain/participants/roster-search';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useRoster } from '#src/components/participants/use-roster.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectEventId } from '#src/store/account-slice.js';
 import { useLazyParticipantByTagQuery } from '#src/store/api/participants-api.js';
@@ -13,7 +13,7 @@ import { useLazyParticipantByTagQuery } from '#src/store/api/participants-api.js
  * `asking` the server, `unknown` to it, `unchecked` for want of it, or the code with which the reader gave up.
  */
 export function useTagScan({ onAbsent, onFound }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { services, sync } = useWorkspace();
   const eventId = useSelector(selectEventId);
   const roster = useRoster();

@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Card } from '#src/components/card.jsx';
 import { RecordCard } from '#src/components/records/record-card.jsx';
 import { Section } from '#src/components/section.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { selectRow } from '#src/store/view.js';
 
 import { DifferenceTable } from './difference-table.jsx';
 
 /** A closed review keeps the versions that were compared last. The record's own page has all of them. */
 export function SettledBody({ review }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const record = useSelector((state) => selectRow(state, 'intervention', review.entityId));
 
   return (

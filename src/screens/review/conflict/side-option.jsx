@@ -1,15 +1,14 @@
-import { makeStyles } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
-
 import { Icon } from '#src/components/icon.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
+import { useWords } from '#src/i18n/use-words.js';
+import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
 
 /** One side's `value` under its writer's `name`, as a radio. A `Chip` would centre and shrink what must be read closely. */
 export function SideOption({ name, onPress, selected, value }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const styles = useStyles();
 
   const tone = selected ? 'primary' : 'secondary';

@@ -1,6 +1,5 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { IconButton } from '#src/components/icon-button.jsx';
@@ -10,12 +9,13 @@ import { Row } from '#src/components/layout/row.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { TextField } from '#src/components/text-field.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 export const isWorded = ({ label }) => label.trim() !== '';
 
 /** A tap opens an item in place, to reword, move or remove it. One left blank is removed. */
 export function ItemList({ items, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [openId, setOpenId] = useState(null);
 
   function open(id) {

@@ -1,11 +1,11 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { dotted } from '@staffetta/domain/records/describe';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '#src/components/icon-button.jsx';
 import { TextField } from '#src/components/text-field.jsx';
 import { useFormField } from '#src/forms/use-form-field.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useWorkspace } from '#src/session/session-context.js';
 
 import { DeleteButton } from '../delete-button.jsx';
@@ -17,7 +17,7 @@ import { StarterOffer } from './starter-offer.jsx';
 
 export function TemplateScreen({ navigation, route }) {
   const { stationType, templateId } = route.params;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { newId } = useWorkspace();
   const template = useEditedRow('checklistTemplate', templateId);
 

@@ -1,6 +1,5 @@
 import { STATION_TYPES } from '@staffetta/domain/clinical/vocabulary';
 import { typesWithoutChecklist } from '@staffetta/domain/setup/readiness';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ListGroup } from '#src/components/list-group.jsx';
@@ -8,13 +7,14 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { STATION_ICONS } from '#src/components/map/map-icons.js';
 import { Screen } from '#src/components/screen.jsx';
 import { Text } from '#src/components/text.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { StepMark } from '../hub/step-mark.jsx';
 import { selectStations, selectTemplates } from '../setup-selectors.js';
 
 export function TemplatesScreen({ event, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const templates = useSelector(selectTemplates);
   const stations = useSelector(selectStations);
 

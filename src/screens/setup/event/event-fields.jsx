@@ -2,18 +2,18 @@ import { LIMITS } from '@staffetta/domain/limits';
 import moment from 'moment/moment.js';
 import { useMemo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FieldError } from '#src/components/field.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { FormDate, FormOption, FormText, FormTime } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { timeZoneOptions } from './time-zones.js';
 
 export function EventFields({ autoFocus, control }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [startAt, timeZone] = useWatch({ control, name: ['startAt', 'timeZone'] });
   const end = useController({ control, name: 'endAt' });
   const zones = useMemo(() => timeZoneOptions(timeZone, t), [t, timeZone]);

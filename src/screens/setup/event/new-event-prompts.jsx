@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { useDirectoryRefresh } from '../staff/use-directory-refresh.js';
 
 export function NewEventButton({ variant }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
 
   // Here already, so that an event made with no signal can be staffed too.
@@ -25,7 +25,7 @@ export function NewEventButton({ variant }) {
 }
 
 export function FirstEvent({ refresh }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <EmptyState icon="calendar-plus" message={t('setup.event.firstHint')} title={t('setup.event.first')}>

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { useWorkspace } from '#src/session/session-context.js';
 
@@ -8,7 +7,7 @@ import { EventFields } from './event-fields.jsx';
 import { useEventForm } from './use-event-form.js';
 
 export function NewEventScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const workspace = useWorkspace();
   const form = useEventForm(null, openHub);
 

@@ -1,5 +1,4 @@
 import { isEventClosed } from '@staffetta/domain/setup/event-phase';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -8,12 +7,13 @@ import { Notice } from '#src/components/notice.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { TileList } from '#src/components/tile.jsx';
 import { useSinglePress } from '#src/hooks/use-single-press.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { ReportTile } from '#src/screens/report/report-tile.jsx';
 import { selectRows } from '#src/store/view.js';
 import { useColors } from '#src/theme/use-colors.js';
 
 function Ending({ icon, name, onPress, tone = 'neutral' }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const colors = useColors();
   const [press, running] = useSinglePress(onPress);
 
@@ -31,7 +31,7 @@ function Ending({ icon, name, onPress, tone = 'neutral' }) {
 }
 
 export function EventEndings({ actions, event }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const hasRecords = useSelector((state) => selectRows(state, 'intervention').length > 0);
 
   const isClosed = isEventClosed(event);

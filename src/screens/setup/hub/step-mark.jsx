@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '#src/components/badge.jsx';
 import { Icon } from '#src/components/icon.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 export function StepMark({ state }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const label = t(`setup.state.${state}`);
 

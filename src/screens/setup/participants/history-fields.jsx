@@ -1,7 +1,6 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { historySchema } from '@staffetta/domain/operations/participant';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '#src/components/card.jsx';
 import { ChoiceGrid } from '#src/components/choice-grid.jsx';
@@ -10,6 +9,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { Caption } from '#src/components/text.jsx';
 import { confirmDiscard } from '#src/confirm/confirm.js';
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 const LISTS = Object.keys(historySchema.shape);
 
@@ -26,7 +26,7 @@ export function historyPayload({ history, historyChange }) {
 }
 
 export function HistoryFields({ control, isNew }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { field } = useController({ control, name: 'historyChange' });
   const typed = useWatch({ control, name: 'history' });
 

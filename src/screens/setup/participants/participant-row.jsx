@@ -1,14 +1,14 @@
 import { dotted } from '@staffetta/domain/records/describe';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BibPlate } from '#src/components/bib-plate.jsx';
 import { Card } from '#src/components/card.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 export const ParticipantRow = memo(function ParticipantRow({ onOpen, participant }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const { bib, birthYear, id, name, nfcUid, sex } = participant;
 

@@ -1,16 +1,16 @@
 import { dotted } from '@staffetta/domain/records/describe';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { STATION_ICONS, VEHICLE_ICON } from '#src/components/map/map-icons.js';
 import { Notice } from '#src/components/notice.jsx';
 import { FormOption } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { selectStations, selectTeam, selectVehicles } from '../setup-selectors.js';
 import { describeCrew } from './describe-staff.js';
 
 export function PostFields({ control }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const stations = useSelector(selectStations);
   const vehicles = useSelector(selectVehicles);
   const team = useSelector(selectTeam);

@@ -2,12 +2,12 @@ import { useRoute } from '@react-navigation/native';
 import { boundsOf, linesOf } from '@staffetta/domain/geo';
 import { useImperativeHandle, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Card } from '#src/components/card.jsx';
 import { STATION_ICONS } from '#src/components/map/map-icons.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { useServices } from '#src/services/services-context.js';
 import { selectCourse } from '#src/store/view.js';
 
@@ -19,7 +19,7 @@ const EUROPE = { south: 36, west: -6, north: 55, east: 24 };
 
 /** The station being edited, with its radius, among the others. Its `ref` has `centreOn(place)`. */
 export function PositionMap({ control, onPress, place, ref }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { MapView } = useServices();
   const { params } = useRoute();
   const stations = useSelector(selectStations);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormText } from '#src/forms/form-fields.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 export function UidField(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   return (
     <FormText

@@ -2,18 +2,18 @@ import { nextWithoutTag } from '@staffetta/domain/participants/bib-order';
 import { findByBib } from '@staffetta/domain/participants/roster-search';
 import { describeParticipant } from '@staffetta/domain/records/describe';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRoster } from '#src/components/participants/use-roster.js';
 import { confirm } from '#src/confirm/confirm.js';
 import { describeError } from '#src/errors/describe-error.js';
+import { useWords } from '#src/i18n/use-words.js';
 import { toast } from '#src/toast/toast.js';
 
 import { useSetupWrite } from '../use-setup-write.js';
 
 /** Binds tags to one bib after another. `last` is the latest binding, which `undo` takes back. */
 export function useBinding(roster) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const write = useSetupWrite();
   const [bib, setBib] = useState(() => nextWithoutTag(roster)?.bib ?? '');
   const [last, setLast] = useState(null);

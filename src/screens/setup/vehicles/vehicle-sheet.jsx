@@ -1,16 +1,16 @@
 import { LIMITS } from '@staffetta/domain/limits';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '#src/components/layout/column.jsx';
 import { FormChoice, FormText } from '#src/forms/form-fields.jsx';
 import { ServerFormSheet } from '#src/forms/server-submit.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { DeleteButton } from '../delete-button.jsx';
 import { useSetupForm } from '../use-setup-form.js';
 import { VEHICLE_KINDS } from './vehicle-kinds.js';
 
 export function VehicleSheet({ onClose, vehicle }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const form = useSetupForm('vehicle', {
     row: vehicle,
     values: { callSign: vehicle?.callSign ?? '', type: vehicle?.type ?? '' },

@@ -1,6 +1,5 @@
 import { dotted } from '@staffetta/domain/records/describe';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -9,13 +8,14 @@ import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { VEHICLE_ICON } from '#src/components/map/map-icons.js';
 import { Screen } from '#src/components/screen.jsx';
+import { useWords } from '#src/i18n/use-words.js';
 
 import { selectTeam, selectVehicles } from '../setup-selectors.js';
 import { describeCrew } from '../staff/describe-staff.js';
 import { VehicleSheet } from './vehicle-sheet.jsx';
 
 export function VehiclesScreen({ event }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const vehicles = useSelector(selectVehicles);
   const team = useSelector(selectTeam);
   const [sheet, setSheet] = useState(null);

@@ -1,3 +1,0 @@
-import { useWords } from './use-words.js';
-
-export const useFormat = () => useWords().format;
