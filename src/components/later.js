@@ -1,4 +1,4 @@
 import { useDeferredValue } from 'react';
 
-/** For what is out of sight: it appears, and changes, once the rest of the screen has been drawn. */
+/** For what can wait: it appears, and changes, once the rest of the screen has been drawn. */
 export const Later = ({ children }) => useDeferredValue(children, null);

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { Provider, useStore } from 'react-redux';
 
 function pausing(store, navigation) {
@@ -31,6 +31,8 @@ function pausing(store, navigation) {
 export function PausedWhileCovered({ children, navigation }) {
   const store = useStore();
   const paused = useMemo(() => pausing(store, navigation), [navigation, store]);
+  // One that is covered from the start, as at a launch, lets the screen in front be drawn first.
+  const isDue = useDeferredValue(true, navigation.isFocused());
 
-  return <Provider store={paused}>{children}</Provider>;
+  return <Provider store={paused}>{isDue ? children : null}</Provider>;
 }

@@ -1,7 +1,7 @@
 import { useSelector, useStore } from 'react-redux';
 
-import { LookUpWarmer } from '#src/components/participants/look-up-warmer.js';
 import { IncomingAlerts } from '#src/screens/alerts/incoming-alerts.jsx';
+import { LookUpWarmer } from '#src/screens/events/look-up-warmer.js';
 import { AccountLanguage } from '#src/screens/settings/account-language.js';
 import { selectUser } from '#src/store/account-slice.js';
 

@@ -72,13 +72,16 @@ export function createSession(services) {
     await Promise.allSettled(steps.map(async (step) => step()));
   }
 
+  const showUnreadable = (failure = 'storage_unreadable') => publish({ status: 'unreadable', failure });
+  const troubles = { onRevoked: signOut, onUnreadable: () => inTurn(() => state.workspace && showUnreadable()) };
+
   async function restore() {
     publish({ status: 'opening' });
     device = await openDisk(services, 'device');
     publish({ status: 'opening', locale: device.getString('locale') ?? state.locale });
 
     const userId = device.getString('userId');
-    const workspace = userId && (await openWorkspace(services, { userId, onRevoked: signOut }));
+    const workspace = userId && (await openWorkspace(services, { userId, ...troubles }));
 
     if (workspace && selectUser(workspace.store.getState())) enter(workspace);
     else publish({ status: 'signedOut' });
@@ -87,7 +90,7 @@ export function createSession(services) {
   async function admit({ user, accessToken, refreshToken }) {
     if (state.workspace) publish({ status: 'signedOut' });
 
-    const workspace = await openWorkspace(services, { userId: user.id, accessToken, onRevoked: signOut });
+    const workspace = await openWorkspace(services, { userId: user.id, accessToken, ...troubles });
 
     await secrets.write(refreshTokenName(user.id), refreshToken);
     workspace.commit(userKnown(user));
@@ -106,9 +109,7 @@ export function createSession(services) {
 
     /** Reads the disk and needs no network, so the app opens on a mountain as it was left. */
     async open() {
-      const showFailure = (error) => publish({ status: 'unreadable', failure: asStorageFailure(error).code });
-
-      await inTurn(() => restore().catch(showFailure));
+      await inTurn(() => restore().catch((error) => showUnreadable(asStorageFailure(error).code)));
     },
 
     async signIn(credentials) {

@@ -31,7 +31,7 @@ function clearDelivered({ store, commit }) {
 }
 
 /** Everything that belongs to one signed-in user: their store, their requests, their sync runner and their socket. */
-export async function openWorkspace(services, { userId, accessToken, onRevoked }) {
+export async function openWorkspace(services, { userId, accessToken, onRevoked, onUnreadable }) {
   async function onRefreshed({ user }) {
     workspace.realtime.renewToken();
     workspace.commit(userKnown(user));
@@ -39,7 +39,7 @@ export async function openWorkspace(services, { userId, accessToken, onRevoked }
 
   const tokens = createTokens(services, { userId, accessToken, onRefreshed, onRevoked });
   const http = createHttp(services, tokens);
-  const { store, commit } = await openStore(await openDisk(services, `user-${userId}`), http);
+  const { store, commit } = await openStore(await openDisk(services, `user-${userId}`), http, onUnreadable);
   let closed = false;
 
   const workspace = {

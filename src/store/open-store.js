@@ -10,7 +10,7 @@ import { linkSlice } from './link-slice.js';
 import { liveSlice } from './live-slice.js';
 import { outboxSlice } from './outbox-slice.js';
 import { pagerSlice } from './pager-slice.js';
-import { rowsReducer } from './rows-slice.js';
+import { isOfLongTable, rowsReducer } from './rows-slice.js';
 import { openSliceStorage, StorageFailure } from './slice-storage.js';
 
 export const STORE_FORMAT = 1;
@@ -44,11 +44,17 @@ function persisted(key, reducer, storage) {
     rolledBack.match(action) ? action.payload[key] : reducer(state, action),
   );
 
-  // redux-persist answers a flush with a copy of the slice, and all that is derived from it would be worked out again.
-  return (state, action) => {
-    const next = persisting(state, action);
+  let flushed;
 
-    return action.type === FLUSH ? state : next;
+  // redux-persist copies the slice for each action that it is shown, and answers a flush with that copy, from which all
+  // that is derived would be worked out again.
+  return (state, action) => {
+    if (key === 'rows' && action.type.startsWith(`${outboxSlice.name}/`)) return state;
+    if (action.type !== FLUSH) return persisting(state, action);
+    if (state !== flushed) persisting(state, action);
+    flushed = state;
+
+    return state;
   };
 }
 
@@ -56,8 +62,8 @@ function persisted(key, reducer, storage) {
  * One user's Redux store over their encrypted disk. `commit(action)` is how a persisted slice changes: it returns once
  * the change is on disk, or undoes it and throws, so a screen never shows what a restart would not.
  */
-export async function openStore(disk, http) {
-  const storage = openSliceStorage(disk, ['rows']);
+export async function openStore(disk, http, onUnreadable) {
+  const storage = openSliceStorage(disk, { isLate: isOfLongTable, onUnreadable, paged: ['rows'] });
   const slices = Object.entries(PERSISTED);
 
   if (slices.some(([key]) => storage.read(key)?._persist?.version > STORE_FORMAT)) {

@@ -1,7 +1,10 @@
 import { createAction } from '@reduxjs/toolkit';
+import { remembered } from '@staffetta/domain/pages';
 
-// What the server has confirmed, in pages named `<eventId>/<entity>/<number>`, each `{ [id]: row }`. A plain reducer:
-// Immer would walk and freeze every row.
+import { openPage } from './stored-page.js';
+
+// What the server has confirmed, in pages named `<eventId>/<entity>/<number>`. A plain reducer: Immer would walk and
+// freeze every row.
 const PAGE_ROWS = { participant: 1000 };
 const DEFAULT_PAGE_ROWS = 100;
 
@@ -12,6 +15,8 @@ const DEFAULT_PAGE_ROWS = 100;
 export const rowsReceived = createAction('rows/received');
 export const eventDropped = createAction('rows/eventDropped');
 export const rowsCleared = createAction('rows/cleared');
+
+export const isOfLongTable = (name) => /\/(intervention|participant)\/\d+$/.test(name);
 
 const numberOf = (name) => Number(name.slice(name.lastIndexOf('/') + 1));
 
@@ -33,18 +38,18 @@ export function nextPageNumber(rows, eventId, entity) {
 export const rowsBefore = (rows, eventId, entity, firstPage) =>
   pageNames(rows, eventId, entity)
     .filter((name) => numberOf(name) < firstPage)
-    .flatMap((name) => Object.values(rows[name]));
+    .flatMap((name) => Object.values(openPage(rows[name])));
 
-export const heldEventIds = (rows) => [
+export const heldEventIds = remembered((rows) => [
   ...new Set(Object.keys(rows).flatMap((name) => (name.includes('/event/') ? name.split('/', 1) : []))),
-];
+]);
 
 function applyChanges(next, before, { eventId, entity, changes, firstPage }) {
   const names = pageNames(next, eventId, entity);
   const open = names.filter((name) => numberOf(name) >= firstPage);
   const capacity = PAGE_ROWS[entity] ?? DEFAULT_PAGE_ROWS;
-  const editable = (name) => (next[name] === before[name] ? (next[name] = { ...before[name] }) : next[name]);
-  let room = open.length > 0 ? capacity - Object.keys(next[open.at(-1)]).length : 0;
+  const editable = (name) => (next[name] === before[name] ? (next[name] = { ...openPage(before[name]) }) : next[name]);
+  let room = open.length > 0 ? capacity - Object.keys(openPage(next[open.at(-1)])).length : 0;
 
   function pageWithRoom() {
     if (room <= 0) {
@@ -61,7 +66,7 @@ function applyChanges(next, before, { eventId, entity, changes, firstPage }) {
   }
 
   for (const { id, data } of changes) {
-    const holds = (name) => id in next[name];
+    const holds = (name) => id in openPage(next[name]);
 
     if (data) editable(open.findLast(holds) ?? pageWithRoom())[id] = data;
     else for (const name of names.filter(holds)) delete editable(name)[id];

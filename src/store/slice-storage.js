@@ -1,6 +1,8 @@
 import { remembered } from '@staffetta/domain/pages';
 import { shallowEqual } from 'react-redux';
 
+import { LatePage, openPage } from './stored-page.js';
+
 /** `code` is `storage_unreadable`, `storage_newer` or `storage_write_failed`. */
 export class StorageFailure extends Error {
   constructor(code, cause) {
@@ -24,25 +26,41 @@ function serialise(value) {
  * redux-persist's storage engine over an opened store. A slice is one key, so its write is all or nothing. A slice in
  * `paged` has a key for each of its pages instead, so a change costs its page and not the whole roster.
  *
- * Everything is read here, where a failure throws: given a failed read, redux-persist writes an empty state over it.
+ * Keys are read here, where a failure throws: given a failed read, redux-persist writes an empty state over it. A page
+ * that `isLate` is read when it is first needed, and `onUnreadable` hears of a failure then.
  */
-export function openSliceStorage(disk, paged) {
-  const onDisk = new Map(disk.getAllKeys().map((key) => [key, JSON.parse(disk.getString(key))]));
+export function openSliceStorage(disk, { isLate, onUnreadable, paged }) {
+  function failLate(error) {
+    onUnreadable();
+
+    return new StorageFailure('storage_unreadable', error);
+  }
+
+  const load = (key) =>
+    isLate(key) ? new LatePage(() => disk.getString(key), failLate) : JSON.parse(disk.getString(key));
+  const onDisk = new Map(disk.getAllKeys().map((key) => [key, load(key)]));
   const pageKeys = (slice) => [...onDisk.keys()].filter((key) => key.startsWith(`${slice}/`));
   const pageName = (key) => key.slice(key.indexOf('/') + 1);
   let failure = null;
 
-  function write(key, value) {
-    if (shallowEqual(onDisk.get(key), value)) return;
+  function isWritten(key, value) {
+    const held = onDisk.get(key);
 
-    disk.set(key, serialise(value));
+    return held instanceof LatePage || value instanceof LatePage ? held === value : shallowEqual(held, value);
+  }
+
+  function write(key, value) {
+    disk.set(key, serialise(openPage(value)));
     onDisk.set(key, value);
   }
 
   function writePages(slice, pages) {
-    for (const [name, page] of Object.entries(pages)) write(`${slice}/${name}`, page);
+    for (const [name, page] of Object.entries(pages)) {
+      if (!isWritten(`${slice}/${name}`, page)) write(`${slice}/${name}`, page);
+    }
 
     for (const key of pageKeys(slice).filter((candidate) => !(pageName(candidate) in pages))) {
+      if (onDisk.get(key) instanceof LatePage) onDisk.get(key).leaveDisk();
       disk.remove(key);
       onDisk.delete(key);
     }
@@ -61,7 +79,7 @@ export function openSliceStorage(disk, paged) {
     setItem(slice, state) {
       try {
         if (paged.includes(slice)) writePages(slice, state);
-        else write(slice, { ...state });
+        else if (!isWritten(slice, state)) write(slice, { ...state });
       } catch (error) {
         failure = new StorageFailure('storage_write_failed', error);
       }

@@ -3,6 +3,7 @@ import { isHidden } from '@staffetta/domain/sync/feed';
 import { shallowEqual } from 'react-redux';
 
 import { pageNames } from './rows-slice.js';
+import { isUnread, openPage } from './stored-page.js';
 
 // A table is `{ get(id), pages(), list() }`, and keeps its identity until its rows change. Its pages and its list are
 // made when first asked for, from `stored()`: pages in the store's form, `{ [id]: row }`, no two with the same id.
@@ -15,14 +16,14 @@ function lazy(make) {
 
 const rowsOf = remembered(Object.values);
 
-function createTable(get, stored) {
+function createTable(get, stored, unread = () => []) {
   const pages = lazy(() =>
     stored()
       .map(rowsOf)
       .filter(({ length }) => length > 0),
   );
 
-  return { get, stored, pages, list: lazy(() => [].concat(...pages())) };
+  return { get, stored, unread, pages, list: lazy(() => [].concat(...pages())) };
 }
 
 const EMPTY = createTable(
@@ -61,8 +62,13 @@ function tableOf(held) {
   if (!shallowEqual(lineage.held, held)) {
     lineage.held = held;
     lineage.table = createTable(
-      (id) => held.findLast((page) => Object.hasOwn(page, id))?.[id],
-      lazy(() => (lineage.repeatsAnId(held) ? [Object.assign({}, ...held)] : held)),
+      (id) => openPage(held.findLast((page) => Object.hasOwn(openPage(page), id)))?.[id],
+      lazy(() => {
+        const opened = held.map(openPage);
+
+        return lineage.repeatsAnId(opened) ? [Object.assign({}, ...opened)] : opened;
+      }),
+      () => held.filter(isUnread),
     );
   }
 

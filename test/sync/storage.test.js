@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
+import { eventDropped } from '#src/store/rows-slice.js';
+
 import { store } from '../support/bare-race.js';
 import { editorOn, fillDisk, idsOf, notesOf, phonesAtARace, queueRecords } from './phones.js';
 
@@ -72,6 +74,42 @@ for (const [trouble, cause] of Object.entries(UNREADABLE)) {
     assert.deepEqual([idsOf(phone.rows('intervention')), phone.pending()], [ids, 3]);
   });
 }
+
+it('leaves a roster that proves unreadable after the launch untouched, and has it after a retry', async () => {
+  await store(race.elena, ...race.runners(3));
+
+  const { phone, ids, writes, disk } = await watchedPhone();
+  const roster = phone.rows('participant');
+  const key = [...disk.keys()].find((name) => name.includes('/participant/'));
+  const mend = swap(disk, key, disk.get(key).slice(0, 50));
+
+  await phone.launch();
+  assert.throws(() => phone.rows('participant'), { code: 'storage_unreadable' });
+  await phone.rest();
+
+  const { status, failure } = phone.session.getState();
+
+  assert.deepEqual([status, failure, writes.includes(key)], ['unreadable', 'storage_unreadable', false]);
+  mend();
+  await phone.session.open();
+  assert.deepEqual([phone.rows('participant'), idsOf(phone.rows('intervention'))], [roster, ids]);
+});
+
+it('puts back the pages that it had not read yet, when dropping their event fails halfway', async () => {
+  await store(race.elena, ...race.runners(3));
+
+  const { phone, disk } = await watchedPhone();
+  const key = [...disk.keys()].find((name) => name.includes('/participant/'));
+  const page = disk.get(key);
+  const roster = phone.rows('participant');
+
+  disk.set(`rows/${race.eventId}/vehicle/9`, '{}');
+  await phone.launch();
+  phone.beforeWrite = (name) => assert.notEqual(name, `rows/${race.eventId}/vehicle/9`);
+
+  assert.throws(() => phone.workspace().commit(eventDropped(race.eventId)), { code: 'storage_write_failed' });
+  assert.deepEqual([disk.get(key), phone.rows('participant')], [page, roster]);
+});
 
 it('reports a failed write, shows nothing as saved, and lets the same editor try again', async () => {
   const phone = await phoneOf(race.giulia);

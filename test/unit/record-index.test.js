@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { selectRecordIndex } from '#src/screens/interventions/record-search.js';
+import { searchRecords, selectRecordIndex } from '#src/screens/interventions/record-search.js';
 import { eventOpened } from '#src/store/account-slice.js';
 import { openStore } from '#src/store/open-store.js';
 import { rowsReceived } from '#src/store/rows-slice.js';
@@ -38,3 +38,15 @@ test('the records stay latest first, each of them once, however pulls add to the
     }),
     { numRuns: 25 },
   ));
+
+test('a search finds the same records whatever was typed before it', () => {
+  const index = ['12 anna rossi', '120 rosa conti', '7 marco de rossi'].map((text) => ({
+    record: text,
+    status: 'closed',
+    text,
+  }));
+  const bibsOf = (query) => searchRecords(index, { classes: [], query, status: 'all' }).records.map(parseFloat);
+  const typed = ['Ros', 'rossi ', 'rossi 1', 'rossi', 'ro', 'de ros', 'x', ''];
+
+  assert.deepEqual(typed.map(bibsOf), [[12, 120, 7], [12, 7], [12], [12, 7], [12, 120, 7], [7], [], [12, 120, 7]]);
+});

@@ -1,9 +1,11 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { fold } from '@staffetta/domain/search-text';
 
 import { selectPages, tableOf } from '#src/store/view.js';
 
 export const STATUS_FILTERS = ['all', 'draft', 'closed', 'amended'];
+
+const QUERIES_KEPT = 20;
 
 // Folding is the costly part of a search, so it is done once for each record and outlives the screen.
 const searchables = new WeakMap();
@@ -31,7 +33,7 @@ function searchable(record, participant) {
 
 const latestFirst = (a, b) => b.startedAt - a.startedAt;
 
-const indexOfPage = weakMapMemoize((page, roster) =>
+export const indexOfPage = weakMapMemoize((page, roster) =>
   page.map((record) => searchable(record, roster.get(record.participantId))).sort(latestFirst),
 );
 
@@ -62,17 +64,28 @@ export const selectRecordIndex = createSelector(
   (pages, roster) => mergeAll(pages.map((page) => indexOfPage(page, roster))),
 );
 
+// A letter narrows what the letters before it found, and erasing it goes back to that.
+const matcherOf = weakMapMemoize((index) => {
+  const matching = lruMemoize((wanted) => (wanted ? narrowed(wanted) : index), { maxSize: QUERIES_KEPT });
+
+  function narrowed(wanted) {
+    const term = wanted.split(' ').at(-1);
+
+    return matching(wanted.slice(0, -1).trimEnd()).filter(({ text }) => text.includes(term));
+  }
+
+  return matching;
+});
+
 /** Gives the matching `records`, those of an exact bib first, and the `counts` that each status filter would show. */
 export function searchRecords(index, { query, status, classes }) {
   const wanted = fold(query);
-  const terms = wanted.split(' ');
   const counts = Object.fromEntries(STATUS_FILTERS.map((filter) => [filter, 0]));
   const exact = [];
   const others = [];
 
-  for (const entry of index) {
+  for (const entry of matcherOf(index)(wanted)) {
     if (classes.length > 0 && !classes.includes(entry.severity)) continue;
-    if (wanted && !terms.every((term) => entry.text.includes(term))) continue;
 
     counts.all += 1;
     counts[entry.status] += 1;

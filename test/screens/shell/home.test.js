@@ -22,6 +22,26 @@ test('home counts the day’s records of the post, and lists only one’s own dr
   expectNoText('To review');
 });
 
+test('a large event opens before its records have been read, and then counts them and lists the drafts', async () => {
+  const race = await stageFakeRace();
+
+  await race.addRecord({ ago: 5, bib: '1284', lasted: null });
+
+  const { phone } = await openHome('giulia', { race });
+  const { secrets, storage } = phone.services;
+  const disk = storage.open(`user-${race.giulia.id}`, await secrets.read(`store-key.user-${race.giulia.id}`));
+
+  await expectText('1 today · 1 draft');
+  for (let page = 1; page < 10; page += 1) disk.set(`rows/${race.event.id}/intervention/${page}`, '{}');
+  await phone.setAirplaneMode(true);
+  await phone.relaunch();
+
+  expect(await screen.findByRole('button', { name: /^Interventions/ })).toHaveTextContent(/Loading…/);
+  await phone.advance(1000);
+  await expectText('1 today · 1 draft');
+  await expectText('1284 · Marco Bellini');
+});
+
 test('a coordinator sees how much there is to review', async () => {
   const race = await stageFakeRace();
 

@@ -3,6 +3,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
+import { Later } from '#src/components/later.js';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
 import { TileGrid, TileList } from '#src/components/tile.jsx';
@@ -71,17 +72,19 @@ export function HomeScreen({ navigation }) {
         {isCoordinator ? <CoverageTile /> : <ChecklistTile />}
       </TileGrid>
       <DownloadCard />
-      <UnfinishedRecords />
-      <Section title={t('home.more')}>
-        <TileList>
-          {isCoordinator ? <SetupTile status={event.status} /> : null}
-          {isCoordinator ? <ReportTile /> : null}
-          {isCoordinator ? <ScanTile /> : null}
-          {isCoordinator ? <ChecklistTile /> : null}
-          <AlertsTile />
-          <SyncTile />
-        </TileList>
-      </Section>
+      <Later>
+        <UnfinishedRecords />
+        <Section title={t('home.more')}>
+          <TileList>
+            {isCoordinator ? <SetupTile status={event.status} /> : null}
+            {isCoordinator ? <ReportTile /> : null}
+            {isCoordinator ? <ScanTile /> : null}
+            {isCoordinator ? <ChecklistTile /> : null}
+            <AlertsTile />
+            <SyncTile />
+          </TileList>
+        </Section>
+      </Later>
     </Screen>
   );
 }

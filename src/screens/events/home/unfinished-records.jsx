@@ -6,13 +6,15 @@ import { RecordCard } from '#src/components/records/record-card.jsx';
 import { Section } from '#src/components/section.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
+import { useAreRecordsWarm } from '../look-up-warmer.js';
 import { selectUnfinished } from './home-selectors.js';
 
 const SHOWN_AT_FIRST = 5;
 
 export function UnfinishedRecords() {
   const { t, format } = useWords();
-  const records = useSelector(selectUnfinished, shallowEqual);
+  const areWarm = useAreRecordsWarm();
+  const records = useSelector((state) => (areWarm ? selectUnfinished(state) : []), shallowEqual);
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
 
   if (records.length === 0) return null;
