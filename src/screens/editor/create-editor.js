@@ -3,6 +3,7 @@ import { writtenFields } from '@staffetta/domain/records/typed-entry';
 import { Keyboard } from 'react-native';
 
 import { createSharedState } from '#src/hooks/shared-state.js';
+import { isSameContent } from '#src/records/content.js';
 import { dismissToast } from '#src/toast/toast.js';
 
 /**
@@ -112,7 +113,9 @@ export function createEditor(record, form) {
     typeEntry(values) {
       if (!typing.entry) return;
 
-      typing.entry = { ...typing.entry, values, touched: true };
+      const opened = openEntry.get();
+
+      typing.entry = { ...opened, values, touched: opened.touched || !isSameContent(values, opened.values) };
       keep();
     },
 

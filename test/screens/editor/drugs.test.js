@@ -30,6 +30,16 @@ test.each(['it', 'en'])('a dose of 0,5 is a half, and 1.000 is asked again (%s)'
   expect(await sent()).toMatchObject([{ medications: [{ atcCode: 'M01AE01', dose: 0.5, unit: 'mg', route: 'oral' }] }]);
 });
 
+test('a search that was typed and erased is left with no question', async () => {
+  await openDrugScreen();
+  await type(SEARCH, 'adre');
+  await type(SEARCH, '');
+  await press('Back');
+
+  expect(screen.queryByLabelText(SEARCH)).toBeNull();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});
+
 test('no dose, unit or route is suggested for adrenaline, or carried over from another drug', async () => {
   await openDrugScreen();
   await choose(/Ketorolac/);
