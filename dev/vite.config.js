@@ -19,6 +19,8 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     rolldownOptions: {
       input: [join(root, 'index.html'), join(root, 'phone.html')],
+      // Only the kit's theme is used. Metro never runs its other modules either, as it requires each on first use.
+      treeshake: { moduleSideEffects: [{ test: /@rneui/, sideEffects: false }] },
       onLog(level, log, report) {
         // The stack navigator probes for InteractionManager, and does without it.
         if (log.code !== 'IMPORT_IS_UNDEFINED' || !log.message.includes('InteractionManager')) report(level, log);

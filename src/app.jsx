@@ -1,5 +1,6 @@
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { z } from 'zod';
 
 import { ConfirmOutlet } from '#src/confirm/confirm-outlet.jsx';
 import { createI18n } from '#src/i18n/create-i18n.js';
@@ -14,6 +15,9 @@ import { ToastOutlet } from '#src/toast/toast-outlet.jsx';
 
 /** The session lives outside React: Android may mount the root again, and there must be one store and one runner. */
 export function createApp(services) {
+  // A phone checks one thing at a time, and compiling a schema would only stall the keystroke that it fell on.
+  z.config({ jitless: true });
+
   const session = createSession(services);
   const i18n = createI18n(session.getState().locale);
   const pager = createPager(session, i18n);

@@ -14,8 +14,18 @@ import { Column } from './layout/column.jsx';
 import { Row } from './layout/row.jsx';
 import { Caption, Text } from './text.jsx';
 
-/** With `dirty` it asks before closing. With `scroll={false}` it takes the full height, for a list of its own. */
-export function Sheet({ children, dirty, footer, onClose, scroll = true, subtitle, title, visible = true }) {
+/** With `dirty` it asks before closing. `tall` gives it the full height, as `scroll={false}` does for a list of its own. */
+export function Sheet({
+  children,
+  dirty,
+  footer,
+  onClose,
+  scroll = true,
+  subtitle,
+  tall = !scroll,
+  title,
+  visible = true,
+}) {
   const { t } = useWords();
   const styles = useStyles();
 
@@ -26,7 +36,7 @@ export function Sheet({ children, dirty, footer, onClose, scroll = true, subtitl
   }
 
   return (
-    <Overlay label={title} style={[styles.sheet, !scroll && styles.tall]} onDismiss={close}>
+    <Overlay label={title} style={[styles.sheet, tall && styles.tall]} onDismiss={close}>
       <Row gap={2} style={styles.header}>
         <Column grow style={subtitle ? styles.titles : null}>
           <Text role="heading" variant="title">

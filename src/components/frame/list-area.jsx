@@ -7,12 +7,13 @@ import { Column } from '../layout/column.jsx';
 import { contentStyle } from './content-style.js';
 
 // Not the `gap` style: a FlatList whose window ends between two cells takes it to be endless, and mounts every row.
-const spacerOf = weakMapMemoize(
-  (height) =>
-    function Spacer() {
-      return <View style={{ height }} />;
-    },
-);
+const spacerOf = weakMapMemoize((height) => {
+  const spacer = <View style={{ height }} />;
+
+  return function Spacer() {
+    return spacer;
+  };
+});
 
 /** A `FlatList` in the page's margins, with `children` scrolling above its rows. */
 export function ListArea({ children, gap = 2.5, ...list }) {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { findByBib, searchRoster } from '@staffetta/domain/participants/roster-search';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useWords } from '#src/i18n/use-words.js';
@@ -13,6 +13,7 @@ import { Divided } from '../list-group.jsx';
 import { ListRow } from '../list-row.jsx';
 import { NoResults } from '../no-results.jsx';
 import { SearchField } from '../search-field.jsx';
+import { useInViewFirst } from '../searched-rows.js';
 import { Caption } from '../text.jsx';
 import { describeSexAndAge } from './describe-sex-and-age.js';
 import { useRoster } from './use-roster.js';
@@ -44,8 +45,8 @@ function Results({ onPick, onUnlisted, query }) {
   const { t } = useWords();
   const { clock } = useServices();
   const roster = useRoster();
+  const found = useInViewFirst(useMemo(() => searchRoster(roster, query, SHOWN + 1), [query, roster]));
 
-  const found = searchRoster(roster, query, SHOWN + 1);
   const bib = query.trim();
   const isUnlisted = onUnlisted && BIB_LIKE.test(bib) && bib.length <= LIMITS.bib && !findByBib(roster, bib);
 

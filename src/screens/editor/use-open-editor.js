@@ -38,7 +38,7 @@ export function useOpenEditor(recordId, participant) {
   const [editor] = useState(() => createEditor(record, form));
 
   useEffect(() => editor.keepAsTyped(), [editor]);
-  // zod compiles a schema on its first use, which would otherwise fall on the bib's first digit.
+  // zod readies a schema on its first use, which would otherwise fall on the bib's first digit.
   useEffect(() => workspace.services.clock.after(0, () => recordSchema.safeParse(record.content)), [record, workspace]);
 
   return editor;

@@ -7,7 +7,7 @@ import { Freshness, OnceDownloaded, selectMayBeBehind } from '#src/components/re
 import { RecordCard } from '#src/components/records/record-card.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
-import { searchedRows } from '#src/components/searched-rows.jsx';
+import { searchedList, useInViewFirst } from '#src/components/searched-rows.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { selectIsCoordinator } from '#src/store/account-slice.js';
@@ -16,7 +16,12 @@ import { selectOwnStation } from '#src/store/shift-selectors.js';
 import { ClassFilter, StatusFilter } from './record-filters.jsx';
 import { searchRecords, selectRecordIndex } from './record-search.js';
 
-const CARDS = { ...searchedRows(5, (record) => <RecordCard record={record} />), keyboardDismissMode: 'on-drag' };
+const CARDS_ABOVE_KEYBOARD = 2;
+const CARDS = {
+  ...searchedList(5),
+  keyboardDismissMode: 'on-drag',
+  renderItem: ({ item }) => <RecordCard record={item} />,
+};
 
 const selectOwnStationName = (state) => selectOwnStation(state)?.name;
 
@@ -33,6 +38,7 @@ export function RecordsScreen({ navigation }) {
     () => searchRecords(index, { query, status, classes }),
     [classes, index, query, status],
   );
+  const data = useInViewFirst(records, CARDS_ABOVE_KEYBOARD);
 
   const hasRecords = index.length > 0;
   const scope = (isCoordinator && 'all') || (post && 'post') || 'own';
@@ -65,7 +71,7 @@ export function RecordsScreen({ navigation }) {
       footer={
         <Button icon="plus" title={t('interventions.list.new')} onPress={() => navigation.navigate(ROUTES.editor)} />
       }
-      list={{ ...CARDS, data: records, ListEmptyComponent: emptyState }}
+      list={{ ...CARDS, data, ListEmptyComponent: emptyState }}
       subtitle={t(`interventions.list.scope.${scope}`, { post })}
       title={t('interventions.list.title')}
     >

@@ -1,18 +1,18 @@
 import { remembered } from '@staffetta/domain/pages';
 import { fold } from '@staffetta/domain/search-text';
-import { memo, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 
 import { Card } from '#src/components/card.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
 import { ListArea } from '#src/components/frame/list-area.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
-import { searchedRows } from '#src/components/searched-rows.jsx';
+import { searchedList, useInViewFirst } from '#src/components/searched-rows.js';
 import { SectionHeading } from '#src/components/section.jsx';
 import { Caption } from '#src/components/text.jsx';
 
 import { ThingRow } from './thing-row.jsx';
 
-const IN_VIEW = 10;
+const LIST = searchedList(10);
 
 const foldedName = remembered(({ name }) => fold(name));
 
@@ -40,7 +40,11 @@ const Entry = memo(function Entry({ entry, ...row }) {
 /** The map in words. `sections` are `{ title, things }`, and distances are from `origin`. */
 export function MapList({ filters, notice, onPick, origin, sections, words }) {
   const [query, setQuery] = useState('');
-  const entries = useMemo(() => entriesOf(sections, query), [sections, query]);
+  const entries = useInViewFirst(useMemo(() => entriesOf(sections, query), [sections, query]));
+  const renderItem = useCallback(
+    ({ item }) => <Entry entry={item} origin={origin} words={words} onPick={onPick} />,
+    [onPick, origin, words],
+  );
 
   const { t } = words;
 
@@ -50,7 +54,8 @@ export function MapList({ filters, notice, onPick, origin, sections, words }) {
       gap={2}
       keyboardDismissMode="on-drag"
       ListEmptyComponent={<EmptyState icon="magnify" message={t('map.noMatchHint')} title={t('common.noResults')} />}
-      {...searchedRows(IN_VIEW, (entry) => <Entry entry={entry} origin={origin} words={words} onPick={onPick} />)}
+      renderItem={renderItem}
+      {...LIST}
     >
       {notice}
       <SearchField placeholder={t('map.search')} value={query} onChangeText={setQuery} />

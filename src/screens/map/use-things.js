@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useSharedState } from '#src/hooks/shared-state.js';
@@ -14,6 +14,8 @@ import { toast } from '#src/toast/toast.js';
 
 import { placeAlerts, placeTeams, selectRecords, selectStaff, selectStations, selectVehicles } from './things.js';
 
+const NONE = [];
+
 /** The event's things by layer, and `locate()`, which puts the user among them without telling anyone else. */
 export function useThings(alertId) {
   const { t } = useWords();
@@ -25,7 +27,9 @@ export function useThings(alertId) {
   const stations = useSelector(selectStations);
   const vehicles = useSelector(selectVehicles);
   const staff = useSelector(selectStaff);
-  const records = useSelector(selectRecords);
+  // There can be thousands, and the posts and the people should not wait for them.
+  const showsRecords = useDeferredValue(true, stations.length === 0);
+  const records = useSelector((state) => (showsRecords ? selectRecords(state) : NONE));
   // With no signal the server's copy stands still, while its owner is walking to an alert.
   const ownFix = useSharedState(lastFixOf(services));
 

@@ -1,6 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 
 import { Button } from '#src/components/button.jsx';
+import { Later } from '#src/components/later.js';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
@@ -17,8 +18,6 @@ export function ParticipantScreen({ navigation }) {
   const { t } = useWords();
   const [participant, setParticipant] = useState(null);
   const finder = useFinder({ onPick: setParticipant });
-  // The name is drawn first, and does not wait for a search of the event's records.
-  const isNamed = useDeferredValue(participant) === participant;
 
   useAnnouncement(participant?.name);
 
@@ -37,12 +36,12 @@ export function ParticipantScreen({ navigation }) {
       title={t('runner.title')}
     >
       <IdentityCard large participant={participant} />
-      <HistoryRow participant={participant} />
-      {isNamed ? (
+      <Later>
+        <HistoryRow participant={participant} />
         <Section title={t('care.title')}>
           <EarlierCare patient={participant} onOpen={(recordId) => navigation.navigate(ROUTES.record, { recordId })} />
         </Section>
-      ) : null}
+      </Later>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { formularyDrug, searchFormulary } from '@staffetta/domain/clinical/formulary';
-import { use, useEffect, useRef } from 'react';
+import { use, useEffect, useMemo, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Badge } from '#src/components/badge.jsx';
@@ -9,6 +9,7 @@ import { Column } from '#src/components/layout/column.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { ListRow } from '#src/components/list-row.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
+import { useInViewFirst } from '#src/components/searched-rows.js';
 import { useFormField } from '#src/forms/use-form-field.js';
 import { useWords } from '#src/i18n/use-words.js';
 
@@ -17,6 +18,14 @@ const CODE_LIKE = /^[a-z]\d/i;
 
 // A dose typed for one drug must never carry over to another.
 export const NO_DRUG = { atcCode: '', dose: '', drugName: '', formularyId: null, route: null, unit: null };
+
+function rowsOf(query, chosen, locale) {
+  const found = searchFormulary(query, locale);
+
+  if (chosen) return [found.find(({ drug }) => drug === chosen) ?? { drug: chosen, name: chosen.names[locale] }];
+
+  return found.slice(0, query.trim().length > 1 ? Infinity : SHOWN);
+}
 
 /** Finds a drug in the formulary. `onChange` gets the fields to set. */
 export function DrugSearch({ form, onChange }) {
@@ -29,10 +38,7 @@ export function DrugSearch({ form, onChange }) {
 
   const query = typed ?? '';
   const chosen = formularyDrug(formularyId);
-  const found = searchFormulary(query, format.locale);
-  const rows = chosen
-    ? [found.find(({ drug }) => drug === chosen) ?? { drug: chosen, name: chosen.names[format.locale] }]
-    : found.slice(0, query.trim().length > 1 ? Infinity : SHOWN);
+  const rows = useInViewFirst(useMemo(() => rowsOf(query, chosen, format.locale), [chosen, format, query]));
 
   // The cautions above are read first. From the first letter they give way, or the keyboard would cover every match.
   useEffect(() => (query && !chosen ? scroll.keepInView(searchRef) : undefined), [chosen, query, scroll]);

@@ -12,5 +12,5 @@ export function ScanSheet({ onClose }) {
   };
   const finder = useFinder({ onPick: taking(listedPatient), onUnlisted: taking(unlistedPatient) });
 
-  return <Sheet onClose={onClose} {...finder} />;
+  return <Sheet tall onClose={onClose} {...finder} />;
 }

@@ -2,7 +2,6 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
-import { ScrollArea } from '#src/components/frame/scroll-area.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
@@ -70,9 +69,7 @@ export function TagScanner({ onAbsent, onFound }) {
 
   useAnnouncement(t(`scan.${stage}.title`));
 
-  return (
-    <ScrollArea>{stage === 'waiting' ? <Waiting /> : <Outcome stage={stage} onScanAgain={scanAgain} />}</ScrollArea>
-  );
+  return stage === 'waiting' ? <Waiting /> : <Outcome stage={stage} onScanAgain={scanAgain} />;
 }
 
 const styles = StyleSheet.create({ waiting: { flexGrow: 1 }, prompt: { marginTop: space(4) } });

@@ -19,7 +19,6 @@ export function useFinder({ onPick, onUnlisted }) {
     return {
       children: <TagScanner onAbsent={() => setWay('bibOnly')} onFound={onPick} />,
       footer: <Button icon="magnify" title={t('scan.search')} onPress={() => setWay('bib')} />,
-      scroll: false,
       title: t('scan.title'),
     };
   }

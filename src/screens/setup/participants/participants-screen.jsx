@@ -1,6 +1,6 @@
 import { inBibOrder } from '@staffetta/domain/participants/bib-order';
 import { searchRoster } from '@staffetta/domain/participants/roster-search';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { Button } from '#src/components/button.jsx';
 import { EmptyState } from '#src/components/empty-state.jsx';
@@ -9,7 +9,7 @@ import { NoResults } from '#src/components/no-results.jsx';
 import { useRoster } from '#src/components/participants/use-roster.js';
 import { Screen } from '#src/components/screen.jsx';
 import { SearchField } from '#src/components/search-field.jsx';
-import { searchedRows } from '#src/components/searched-rows.jsx';
+import { searchedList, useInViewFirst } from '#src/components/searched-rows.js';
 import { Caption } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
@@ -18,24 +18,27 @@ import { counted } from '../hub/steps.js';
 import { ParticipantRow } from './participant-row.jsx';
 
 const MOST_FOUND = 30;
-const IN_VIEW = 9;
+const LIST = searchedList(9);
 
 export function ParticipantsScreen({ event, navigation }) {
   const { format, t } = useWords();
   const roster = useRoster();
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query.trim());
+  const sought = query.trim();
   const everyone = useMemo(() => inBibOrder(roster.flat()), [roster]);
   const found = useMemo(() => (sought ? searchRoster(roster, sought, MOST_FOUND) : null), [roster, sought]);
   const open = useCallback(
     (participantId) => navigation.navigate(ROUTES.setupParticipant, { participantId }),
     [navigation],
   );
+  const data = useInViewFirst(found ?? everyone);
+  const renderItem = useCallback(({ item }) => <ParticipantRow participant={item} onOpen={open} />, [open]);
 
   const isEmpty = roster.length === 0;
   const list = {
-    data: found ?? everyone,
-    ...searchedRows(IN_VIEW, (participant) => <ParticipantRow participant={participant} onOpen={open} />),
+    ...LIST,
+    data,
+    renderItem,
     ListEmptyComponent: <NoResults />,
     ListFooterComponent:
       found?.length === MOST_FOUND ? <Caption align="center">{t('rosterSearch.more')}</Caption> : null,
