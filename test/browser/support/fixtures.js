@@ -34,6 +34,12 @@ function withControls(page, locale) {
   });
 }
 
+/** Where it finds these, React's development build reports every element and every render to the DevTools. */
+function withoutProfiling() {
+  delete console.createTask;
+  delete console.timeStamp;
+}
+
 export const test = base.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -76,6 +82,7 @@ export const test = base.extend({
 
       contexts.push(context);
       watchConsole(phone, complaints);
+      await phone.addInitScript(withoutProfiling);
       await phone.goto(user ? `phone.html?as=${encodeURIComponent(user.email)}` : 'phone.html');
       await phone.setGps('fix', { lat, lon });
 
