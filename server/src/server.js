@@ -13,7 +13,11 @@ const OPTIONS = { keepAliveTimeout: 310_000 };
 /** Gives a server that is not yet listening. `clock.now()` is the time in milliseconds; `pushGateway` is optional. */
 export function createServer(services) {
   const { tls, isEncrypted } = services.settings;
-  const context = { pushGateway: NO_PUSH_GATEWAY, ...services, keyring: createKeyring(services.settings) };
+  const context = {
+    pushGateway: NO_PUSH_GATEWAY,
+    ...services,
+    keyring: createKeyring(services.settings, services.log),
+  };
   const app = createApp(context);
   const server = tls
     ? https.createServer({ ...OPTIONS, cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) }, app)

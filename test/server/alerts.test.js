@@ -1,6 +1,6 @@
 import { wasSuspendedAt } from '@staffetta/domain/alerts/suspension';
 import { inTransaction } from '@staffetta/server/database/transaction';
-import { lockTeams } from '@staffetta/server/users/teams';
+import { lockTeams } from '@staffetta/server/sync/locks';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 

@@ -1,12 +1,16 @@
+import { inTransaction } from '@staffetta/server/database/transaction';
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 
+import { emergency, suspension } from '../support/alert-items.js';
 import { createApiClient } from '../support/api-client.js';
-import { amend, decide, push, store } from '../support/bare-race.js';
+import { amend, decide, push, stageBareRace, store } from '../support/bare-race.js';
+import { untilWaiting, whileLocked } from '../support/database-lock.js';
 import { raceForEachTest } from '../support/race-tests.js';
 
 const { server, race } = await raceForEachTest();
@@ -73,6 +77,69 @@ it('does not deadlock records with an edit of their participants', async () => {
   await untilBlocked(2);
   gate.release(true);
   assert.deepEqual((await verdicts).flat(), Array(6).fill('ok'));
+});
+
+/** Runs `task` while a batch has all its locks and cannot finish. Gives the batch's verdicts. */
+async function whileStuck(table, [person, items], task) {
+  const [verdicts] = await inTransaction(server.pool, async (db) => {
+    await db.query(`LOCK ${table} IN SHARE MODE`);
+
+    const stuck = push(person, ...items);
+
+    await untilWaiting(server.pool, 1).then(task);
+
+    return [stuck];
+  });
+
+  return verdicts;
+}
+
+it("makes neither a suspension nor another race wait for a phone's backlog", { timeout: 20_000 }, async () => {
+  const other = await stageBareRace(server);
+
+  const verdicts = await whileStuck('interventions', [race.giulia, race.closings(100)], async () => {
+    await store(other.elena, ...other.runners(100));
+    await store(race.elena, suspension(race.eventId));
+  });
+
+  assert.deepEqual(verdicts, Array(100).fill('ok'));
+});
+
+it('holds a handful of locks, however many alerts and events a batch names', async () => {
+  const alerts = Array.from({ length: 100 }, (_, index) => emergency(index < 70 ? race.eventId : randomUUID()));
+  const held = `SELECT FROM pg_locks JOIN pg_database ON pg_database.oid = database
+                WHERE locktype = 'advisory' AND datname = current_database()`;
+
+  const verdicts = await whileStuck('alerts', [race.giulia, alerts], async () =>
+    assert.equal((await server.pool.query(held)).rowCount, 2),
+  );
+
+  assert.deepEqual(verdicts, [...Array(70).fill('ok'), ...Array(30).fill('not_assigned')]);
+});
+
+it('gives an id to one of two requests that both find it new, in one race or in two', async () => {
+  const other = await stageBareRace(server);
+  const [alarm, closing] = [emergency(race.eventId), race.record('close')];
+  const crossing = async (...tasks) =>
+    (await whileLocked(server.pool, 'LOCK receipts IN SHARE MODE', tasks)).flat().sort();
+
+  assert.deepEqual(
+    await crossing(
+      () => push(race.giulia, alarm),
+      () => push(race.paolo, { ...emergency(race.eventId), id: alarm.id }),
+    ),
+    ['id_reused', 'ok'],
+  );
+  assert.equal((await race.pulled('alert')).length, 1);
+
+  assert.deepEqual(
+    await crossing(
+      () => push(race.giulia, closing),
+      () => push(other.giulia, other.record('close', { id: closing.payload.id })),
+    ),
+    ['not_author', 'ok'],
+  );
+  assert.equal((await race.read(closing)).revisions.length, 1);
 });
 
 it('misses nothing in pulls made while others write', async () => {

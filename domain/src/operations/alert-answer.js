@@ -22,7 +22,6 @@ const isStored = ({ payload }, { ledger }) => Boolean(ledger.get('alertAnswer', 
 export const alertAnswer = {
   create: {
     schema: z.object({ id: uuid, eventId: uuid, alertId: uuid, answer: z.enum(ANSWERS), at: instant }),
-    locks: ({ id }) => [`alert:${id}`],
     authorize: ({ payload }, context) => requireStaff(payload.eventId, context),
     verify: (item, context) =>
       isStored(item, context) ? clash('id_reused') : requireReferences(item.payload, ['alert'], context),

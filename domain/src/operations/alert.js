@@ -55,8 +55,7 @@ const create = {
       .map((path) => ({ path, code: 'required' }));
   },
   auditedAs: ({ type }) => (type === 'emergency' ? 'create' : type),
-  // The event's own lock and not that of its setup, which an import holds for seconds.
-  locks: ({ id, eventId, type }) => [`alert:${id}`, ...(type === 'emergency' ? [] : [eventId])],
+  locks: ({ type }) => (type === 'emergency' ? [] : ['alerts']),
   authorize: ({ payload: { type, eventId } }, context) =>
     (type === 'emergency' ? requireStaff : requireCoordinator)(eventId, context),
   verify(item, context) {
@@ -83,8 +82,7 @@ const create = {
 
 const end = {
   schema: z.object({ id: uuid, eventId: uuid }),
-  // Ending a suspension writes the event too, but only in the batch that raised it, which holds the event's lock.
-  locks: ({ id }) => [`alert:${id}`],
+  locks: () => ['alerts'],
   authorize(item, context) {
     const { actor } = context;
     const allowed = actor.role === 'coordinator' || (stored(item, context)?.senderId ?? actor.id) === actor.id;

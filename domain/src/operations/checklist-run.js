@@ -47,7 +47,6 @@ function rowOf({ payload }, { ledger, actor, receivedAt }) {
 
 const create = {
   schema,
-  locks: ({ id }) => [id],
   authorize: ({ payload }, context) => requireStaff(payload.eventId, context),
   verify(item, context) {
     const { payload } = item;

@@ -17,7 +17,9 @@ import { vehicle } from './vehicle.js';
  *
  * - `schema` for its payload, and optionally `issues(item)` for what a schema cannot say;
  * - `auditedAs(payload)`, where the operation's name would tell an auditor too little;
- * - `locks(payload)`: what the server holds while deciding it, as ids or as `kind:id` for a queue of its own;
+ * - `locks(payload, actor)`, where it changes rows that are not the sender's alone: which of its event's locks the server
+ *   holds exclusively. `setup` keeps out imports; `work`, all but imports and alerts; `alerts`, whatever else changes
+ *   the event's row or a stored alert; and `event`, everything;
  * - `authorize`, which a coordinator can waive by accepting the item; `check`, which the phone runs too; and `verify`,
  *   which needs rows that only the server has. Each returns a refusal or nothing, and writes nothing;
  * - `apply`, which writes to the ledger, and `preview` where the phone must show the result another way.

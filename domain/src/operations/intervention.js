@@ -128,7 +128,10 @@ function issues(item) {
   return item.op === 'amend' && !item.payload.reason ? [...found, { path: 'reason', code: 'required' }] : found;
 }
 
-const operation = { schema: recordSchema, issues, locks: ({ id }) => [id], authorize, verify, apply, preview };
+// An operator changes no record but their own.
+const locks = (_, { role }) => (role === 'coordinator' ? ['work'] : []);
+
+const operation = { schema: recordSchema, issues, locks, authorize, verify, apply, preview };
 
 export const intervention = {
   save: operation,

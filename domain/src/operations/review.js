@@ -19,16 +19,10 @@ function decision(status, { allows, verify, carryOut }) {
   const close = (item, context) => closeReview(reviewOf(item, context), { status, note: item.payload.note }, context);
 
   return {
-    // `entityId` repeats the review's, so that the server can lock the thing under review before reading anything.
+    // `entityId` repeats the review's, so that the server knows what to lock before reading anything.
     schema: z.object({ id: uuid, eventId: uuid, entityId: uuid.nullish(), note: text(LIMITS.shortText).nullish() }),
-    locks: ({ id, eventId, entityId }) => [
-      entityId ?? id,
-      `alert:${entityId}`,
-      // An accepted suspension or resumption writes the event.
-      eventId,
-      `setup:${eventId}`,
-      ...(entityId === eventId ? [`event:${eventId}`] : []),
-    ],
+    // Accepting runs an item of any kind, even the deletion of the event.
+    locks: ({ eventId, entityId }) => ['setup', 'work', 'alerts', ...(entityId === eventId ? ['event'] : [])],
     authorize: ({ payload }, context) => requireCoordinator(payload.eventId, context),
     check(item, context) {
       const { eventId, entityId = null } = item.payload;

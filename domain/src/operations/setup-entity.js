@@ -26,7 +26,7 @@ export function setupEntity(entity, { required, optional = {}, defaults = {}, on
   }
 
   const shared = {
-    locks: ({ id, eventId = id }) => [id, `setup:${eventId}`],
+    locks: () => ['setup', 'work', ...(entity === 'event' ? ['alerts'] : [])],
     authorize({ payload }, context) {
       const founding = entity === 'event' && !stored(payload, context) && context.actor.role === 'coordinator';
 
@@ -68,8 +68,8 @@ export function setupEntity(entity, { required, optional = {}, defaults = {}, on
   const remove = {
     ...shared,
     schema: z.object(ids),
-    // Every batch shares the lock `event:<id>`, so nothing arrives in an event while it is being deleted.
-    locks: (payload) => [...shared.locks(payload), ...(entity === 'event' ? [`event:${payload.id}`] : [])],
+    // Nothing may arrive in an event while it is being deleted.
+    locks: entity === 'event' ? () => ['event', 'setup'] : shared.locks,
     verify({ payload }, context) {
       const row = stored(payload, context);
 

@@ -48,7 +48,6 @@ const create = {
 
     return isUnlocatedOut ? [] : lacking.map((path) => ({ path, code: 'required' }));
   },
-  locks: ({ id }) => [id],
   authorize: ({ payload }, context) => requireStaff(payload.eventId, context),
   check({ payload }, { ledger }) {
     const station = ledger.get('station', payload.stationId);

@@ -1,4 +1,5 @@
 import { keepEventOf } from '../records/keep-event.js';
+import { DAMAGED } from '../sync/verdicts.js';
 import { closeReview, openReview, tellAuthor } from './review-rows.js';
 
 function withoutHistory(raw) {
@@ -22,7 +23,9 @@ export function holdRefused({ id, raw, item, eventId, entity, entityId }, { stat
   if (entity === 'intervention') keepEventOf({ eventId }, context);
 
   // Accepting waives a permission, or a record's link to a participant who never reached the roster. Nothing else.
-  const acceptable = status === 403 || (entity === 'intervention' && lacksOnlyParticipant(error));
+  const isWaivable = status === 403 || (entity === 'intervention' && lacksOnlyParticipant(error));
+  // A damaged row can be mended from a backup.
+  const acceptable = isWaivable || error === DAMAGED.error;
   const kept = withoutHistory(item ?? raw);
 
   openReview('refused', { eventId, entity, entityId, itemId: id, digest, error, acceptable, item: kept }, context);

@@ -1,6 +1,6 @@
 import { operationOf } from '../operations/index.js';
 import { holdRefused } from '../reviews/refusals.js';
-import { ACCEPTED, clash, isConflict } from './verdicts.js';
+import { ACCEPTED, clash, DAMAGED, isConflict } from './verdicts.js';
 
 function run(item, context) {
   const operation = operationOf(item);
@@ -62,9 +62,11 @@ function judge(submission, context, trail) {
  */
 export function judgeBatch(submissions, context) {
   const trail = [];
+  const attempt = (submission) => context.ledger.attempt(() => judge(submission, context, trail));
   const results = submissions.map((submission) => ({
     id: typeof submission.raw?.id === 'string' ? submission.raw.id : null,
-    ...judge(submission, context, trail),
+    // An item that needs a damaged row is refused and held, unless that row is its own receipt or review.
+    ...(attempt(submission) ?? attempt({ ...submission, refusal: DAMAGED }) ?? unheld(DAMAGED)),
   }));
 
   return { results, trail };

@@ -21,7 +21,10 @@ async function withData(page, feed) {
     for (const row of await feed.loadRows(entity, ids)) rows.set(entity + row.id, row);
   }
 
-  return page.map(({ entity, id }) => ({ entity, id, data: presentRow(entity, rows.get(entity + id)) }));
+  // A damaged row is passed over. Failing would stop every phone at it for ever, and `null` would delete their copies.
+  return page
+    .filter(({ entity, id }) => !rows.get(entity + id)?.damaged)
+    .map(({ entity, id }) => ({ entity, id, data: presentRow(entity, rows.get(entity + id)) }));
 }
 
 /**

@@ -9,4 +9,6 @@ export const invalid = (issues) => ({ status: 422, error: { code: 'invalid', iss
 /** The one refusal whose item is stored all the same, as a rival revision. */
 export const CONFLICT = clash('conflict');
 
+export const DAMAGED = clash('stored_copy_damaged');
+
 export const isConflict = (verdict) => verdict.error?.code === CONFLICT.error.code;

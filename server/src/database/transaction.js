@@ -1,3 +1,6 @@
+const UNIQUE_VIOLATION = '23505';
+const DEADLOCK = '40P01';
+
 export async function inTransaction(pool, task) {
   const db = await pool.connect();
   let isBroken = false;
@@ -16,6 +19,17 @@ export async function inTransaction(pool, task) {
     db.release(isBroken);
   }
 }
+
+const isClash = ({ code, constraint }) =>
+  code === DEADLOCK || (code === UNIQUE_VIOLATION && constraint.endsWith('_pkey'));
+
+/** Runs a transaction again when another one got to an id first. It then finds what that one stored. */
+export const retryingClashes = (transaction, retries = 3) =>
+  transaction().catch((error) => {
+    if (retries === 0 || !isClash(error)) throw error;
+
+    return retryingClashes(transaction, retries - 1);
+  });
 
 /** Awaits statements that left together. Even when one fails it waits for all, so that none follows the rollback. */
 export async function allOf(statements) {

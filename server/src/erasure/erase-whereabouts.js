@@ -1,8 +1,8 @@
 import { withoutWhereabouts } from '@staffetta/domain/shifts/zone';
 import { changeOf } from '@staffetta/domain/sync/feed';
 
+import { lockTeams } from '#server/sync/locks.js';
 import { loadRows, saveRows } from '#server/sync/row-queries.js';
-import { lockTeams } from '#server/users/teams.js';
 
 const idsOf = ({ rows }) => rows.map(({ id }) => id);
 

@@ -28,9 +28,25 @@ function* randomNonces() {
   }
 }
 
+function decrypt(keys, sealed, rowId) {
+  const key = keys.find(({ id }) => id.equals(sealed.subarray(0, ID_BYTES)));
+
+  if (!key) throw Object.assign(new Error('Sealed with a key that is not kept'), { code: 'UNKNOWN_DATA_KEY' });
+
+  const nonce = sealed.subarray(ID_BYTES, ID_BYTES + NONCE_BYTES);
+  const decipher = createDecipheriv(CIPHER, key.sealing, nonce, { authTagLength: TAG_BYTES })
+    .setAAD(Buffer.from(rowId))
+    .setAuthTag(sealed.subarray(-TAG_BYTES));
+  const plain = decipher.update(sealed.subarray(ID_BYTES + NONCE_BYTES, -TAG_BYTES));
+
+  decipher.final();
+
+  return plain.toString();
+}
+
 const hmac = (key, canonical) => createHmac('sha256', key.digesting).update(canonical).digest('hex');
 
-export function createKeyring({ dataKey, oldDataKeys }) {
+export function createKeyring({ dataKey, oldDataKeys }, log) {
   const keys = [dataKey, ...oldDataKeys].map(deriveKeys);
   const [current] = keys;
   const nonces = randomNonces();
@@ -49,19 +65,12 @@ export function createKeyring({ dataKey, oldDataKeys }) {
     },
 
     open(sealed, rowId) {
-      const key = keys.find(({ id }) => id.equals(sealed.subarray(0, ID_BYTES)));
-
-      if (!key) throw Object.assign(new Error('Sealed with a key that is not kept'), { code: 'UNKNOWN_DATA_KEY' });
-
-      const nonce = sealed.subarray(ID_BYTES, ID_BYTES + NONCE_BYTES);
-      const decipher = createDecipheriv(CIPHER, key.sealing, nonce, { authTagLength: TAG_BYTES })
-        .setAAD(Buffer.from(rowId))
-        .setAuthTag(sealed.subarray(-TAG_BYTES));
-      const plain = decipher.update(sealed.subarray(ID_BYTES + NONCE_BYTES, -TAG_BYTES));
-
-      decipher.final();
-
-      return JSON.parse(plain.toString());
+      try {
+        return JSON.parse(decrypt(keys, sealed, rowId));
+      } catch (err) {
+        log?.error({ err, rowId }, 'A sealed value does not open');
+        throw err;
+      }
     },
 
     digest: (value) => hmac(current, canonicalJson(value)),

@@ -1,4 +1,6 @@
-import { loadRows, loadRowsWhere } from './row-queries.js';
+import { findRows, undamaged } from './row-queries.js';
+
+const keyOf = (entity, eventId, field) => `${entity} ${eventId} ${field}`;
 
 /**
  * A ledger source over PostgreSQL. Rules read synchronously, so a read of something not yet loaded finds nothing and is
@@ -8,7 +10,7 @@ export function createBatchSource(store) {
   const lookups = new Map();
 
   function read(entity, eventId, field, value) {
-    const key = `${entity} ${eventId} ${field}`;
+    const key = keyOf(entity, eventId, field);
 
     if (!lookups.has(key)) lookups.set(key, { entity, eventId, field, found: new Map(), wanted: new Set() });
 
@@ -16,14 +18,12 @@ export function createBatchSource(store) {
 
     if (!found.has(value)) wanted.add(value);
 
-    return found.get(value) ?? [];
+    return undamaged(found.get(value) ?? []);
   }
 
   async function fetch({ entity, eventId, field, found, wanted }) {
     const values = [...wanted];
-    const rows = await (eventId
-      ? loadRowsWhere(store, entity, eventId, field, values)
-      : loadRows(store, entity, values));
+    const rows = await findRows(store, { entity, eventId, field, values });
 
     wanted.clear();
     for (const value of values) found.set(value, []);
@@ -33,6 +33,9 @@ export function createBatchSource(store) {
   return {
     get: (entity, id) => read(entity, null, 'id', id)[0],
     where: read,
+
+    /** Whether the row was looked for by its id, and not found. */
+    lacks: (entity, id) => lookups.get(keyOf(entity, null, 'id'))?.found.get(id)?.length === 0,
 
     /** Resolves `false` when every read so far was answered from loaded rows. */
     async load() {

@@ -1,31 +1,23 @@
-import { isAlertEntity, newsOf } from '@staffetta/domain/alerts/news';
-import { operationOf } from '@staffetta/domain/operations/index';
+import { newsOf } from '@staffetta/domain/alerts/news';
 import { changesOf } from '@staffetta/domain/sync/feed';
 import { judgeBatch } from '@staffetta/domain/sync/judge';
 import { createLedger, writtenRows } from '@staffetta/domain/sync/ledger';
+import { rebuildableRecords } from '@staffetta/domain/sync/pull';
 import { randomUUID } from 'node:crypto';
 
 import { appendAudit } from '#server/audit/trail.js';
 import { holdSession } from '#server/auth/queries.js';
-import { allOf, inTransaction } from '#server/database/transaction.js';
+import { allOf, inTransaction, retryingClashes } from '#server/database/transaction.js';
 import { ApiError } from '#server/http/api-error.js';
+import { sendPushes } from '#server/push/gateway.js';
 import { newsNotices } from '#server/realtime/notices.js';
 import { announce } from '#server/realtime/queries.js';
 
 import { createBatchSource } from './batch-source.js';
 import { publishChanges } from './feed-queries.js';
-import { saveRows, takeLocks } from './row-queries.js';
+import { lockBatch } from './locks.js';
+import { addRows, saveRows } from './row-queries.js';
 import { TABLES } from './tables.js';
-
-function locksOf({ id, item }) {
-  const own = item ? operationOf(item).locks(item.payload) : [];
-
-  // With the item's id, two requests cannot both find it new. An alert takes no id, which a backlog could hold.
-  return item && isAlertEntity(item.entity) ? own : [id, ...own];
-}
-
-// A record's foreign key locks its participant's row, in no order: without this it could deadlock with a roster edit.
-const sharedLocksOf = ({ eventId, item }) => [`event:${eventId}`, item?.payload.participantId].filter(Boolean);
 
 /** Asks for what nearly every rule reads, so that most batches are judged in one run. */
 function foresee(source, { id, item, eventId }, actor) {
@@ -39,8 +31,19 @@ function foresee(source, { id, item, eventId }, actor) {
   if (item.payload.participantId) source.get('participant', item.payload.participantId);
 }
 
-/** Decides and stores a batch in one transaction. Gives each item's result, and the rows written, by entity and id. */
-export async function pushBatch({ pool, keyring }, { submissions, actor, receivedAt, sentAt, pull }) {
+/** No lock stands for an id. Of two batches that both find one new, its primary key fails the second. */
+const writeRows = (store, source, writes) =>
+  Object.keys(TABLES).flatMap((entity) => {
+    const [added, changed] = [[], []];
+
+    for (const row of writtenRows(writes, entity)) (source.lacks(entity, row.id) ? added : changed).push(row);
+
+    // A changed row may free a bib or a post for an added one.
+    return [saveRows(store, entity, changed), addRows(store, entity, added)];
+  });
+
+/** Decides and stores the items about one event in one transaction. Gives their results, and the ledger's writes. */
+async function pushToEvent({ pool, keyring }, eventId, { submissions, actor, receivedAt, sentAt, pull }) {
   const known = submissions.filter(({ id }) => id);
 
   function judgeWith(source) {
@@ -50,16 +53,14 @@ export async function pushBatch({ pool, keyring }, { submissions, actor, receive
     return { ...judgeBatch(submissions, context), writes: ledger.writes };
   }
 
-  if (known.length === 0) return judgeWith(null);
-
-  return inTransaction(pool, async (db) => {
+  async function decide(db) {
     const source = createBatchSource({ db, keyring });
 
     for (const submission of known) foresee(source, submission, actor);
 
     const [isSignedIn] = await allOf([
       holdSession(db, actor.sessionId),
-      takeLocks(db, known.flatMap(locksOf), known.flatMap(sharedLocksOf)),
+      lockBatch(db, eventId, known, actor),
       source.load(),
     ]);
 
@@ -73,15 +74,33 @@ export async function pushBatch({ pool, keyring }, { submissions, actor, receive
     const { writes, trail } = outcome;
     const changes = changesOf(writes);
     const notices = newsNotices(newsOf(writes));
-    const written = Object.keys(TABLES).filter((entity) => writes.has(entity));
 
     await allOf([
-      ...written.map((entity) => saveRows({ db, keyring }, entity, writtenRows(writes, entity))),
+      ...writeRows({ db, keyring }, source, writes),
       announce(db, notices),
       publishChanges(db, changes, { sessionId: actor.sessionId, eventId: pull?.eventId }),
       appendAudit(db, trail),
     ]);
 
     return outcome;
-  });
+  }
+
+  return known.length === 0 ? judgeWith(null) : retryingClashes(() => inTransaction(pool, decide));
+}
+
+/** Gives each item's result, and the records that their sender can rebuild. */
+export async function pushBatch(context, { submissions, ...request }) {
+  const results = new Map();
+  const rebuildable = [];
+
+  for (const eventId of new Set(submissions.map((submission) => submission.eventId))) {
+    const own = submissions.filter((submission) => submission.eventId === eventId);
+    const outcome = await pushToEvent(context, eventId, { ...request, submissions: own });
+
+    sendPushes(context, outcome.writes);
+    own.forEach((submission, index) => results.set(submission, outcome.results[index]));
+    rebuildable.push(...rebuildableRecords(own, outcome.writes));
+  }
+
+  return { results: submissions.map((submission) => results.get(submission)), rebuildable };
 }

@@ -1,6 +1,6 @@
 import { isAlertEntity } from '@staffetta/domain/alerts/news';
 import { LIMITS } from '@staffetta/domain/limits';
-import { answerPull, failedPull, rebuildableRecords, syncAnswer } from '@staffetta/domain/sync/pull';
+import { answerPull, failedPull, syncAnswer } from '@staffetta/domain/sync/pull';
 import { readItem } from '@staffetta/domain/sync/read-item';
 import { syncRequestSchema } from '@staffetta/domain/sync/request';
 import { json, Router } from 'express';
@@ -9,11 +9,10 @@ import pLimit from 'p-limit';
 import { ApiError } from '#server/http/api-error.js';
 import { parse } from '#server/http/parse.js';
 import { findCurrentRevisions } from '#server/interventions/queries.js';
-import { sendPushes } from '#server/push/gateway.js';
 
 import { countUnread, findReader, readFeed } from './feed-queries.js';
 import { pushBatch } from './push.js';
-import { loadRows } from './row-queries.js';
+import { findRows } from './row-queries.js';
 
 // Of the pool's ten connections. The rest stay free for alerts and for a medic's look-ups, however many phones sync.
 const SYNCS_AT_ONCE = 7;
@@ -30,16 +29,14 @@ export function syncRoutes(context) {
     read: (position) => readFeed(pool, position),
     countUnread: (position) => countUnread(pool, position),
     stillCurrent: (records) => findCurrentRevisions(pool, records),
-    loadRows: (entity, ids) => loadRows({ db: pool, keyring }, entity, ids),
+    loadRows: (entity, ids) => findRows({ db: pool, keyring }, { entity, field: 'id', values: ids }),
   };
 
   async function answer({ items, pull, sentAt }, user, receivedAt) {
     const submissions = items.map(readItem);
-    const { results, writes } = await pushBatch(context, { submissions, actor: user, receivedAt, sentAt, pull });
+    const { results, rebuildable } = await pushBatch(context, { submissions, actor: user, receivedAt, sentAt, pull });
 
-    sendPushes(context, writes);
-
-    // One row that cannot be read must not keep every phone from its verdicts, and so from sending what comes next.
+    // A pull that fails must not keep a phone from its verdicts, and so from sending what comes next.
     function giveVerdictsAlone(err) {
       if (results.length === 0) throw err;
       log.error({ err }, 'A pull failed');
@@ -47,7 +44,6 @@ export function syncRoutes(context) {
       return failedPull(pull);
     }
 
-    const rebuildable = rebuildableRecords(submissions, writes);
     const pulled = pull ? await answerPull(pull, { user, rebuildable, feed }).catch(giveVerdictsAlone) : undefined;
 
     return syncAnswer({ results, pulled, serverTime: receivedAt });

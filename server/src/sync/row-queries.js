@@ -1,51 +1,61 @@
+import { DamagedRow } from '@staffetta/domain/sync/ledger';
+
+import { requireEveryKey } from '#server/sealing/key-register.js';
+
 import { TABLES } from './tables.js';
 
-// What PostgreSQL's lock table has room for in every transaction at once, by default.
-const MOST_ID_LOCKS = 64;
-const ALL_IDS = '*';
+/** A row whose sealed part does not open has its other columns, and is `damaged` unless it can do without that part. */
+async function salvage({ db, keyring }, table, { sealed, ...row }) {
+  // The row may be sound, and this process behind on a change of key.
+  await requireEveryKey(db, keyring);
 
-// Not a prepared statement: a plan made while a table was small would go on scanning it once it is large.
-async function select({ db, keyring }, entity, condition, values) {
-  const table = TABLES[entity];
-  const { rows } = await db.query(`${table.select} WHERE ${condition}`, values);
-
-  return rows.map((row) => table.fromStored(row, keyring));
+  return table.usableUnopened ? row : { ...row, damaged: true };
 }
 
-/** `store` is `{ db, keyring }`. Deleted rows are included. */
-export const loadRows = (store, entity, ids) => select(store, entity, 'id = ANY($1)', [ids]);
+/** The rows whose `field` has one of the `values`, in one event if given. Deleted and damaged ones are included. */
+export async function findRows(store, { entity, eventId, field, values }) {
+  const table = TABLES[entity];
+  // Not a prepared statement: a plan made while a table was small would go on scanning it once it is large.
+  const { rows } = await store.db.query(
+    `${table.select} WHERE ${table.columnOf[field]} = ANY($1) ${eventId ? 'AND event_id = $2' : ''}`,
+    eventId ? [values, eventId] : [values],
+  );
+  const found = [];
+
+  for (const row of rows) {
+    try {
+      found.push(table.fromStored(row, store.keyring));
+    } catch {
+      found.push(await salvage(store, table, row));
+    }
+  }
+
+  return found;
+}
+
+export function undamaged(rows) {
+  if (rows.some(({ damaged }) => damaged)) throw new DamagedRow();
+
+  return rows;
+}
 
 export const loadRowsWhere = (store, entity, eventId, field, values) =>
-  select(store, entity, `event_id = $1 AND ${TABLES[entity].columnOf[field]} = ANY($2)`, [eventId, values]);
+  findRows(store, { entity, eventId, field, values }).then(undamaged);
 
-export async function saveRows({ db, keyring }, entity, rows) {
-  const table = TABLES[entity];
-  const stored = rows.map((row) => table.toStored(row, keyring));
+/** `store` is `{ db, keyring }`. Deleted rows are included. */
+export const loadRows = (store, entity, ids) => loadRowsWhere(store, entity, null, 'id', ids);
 
-  await db.query({ name: `save-${entity}`, text: table.upsert, values: [JSON.stringify(stored)] });
-}
+const writeWith = (statement) =>
+  async function write({ db, keyring }, entity, rows) {
+    if (rows.length === 0) return;
 
-const isId = (name) => !name.includes(':');
+    const table = TABLES[entity];
+    const stored = rows.map((row) => table.toStored(row, keyring));
 
-/**
- * Holds the locks until the transaction ends. Everyone takes them in one order, so nobody deadlocks: `kind:id` names, then
- * the lock that stands for all ids, then ids. Whoever has too many ids takes that one alone, and everyone else shares it.
- */
-export async function takeLocks(db, exclusive, shared = []) {
-  const own = new Set(exclusive);
-  const wanted = [...new Set([...exclusive, ...shared])].sort();
-  const ids = wanted.filter(isId);
-  const names = wanted.filter((name) => !isId(name));
+    await db.query({ name: `${statement}-${entity}`, text: table[statement], values: [JSON.stringify(stored)] });
+  };
 
-  if (ids.length > 0) names.push(ALL_IDS);
-  if (ids.length > MOST_ID_LOCKS) own.add(ALL_IDS);
-  else names.push(...ids);
+export const saveRows = writeWith('upsert');
 
-  await db.query({
-    name: 'take-locks',
-    text: `SELECT CASE WHEN exclusive THEN pg_advisory_xact_lock(hashtextextended(name, 0))
-                       ELSE pg_advisory_xact_lock_shared(hashtextextended(name, 0)) END
-           FROM unnest($1::text[], $2::boolean[]) AS locks (name, exclusive)`,
-    values: [names, names.map((name) => own.has(name))],
-  });
-}
+/** Fails if an id is taken. */
+export const addRows = writeWith('insert');

@@ -2,20 +2,25 @@ const snakeCase = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLo
 
 /**
  * How a ledger entity is kept. `columns` lists the fields stored in the clear, each in the column of its snake_case
- * name. With `sealRest`, every other field of a row goes into the `sealed` column.
+ * name. With `sealRest`, every other field of a row goes into the `sealed` column. `usableUnopened` says that no
+ * rule or screen depends on those fields. `changing` lists the fields that a later write can change, if not all.
  */
-function table(name, columns, { sealRest = false, appendOnly = false } = {}) {
+function table(name, columns, { sealRest = false, usableUnopened = false, appendOnly = false, changing } = {}) {
   const fields = ['id', ...columns.split(' ')];
   const stored = sealRest ? [...fields, 'sealed'] : fields;
   const names = stored.map(snakeCase);
-  const updates = names.slice(1).map((column) => `${column} = excluded.${column}`);
+  const updates = (changing?.split(' ').map(snakeCase) ?? names.slice(1)).map(
+    (column) => `${column} = excluded.${column}`,
+  );
+  const insert = `INSERT INTO ${name} (${names}) SELECT ${names} FROM json_populate_recordset(NULL::${name}, $1)`;
   const columnOf = Object.fromEntries(fields.map((field, index) => [field, names[index]]));
 
   return {
     columnOf,
+    usableUnopened,
     select: `SELECT ${stored.map((field, index) => `${names[index]} AS "${field}"`)} FROM ${name}`,
-    upsert: `INSERT INTO ${name} (${names}) SELECT ${names} FROM json_populate_recordset(NULL::${name}, $1)
-             ${appendOnly ? '' : `ON CONFLICT (id) DO UPDATE SET ${updates}`}`,
+    insert,
+    upsert: appendOnly ? insert : `${insert} ON CONFLICT (id) DO UPDATE SET ${updates}`,
 
     fromStored: ({ sealed, ...row }, keyring) => (sealed ? { ...keyring.open(sealed, row.id), ...row } : row),
 
@@ -42,7 +47,7 @@ export const TABLES = {
   event: table(
     'events',
     'name startAt endAt timeZone status emergencyPhone starters deleted suspensionId suspendedAt statusOnResume suspensionSeq',
-    { sealRest: true },
+    { sealRest: true, usableUnopened: true },
   ),
   course: table('courses', 'eventId geoJson lengthKm waypoints'),
   station: table('stations', 'eventId name type lat lon radiusM active deleted'),
@@ -53,7 +58,7 @@ export const TABLES = {
   history: table('participant_histories', 'eventId', { sealRest: true }),
   intervention: {
     ...table('interventions', 'eventId authorId stationId participantId status version revision'),
-    select: 'SELECT revision, sealed FROM current_interventions',
+    select: 'SELECT id, event_id AS "eventId", revision, sealed FROM current_interventions',
     fromStored: ({ revision, sealed }, keyring) => keyring.open(sealed, revision).record,
   },
   revision: table('revisions', 'eventId interventionId savedBy receivedAt conflict', {
@@ -62,10 +67,13 @@ export const TABLES = {
   }),
   alert: table('alerts', 'eventId senderId type at phoneAt receivedAt suspensionId seq endedAt endedBy', {
     sealRest: true,
+    usableUnopened: true,
+    changing: 'endedAt endedBy',
   }),
   alertAnswer: table('alert_answers', 'eventId alertId userId answer at receivedAt seq'),
   shift: table('shifts', 'eventId userId stationId kind at receivedAt seq outOfZone locationMissing', {
     sealRest: true,
+    usableUnopened: true,
   }),
   checklistRun: table('checklist_runs', 'eventId userId templateId stationId at receivedAt status', { sealRest: true }),
   receipt: table('receipts', 'eventId authorId entity entityId op baseRevision digest status outcome', {

@@ -10,10 +10,11 @@ import { inTransaction } from '#server/database/transaction.js';
 import { ApiError, invalidField } from '#server/http/api-error.js';
 import { parse, parseId } from '#server/http/parse.js';
 import { publishChanges } from '#server/sync/feed-queries.js';
+import { lockTeams } from '#server/sync/locks.js';
 import { saveRows } from '#server/sync/row-queries.js';
 
 import { findUser } from './queries.js';
-import { listUncoordinatedEvents, lockTeams } from './teams.js';
+import { listUncoordinatedEvents } from './teams.js';
 
 const choiceSchema = z.object({ userId: uuid });
 

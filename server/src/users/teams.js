@@ -1,14 +1,7 @@
 import { changeOf } from '@staffetta/domain/sync/feed';
 
 import { findAssignedEventIds } from '#server/events/queries.js';
-import { takeLocks } from '#server/sync/row-queries.js';
-
-/** The lock that a coordinator's own changes to these teams take. */
-export const lockTeams = (db, eventIds) =>
-  takeLocks(
-    db,
-    eventIds.map((id) => `setup:${id}`),
-  );
+import { lockTeams } from '#server/sync/locks.js';
 
 /** Sends the name again to every event that the user has ever worked, since old records there still show it. */
 export async function changesOfPerson(db, id) {
