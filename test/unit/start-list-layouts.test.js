@@ -1,7 +1,9 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { readList } from '../support/start-lists.js';
+import { workbook } from '../support/workbook.js';
 
 /** The values that one column gives for `field`. */
 async function readColumn(heading, cells, field) {
@@ -189,6 +191,39 @@ describe('histories', () => {
     ]);
   });
 
+  const withCell = (xml) => {
+    const parts = unzipSync(
+      workbook({ Iscritti: ['Pett;Nome;Allergie;Farmaci'.split(';'), [1, 'Ada', 0, 'Insulina']] }),
+    );
+    const sheet = 'xl/worksheets/sheet0.xml';
+
+    return zipSync({ ...parts, [sheet]: strToU8(strFromU8(parts[sheet]).replace('<c r="C2"><v>0</v></c>', xml)) });
+  };
+
+  it('are not collected where a lookup failed, and the cell is named', async () => {
+    const lookup = '<f>VLOOKUP(A2,Schede!A:B,2,0)</f>';
+
+    for (const [content, text] of [
+      ['Pett;Nome;Allergie;Farmaci\n1;Ada;#N/D;Insulina\n', '#N/D'],
+      ['Pett;Nome;Allergie;Farmaci\n1;Ada;Err:502;Insulina\n', 'Err:502'],
+      [withCell(`<c r="C2" t="e">${lookup}<v>#N/A</v></c>`), '#N/A'],
+      [withCell('<c t="e" r="C2"><v>#REF!</v></c>'), '#REF!'],
+      [withCell(`<c r="C2">${lookup}<v></v></c>`), '#N/A'],
+      [withCell(`<c r="C2" t="str">${lookup}</c>`), '#N/A'],
+    ]) {
+      const { participants, unread } = await readList(content);
+
+      assert.deepEqual(participants[0].history, { medications: ['Insulina'] });
+      assert.deepEqual(unread, [
+        { row: 2, fields: ['allergies'], failedCells: [{ field: 'allergies', column: 2, text }] },
+      ]);
+    }
+
+    assert.deepEqual(await historiesIn(withCell(`<c r="C2" t="str">${lookup}<v></v></c>`)), [
+      { allergies: [], medications: ['Insulina'] },
+    ]);
+  });
+
   it('are not made of a consent', async () => {
     assert.deepEqual(await historiesIn('Pett;Nome;Consenso al trattamento delle patologie\n1;Ada;Sì'), [undefined]);
   });
@@ -229,7 +264,7 @@ describe('rows', () => {
       { row: 6, code: 'name_missing' },
       { row: 7, code: 'cells_shifted' },
       { row: 8, code: 'name_too_long' },
-      { row: 9, code: 'bib_missing' },
+      { row: 9, code: 'bib_missing', failedCells: [{ field: 'bib', column: 0, text: '#RIF!' }] },
     ]);
   });
 });

@@ -1,6 +1,6 @@
 import { HISTORY_FIELDS } from '@staffetta/domain/participants/start-list-columns';
 
-import { isFormulaError } from './numbers.js';
+import { isFormulaError } from './formulas.js';
 
 const UNKNOWN = /^(?:\?+|n\/d|n\.d\.?|tb[ad])$/i;
 const NOTHING =

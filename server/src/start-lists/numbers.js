@@ -1,6 +1,3 @@
-/** What a formula leaves when it fails, in any language: `#N/D`, `#RIF!`, `#NAME?`. */
-export const isFormulaError = (cell) => /^#(?:N\/?[ADV]|\S+[!?])$/i.test(cell);
-
 /** A whole number without what a spreadsheet's format did to it: `1984.0`, `1.984`, `1,984E+03`. Other text stays. */
 export function plainNumber(cell) {
   const text = cell.normalize('NFKC');

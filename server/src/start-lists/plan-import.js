@@ -53,6 +53,8 @@ function skipTakenTags(matches, roster) {
   }
 }
 
+const placeOf = ({ row, failedCells }) => ({ row, ...(failedCells && { failedCells }) });
+
 /** Decides each row against the `roster`. Gives the `accepted` ones as `{ read, stored }`, and the `summary` to answer. */
 export function planImport(rows, roster) {
   const matches = matchRows(rows, roster);
@@ -61,7 +63,7 @@ export function planImport(rows, roster) {
 
   const accepted = matches.filter(({ skip }) => !skip);
   const updated = accepted.filter(({ stored }) => stored).length;
-  const { history, unread, ...first } = accepted[0]?.read ?? {};
+  const { history, unread, failedCells, ...first } = accepted[0]?.read ?? {};
 
   return {
     accepted,
@@ -70,8 +72,8 @@ export function planImport(rows, roster) {
       updated,
       skipped: matches
         .filter(({ skip }) => skip)
-        .map(({ read: { row, bib }, skip }) => ({ row, ...(bib && { bib }), ...skip })),
-      unread: accepted.filter(({ read }) => read.unread).map(({ read }) => ({ row: read.row, fields: read.unread })),
+        .map(({ read, skip }) => ({ ...placeOf(read), ...(read.bib && { bib: read.bib }), ...skip })),
+      unread: accepted.filter(({ read }) => read.unread).map(({ read }) => ({ ...placeOf(read), fields: read.unread })),
       histories: accepted.filter(({ read }) => declaresAnything(read.history)).length,
       first: accepted.length > 0 ? first : null,
     },

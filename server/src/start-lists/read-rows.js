@@ -2,9 +2,10 @@ import { LIMITS } from '@staffetta/domain/limits';
 import { tagUid } from '@staffetta/domain/participants/tag-uid';
 
 import { birthYearReader } from './birth-years.js';
+import { failedCellFinder, isFormulaError } from './formulas.js';
 import { kindOf } from './headings.js';
 import { declaresAnything, historyOf } from './histories.js';
-import { isFormulaError, plainNumber } from './numbers.js';
+import { plainNumber } from './numbers.js';
 import { sexReader } from './sexes.js';
 
 const NO_VALUE = /^(?:[-–—?/.]+|n\/[ad]|n\.[ad]\.?|null|tb[ad])$/i;
@@ -60,6 +61,7 @@ function readGroup(group, { eventYear, readSex }) {
   const { headings, columns } = group;
   const rows = group.rows.filter(({ cells }) => !isTitle(cells, columns));
   const width = widthOf(group);
+  const failedCellsIn = failedCellFinder(columns);
 
   const details = Object.entries({
     birthYear: (at) => birthYearReader({ kind: kindOf(headings[at] ?? ''), cells: cellsAt(rows, at), eventYear }),
@@ -76,8 +78,9 @@ function readGroup(group, { eventYear, readSex }) {
     // Even an empty cell too many may have moved an allergy into the next list.
     const isShifted = cells.length > width && (cells.slice(width).some(Boolean) || declaresAnything(history));
     const code = isShifted ? 'cells_shifted' : faultOf(read);
+    const failedCells = failedCellsIn(cells);
 
-    if (code) return { row, code };
+    if (code) return { row, code, ...(failedCells.length > 0 && { failedCells }) };
 
     for (const { field, sources } of details) {
       let given, value;
@@ -93,13 +96,20 @@ function readGroup(group, { eventYear, readSex }) {
       else if (given) (read.unread ??= []).push(field);
     }
 
-    return read;
+    if (failedCells.length === 0) return read;
+
+    return {
+      ...read,
+      failedCells,
+      unread: [...new Set([...(read.unread ?? []), ...failedCells.map(({ field }) => field)])],
+    };
   });
 }
 
 /**
  * Reads the rows under each header. Each gives `{ row, code }` when it cannot be used, and otherwise a participant with
- * their `row` and, in `unread`, the fields that held something unreadable. A `history` has only the lists that are known.
+ * their `row` and, in `unread`, the fields that held something unreadable. Either names its formulas' errors in
+ * `failedCells`. A `history` has only the lists that are known.
  */
 export function readRows(groups, eventYear) {
   // Men and women often come in separate groups, and a letter for one is understood by that for the other.

@@ -1,5 +1,6 @@
 import { LIMITS } from '@staffetta/domain/limits';
 import { MOST_COLUMNS } from '@staffetta/domain/participants/start-list-columns';
+import { zipSync } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 
@@ -8,6 +9,7 @@ import { encodingOf, textOf } from '#server/uploads/text.js';
 import { isZip, unzip } from '#server/uploads/zip.js';
 
 import { HEADER_WITHIN_ROWS, likeliestOf } from './columns.js';
+import { withErrorsAsText } from './formulas.js';
 
 // A sheet is `{ name, rows }`, with its `encoding` if it was text.
 // A row is `{ row, cells }`: its number in a spreadsheet, and its texts. None is blank.
@@ -76,11 +78,17 @@ function readText(bytes, encoding = encodingOf(bytes)) {
   return [{ name: '', rows, encoding }];
 }
 
-async function readExcel(bytes) {
-  if (!unzip(bytes, (name) => name === 'xl/workbook.xml')['xl/workbook.xml'])
-    throw new ApiError(422, 'not_a_start_list');
+function workbookIn(bytes) {
+  const parts = unzip(bytes, (name) => /^xl\/.+\.(?:xml|rels)$/.test(name));
 
-  const sheets = await readWorkbook(bytes).catch(() => {
+  if (!parts['xl/workbook.xml']) throw new ApiError(422, 'not_a_start_list');
+  for (const name in parts) parts[name] = withErrorsAsText(parts[name]);
+
+  return zipSync(parts, { level: 0 });
+}
+
+async function readExcel(bytes) {
+  const sheets = await readWorkbook(workbookIn(bytes)).catch(() => {
     throw new ApiError(422, 'file_damaged');
   });
 
