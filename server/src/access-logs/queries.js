@@ -1,4 +1,4 @@
-import { linkToChain, movingHead } from '#server/audit/chain.js';
+import { hashEntry } from '#server/audit/chain.js';
 import { readLogPage } from '#server/audit/log-page.js';
 
 const ACCESS_LOG = {
@@ -7,11 +7,10 @@ const ACCESS_LOG = {
     expires_at AS "expiresAt", prev_hash AS "prevHash", hash`,
 };
 
-const INSERT = movingHead(
-  ACCESS_LOG.table,
-  `INSERT INTO access_logs (position, id, user_id, participant_id, sealed_reason, at, expires_at, prev_hash, hash)
-   VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
-);
+const INSERT = `
+  WITH moved AS (UPDATE chain_heads SET position = $1, hash = $9 WHERE chain = 'access_logs')
+  INSERT INTO access_logs (position, id, user_id, participant_id, sealed_reason, at, expires_at, prev_hash, hash)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`;
 
 function openReason(keyring, { sealedReason, id }) {
   try {
@@ -32,7 +31,10 @@ export const accessLogChain = (keyring) => ({ ...ACCESS_LOG, entryOf: (row) => e
 
 /** Locks the access log until the transaction ends. Only the audit entry comes later. */
 export async function appendAccessLog({ db, keyring }, entry) {
-  const [linked] = await linkToChain(db, ACCESS_LOG.table, [entry]);
+  const { rows } = await db.query(`SELECT position, hash FROM chain_heads WHERE chain = 'access_logs' FOR UPDATE`);
+  const [head] = rows;
+  // Hashed here, since the reason must not reach PostgreSQL unsealed.
+  const linked = { ...entry, position: head.position + 1, prevHash: head.hash, hash: hashEntry(head.hash, entry) };
   const { position, id, userId, participantId, reasonCategory, justification, at, expiresAt, prevHash, hash } = linked;
   const sealedReason = keyring.seal({ reasonCategory, justification }, id);
 

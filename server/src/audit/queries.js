@@ -58,7 +58,7 @@ export async function listSearchableNames(db, bib) {
   const participants = await db.query(
     `SELECT participants.id, bib, events.name AS "eventName"
      FROM participants JOIN events ON events.id = event_id
-     WHERE ($1::text IS NULL OR upper(bib) = upper($1)) AND participants.id IN (SELECT participant_id FROM access_logs)
+     WHERE ($1::text IS NULL OR upper(bib COLLATE "default") = upper($1)) AND participants.id IN (SELECT participant_id FROM access_logs)
      ORDER BY start_at DESC, length(bib), bib`,
     [bib],
   );

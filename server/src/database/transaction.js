@@ -1,7 +1,22 @@
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK = '40P01';
 
-export async function inTransaction(pool, task) {
+/** Sends each statement as it is made, waiting for no answer in between. If making one throws, no later one is sent. */
+export async function sendAll(db, ...lists) {
+  const answers = [];
+
+  try {
+    for (const statements of lists) for (const statement of statements) answers.push(db.query(statement));
+  } finally {
+    await allOf(answers);
+  }
+}
+
+/**
+ * `lastStatements` is given the task's result. They leave together with the commit, so the locks that they take are held
+ * only while PostgreSQL works, and never while this process is busy with something else.
+ */
+export async function inTransaction(pool, task, lastStatements = () => []) {
   const db = await pool.connect();
   let isBroken = false;
 
@@ -9,7 +24,7 @@ export async function inTransaction(pool, task) {
     await db.query('BEGIN');
     const result = await task(db);
 
-    await db.query('COMMIT');
+    await sendAll(db, lastStatements(result), ['COMMIT']);
 
     return result;
   } catch (error) {

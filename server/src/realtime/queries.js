@@ -1,15 +1,22 @@
+import { sendAll } from '#server/database/transaction.js';
+
 /** The triggers that announce a change of access name it too. */
 export const CHANNEL = 'realtime';
 
-/** Tells every server process. In a transaction, that happens when it commits. */
-export async function announce(db, notices) {
-  if (notices.length === 0) return;
+/** They tell every server process. In a transaction, that happens when it commits. */
+export function noticeStatements(notices) {
+  if (notices.length === 0) return [];
 
-  await db.query('SELECT pg_notify($1, notice) FROM unnest($2::text[]) notice', [
-    CHANNEL,
-    notices.map((notice) => JSON.stringify(notice)),
-  ]);
+  return [
+    {
+      name: 'announce',
+      text: 'SELECT pg_notify($1, notice) FROM unnest($2::text[]) notice',
+      values: [CHANNEL, notices.map((notice) => JSON.stringify(notice))],
+    },
+  ];
 }
+
+export const announce = (db, notices) => sendAll(db, noticeStatements(notices));
 
 /** Those of the sessions that are still signed in, each with its user's role and posts. */
 export async function findListeners(db, sessionIds) {

@@ -1,5 +1,7 @@
 /** A whole number without what a spreadsheet's format did to it: `1984.0`, `1.984`, `1,984E+03`. Other text stays. */
 export function plainNumber(cell) {
+  if (/^[\d/-]*$/.test(cell)) return cell;
+
   const text = cell.normalize('NFKC');
 
   if (/^\d(?:[.,]\d+e\+?|e\+)\d\d?$/i.test(text)) return String(Number(text.replace(',', '.')));

@@ -1,5 +1,3 @@
-import { TABLES } from '#server/sync/tables.js';
-
 /** The event's participants. `has` names something of theirs that another person must not inherit. */
 export async function loadRoster(db, eventId) {
   const { rows } = await db.query(
@@ -17,24 +15,13 @@ export async function loadRoster(db, eventId) {
 /** Lets two participants exchange tags in different statements. */
 export const deferTagCheck = (db) => db.query('SET CONSTRAINTS one_participant_per_tag DEFERRED');
 
-const participantsIn = (parameter) =>
-  `json_to_recordset(${parameter})
-   AS given (id uuid, "eventId" uuid, bib text, name text, "birthYear" integer, sex text, "nfcUid" text)`;
-
-/** Takes three lists as JSON. Unlike an upsert, the update leaves the bib alone, and so holds up no record. */
-export async function saveParticipants(db, { created, changed, histories }) {
-  await db.query(
-    `WITH created AS (
-       INSERT INTO participants (id, event_id, bib, name, birth_year, sex, nfc_uid, deleted)
-       SELECT given.*, false FROM ${participantsIn('$2')}
-     ), changed AS (
-       UPDATE participants SET name = given.name, birth_year = "birthYear", sex = given.sex, nfc_uid = "nfcUid"
-       FROM ${participantsIn('$3')} WHERE participants.id = given.id
-     )
-     ${TABLES.history.upsert}`,
-    [histories, created, changed],
-  );
-}
+/** Unlike an upsert, this leaves the bib alone, and so holds up no record. */
+export const updateStatement = (participants) => ({
+  text: `UPDATE participants SET name = given.name, birth_year = "birthYear", sex = given.sex, nfc_uid = "nfcUid"
+         FROM json_to_recordset($1) AS given (id uuid, name text, "birthYear" integer, sex text, "nfcUid" text)
+         WHERE participants.id = given.id`,
+  values: [JSON.stringify(participants)],
+});
 
 export async function deleteHistories(db, eventId) {
   const { rowCount } = await db.query('DELETE FROM participant_histories WHERE event_id = $1 AND sealed IS NOT NULL', [

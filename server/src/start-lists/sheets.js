@@ -88,7 +88,7 @@ function workbookIn(bytes) {
 }
 
 async function readExcel(bytes) {
-  const sheets = await readWorkbook(workbookIn(bytes)).catch(() => {
+  const sheets = await readWorkbook(workbookIn(bytes), { trim: false }).catch(() => {
     throw new ApiError(422, 'file_damaged');
   });
 

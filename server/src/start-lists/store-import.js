@@ -3,12 +3,12 @@ import { changeOf } from '@staffetta/domain/sync/feed';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { allOf } from '#server/database/transaction.js';
+import { allOf, sendAll } from '#server/database/transaction.js';
 import { openBulkChanges } from '#server/sync/bulk-changes.js';
 import { loadRows } from '#server/sync/row-queries.js';
 import { TABLES } from '#server/sync/tables.js';
 
-import { deferTagCheck, saveParticipants } from './queries.js';
+import { deferTagCheck, updateStatement } from './queries.js';
 
 // Other requests are served between one part and the next.
 const PART_ROWS = 1000;
@@ -41,8 +41,8 @@ async function loadHistories(store, part) {
 }
 
 /** Only what differs, so that a list imported again costs the phones no download. */
-async function writesOf(part, { eventId, keyring, known, newIds }) {
-  const [created, changed, histories] = [[], [], []];
+function writesOf(part, { eventId, keyring, known, newIds }) {
+  const [created, changed, newHistories, histories] = [[], [], [], []];
 
   for (const { read, stored } of part) {
     const participant = participantOf({ read, stored }, { eventId, newIds });
@@ -52,11 +52,16 @@ async function writesOf(part, { eventId, keyring, known, newIds }) {
     if (!stored) created.push(participant);
     else if (DETAILS.some((field) => stored[field] !== participant[field])) changed.push(participant);
 
-    if (history && !isDeepStrictEqual(history, before)) histories.push(TABLES.history.toStored(history, keyring));
+    if (history && !isDeepStrictEqual(history, before)) (stored ? histories : newHistories).push(history);
   }
 
   return {
-    rows: { created: JSON.stringify(created), changed: JSON.stringify(changed), histories: JSON.stringify(histories) },
+    statements: [
+      ...TABLES.participant.insert(created),
+      ...(changed.length > 0 ? [updateStatement(changed)] : []),
+      ...TABLES.history.insert(newHistories, keyring),
+      ...TABLES.history.upsert(histories, keyring),
+    ],
     changes: [...created, ...changed].map((participant) => changeOf('participant', participant)),
     allNew: changed.length === 0,
   };
@@ -64,25 +69,29 @@ async function writesOf(part, { eventId, keyring, known, newIds }) {
 
 export async function storeImport({ db, keyring }, eventId, accepted) {
   const feed = await openBulkChanges(db, eventId);
-  const save = (writes) => writes && allOf([saveParticipants(db, writes.rows), feed.add(writes.changes, writes)]);
+  const save = (writes) => allOf([sendAll(db, writes.statements), feed.add(writes.changes, writes)]);
   // In order, each id goes next to the one before it in three indexes.
   const newIds = accepted
     .filter(({ stored }) => !stored)
     .map(() => randomUUID())
     .sort()
     .values();
-  let ready;
+  let saving;
 
   await deferTagCheck(db);
 
   for (let start = 0; start < accepted.length; start += PART_ROWS) {
     const part = accepted.slice(start, start + PART_ROWS);
     const known = await loadHistories({ db, keyring }, part);
+    const before = saving;
 
-    // Each part is sealed while PostgreSQL writes the one before it.
-    [, ready] = await allOf([save(ready), writesOf(part, { eventId, keyring, known, newIds })]);
+    // Each part is sealed and sent while PostgreSQL writes the one before it.
+    saving = save(writesOf(part, { eventId, keyring, known, newIds }));
+    // Its failure is thrown one turn later.
+    saving.catch(() => {});
+    await before;
   }
 
-  await save(ready);
+  await saving;
   await feed.publish();
 }

@@ -1,18 +1,19 @@
 import { PAGE_ROWS } from '@staffetta/domain/sync/request';
 import { randomBytes } from 'node:crypto';
 
+import { sendAll } from '#server/database/transaction.js';
 import { changeNotices } from '#server/realtime/notices.js';
-import { announce } from '#server/realtime/queries.js';
+import { noticeStatements } from '#server/realtime/queries.js';
 
 export const REPLACE_EARLIER = `ON CONFLICT (id, entity, event_id)
   DO UPDATE SET seq = excluded.seq, readers = excluded.readers, size = excluded.size`;
 
-async function addToFeed(db, eventId, changes) {
+function feedStatement(eventId, changes) {
   const rows = changes
     .filter((change) => change.eventId === eventId)
     .map(({ entity, id, readers, size }, index) => ({ entity, id, readers, size, seq: index + 1 }));
 
-  await db.query({
+  return {
     name: 'publish-changes',
     text: `WITH feed AS (
          INSERT INTO feeds (event_id, head, stamp) VALUES ($1, $2, $3)
@@ -26,18 +27,17 @@ async function addToFeed(db, eventId, changes) {
        FROM feed, json_populate_recordset(NULL::feed_changes, $4)
        ${REPLACE_EARLIER}`,
     values: [eventId, rows.length, randomBytes(4).toString('hex'), JSON.stringify(rows)],
-  });
+  };
 }
 
-/** Adds the domain's `changeOf` entries to their feeds. Locks them until commit: only the audit entry comes later. */
-export async function publishChanges(db, changes, puller) {
+/** They add the domain's `changeOf` entries to their feeds, which stay locked: only the audit entry comes later. */
+export function changeStatements(changes, puller) {
   const eventIds = [...new Set(changes.map(({ eventId }) => eventId))].sort();
 
-  await Promise.all([
-    announce(db, changeNotices(changes, puller)),
-    ...eventIds.map((id) => addToFeed(db, id, changes)),
-  ]);
+  return [...noticeStatements(changeNotices(changes, puller)), ...eventIds.map((id) => feedStatement(id, changes))];
 }
+
+export const publishChanges = (db, changes) => sendAll(db, changeStatements(changes));
 
 /** The user's assignment, and whether this database made the commit that their cursor names. */
 export async function findReader(db, { eventId, userId, cursor }) {

@@ -1,22 +1,22 @@
 import { newsOf } from '@staffetta/domain/alerts/news';
+import { remembered } from '@staffetta/domain/pages';
 import { changesOf } from '@staffetta/domain/sync/feed';
 import { judgeBatch } from '@staffetta/domain/sync/judge';
 import { createLedger, writtenRows } from '@staffetta/domain/sync/ledger';
 import { rebuildableRecords } from '@staffetta/domain/sync/pull';
 import { randomUUID } from 'node:crypto';
 
-import { appendAudit } from '#server/audit/trail.js';
+import { auditStatements } from '#server/audit/trail.js';
 import { holdSession } from '#server/auth/queries.js';
 import { allOf, inTransaction, retryingClashes } from '#server/database/transaction.js';
 import { ApiError } from '#server/http/api-error.js';
 import { sendPushes } from '#server/push/gateway.js';
 import { newsNotices } from '#server/realtime/notices.js';
-import { announce } from '#server/realtime/queries.js';
+import { noticeStatements } from '#server/realtime/queries.js';
 
 import { createBatchSource } from './batch-source.js';
-import { publishChanges } from './feed-queries.js';
+import { changeStatements } from './feed-queries.js';
 import { lockBatch } from './locks.js';
-import { addRows, saveRows } from './row-queries.js';
 import { TABLES } from './tables.js';
 
 /** Asks for what nearly every rule reads, so that most batches are judged in one run. */
@@ -31,26 +31,36 @@ function foresee(source, { id, item, eventId }, actor) {
   if (item.payload.participantId) source.get('participant', item.payload.participantId);
 }
 
-/** No lock stands for an id. Of two batches that both find one new, its primary key fails the second. */
-const writeRows = (store, source, writes) =>
-  Object.keys(TABLES).flatMap((entity) => {
+/** Made one by one, so that PostgreSQL writes each table while the next is being sealed. */
+function* statementsOf({ writes, trail, source }, keyring, puller) {
+  for (const [entity, table] of Object.entries(TABLES)) {
     const [added, changed] = [[], []];
 
     for (const row of writtenRows(writes, entity)) (source.lacks(entity, row.id) ? added : changed).push(row);
 
-    // A changed row may free a bib or a post for an added one.
-    return [saveRows(store, entity, changed), addRows(store, entity, added)];
-  });
+    // First, since a change may free a bib or a post for an added row.
+    yield* table.upsert(changed, keyring);
+    // No lock stands for an id. Of two batches that both find one new, its primary key fails the second.
+    yield* table.insert(added, keyring);
+  }
+
+  yield* [
+    ...noticeStatements(newsNotices(newsOf(writes))),
+    ...changeStatements(changesOf(writes), puller),
+    ...auditStatements(trail),
+  ];
+}
 
 /** Decides and stores the items about one event in one transaction. Gives their results, and the ledger's writes. */
 async function pushToEvent({ pool, keyring }, eventId, { submissions, actor, receivedAt, sentAt, pull }) {
   const known = submissions.filter(({ id }) => id);
+  const digests = { ...keyring, digest: remembered(keyring.digest) };
 
   function judgeWith(source) {
     const ledger = createLedger(source);
-    const context = { ledger, actor, receivedAt, sentAt, newId: randomUUID, digests: keyring };
+    const context = { ledger, actor, receivedAt, sentAt, newId: randomUUID, digests };
 
-    return { ...judgeBatch(submissions, context), writes: ledger.writes };
+    return { ...judgeBatch(submissions, context), writes: ledger.writes, source };
   }
 
   async function decide(db) {
@@ -62,6 +72,8 @@ async function pushToEvent({ pool, keyring }, eventId, { submissions, actor, rec
       holdSession(db, actor.sessionId),
       lockBatch(db, eventId, known, actor),
       source.load(),
+      // While PostgreSQL reads, since the rules will ask for each.
+      ...known.map(async ({ raw }) => digests.digest(raw)),
     ]);
 
     // On a weak link a body arrives long after its token was checked, perhaps after a suspension or an erasure.
@@ -71,21 +83,12 @@ async function pushToEvent({ pool, keyring }, eventId, { submissions, actor, rec
 
     while (await source.load()) outcome = judgeWith(source);
 
-    const { writes, trail } = outcome;
-    const changes = changesOf(writes);
-    const notices = newsNotices(newsOf(writes));
-
-    await allOf([
-      ...writeRows({ db, keyring }, source, writes),
-      announce(db, notices),
-      publishChanges(db, changes, { sessionId: actor.sessionId, eventId: pull?.eventId }),
-      appendAudit(db, trail),
-    ]);
-
     return outcome;
   }
 
-  return known.length === 0 ? judgeWith(null) : retryingClashes(() => inTransaction(pool, decide));
+  const write = (outcome) => statementsOf(outcome, keyring, { sessionId: actor.sessionId, eventId: pull?.eventId });
+
+  return known.length === 0 ? judgeWith(null) : retryingClashes(() => inTransaction(pool, decide, write));
 }
 
 /** Gives each item's result, and the records that their sender can rebuild. */

@@ -1,5 +1,6 @@
 import { DamagedRow } from '@staffetta/domain/sync/ledger';
 
+import { sendAll } from '#server/database/transaction.js';
 import { requireEveryKey } from '#server/sealing/key-register.js';
 
 import { TABLES } from './tables.js';
@@ -45,17 +46,4 @@ export const loadRowsWhere = (store, entity, eventId, field, values) =>
 /** `store` is `{ db, keyring }`. Deleted rows are included. */
 export const loadRows = (store, entity, ids) => loadRowsWhere(store, entity, null, 'id', ids);
 
-const writeWith = (statement) =>
-  async function write({ db, keyring }, entity, rows) {
-    if (rows.length === 0) return;
-
-    const table = TABLES[entity];
-    const stored = rows.map((row) => table.toStored(row, keyring));
-
-    await db.query({ name: `${statement}-${entity}`, text: table[statement], values: [JSON.stringify(stored)] });
-  };
-
-export const saveRows = writeWith('upsert');
-
-/** Fails if an id is taken. */
-export const addRows = writeWith('insert');
+export const saveRows = ({ db, keyring }, entity, rows) => sendAll(db, TABLES[entity].upsert(rows, keyring));

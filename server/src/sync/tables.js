@@ -1,44 +1,4 @@
-const snakeCase = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-
-/**
- * How a ledger entity is kept. `columns` lists the fields stored in the clear, each in the column of its snake_case
- * name. With `sealRest`, every other field of a row goes into the `sealed` column. `usableUnopened` says that no
- * rule or screen depends on those fields. `changing` lists the fields that a later write can change, if not all.
- */
-function table(name, columns, { sealRest = false, usableUnopened = false, appendOnly = false, changing } = {}) {
-  const fields = ['id', ...columns.split(' ')];
-  const stored = sealRest ? [...fields, 'sealed'] : fields;
-  const names = stored.map(snakeCase);
-  const updates = (changing?.split(' ').map(snakeCase) ?? names.slice(1)).map(
-    (column) => `${column} = excluded.${column}`,
-  );
-  const insert = `INSERT INTO ${name} (${names}) SELECT ${names} FROM json_populate_recordset(NULL::${name}, $1)`;
-  const columnOf = Object.fromEntries(fields.map((field, index) => [field, names[index]]));
-
-  return {
-    columnOf,
-    usableUnopened,
-    select: `SELECT ${stored.map((field, index) => `${names[index]} AS "${field}"`)} FROM ${name}`,
-    insert,
-    upsert: appendOnly ? insert : `${insert} ON CONFLICT (id) DO UPDATE SET ${updates}`,
-
-    fromStored: ({ sealed, ...row }, keyring) => (sealed ? { ...keyring.open(sealed, row.id), ...row } : row),
-
-    toStored(row, keyring) {
-      const values = {};
-      let rest;
-
-      for (const field in row) {
-        if (Object.hasOwn(columnOf, field)) values[columnOf[field]] = row[field];
-        else if (sealRest && row[field] != null) (rest ??= {})[field] = row[field];
-      }
-
-      if (rest) values.sealed = `\\x${keyring.seal(rest, row.id).toString('hex')}`;
-
-      return values;
-    },
-  };
-}
+import { table } from './table.js';
 
 /** In the order of their foreign keys, which is the order they are written in. */
 export const TABLES = {
