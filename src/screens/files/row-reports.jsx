@@ -5,6 +5,8 @@ import { Card } from '#src/components/card.jsx';
 import { Caption, Span, Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
+import { cellName } from './column-names.js';
+
 const AT_FIRST = 8;
 const EACH_TIME = 100;
 
@@ -12,13 +14,17 @@ function RowReport({ describe, hint, rows, title }) {
   const { format, t } = useWords();
   const [shown, setShown] = useState(AT_FIRST);
 
+  const failuresOf = ({ failedCells = [], row }) =>
+    failedCells.map(({ column, text }) => t('files.list.failedCell', { cell: cellName(column, row), text }));
+
   if (rows.length === 0) return null;
 
   return (
     <Card title={title}>
       {rows.slice(0, shown).map((entry) => (
         <Text key={entry.row} variant="label" weight="regular">
-          <Span weight="bold">{t('files.list.row', { row: format.number(entry.row) })}</Span> · {describe(entry)}
+          <Span weight="bold">{t('files.list.row', { row: format.number(entry.row) })}</Span> ·{' '}
+          {[describe(entry), ...failuresOf(entry)].join(' · ')}
         </Text>
       ))}
       {rows.length > shown ? (

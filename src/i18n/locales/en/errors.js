@@ -52,6 +52,7 @@ export const errors = {
   not_sender: 'Only its sender or a coordinator can end an alert.',
   must_be_resumed: 'The team has already been told of this suspension. Resume the event to lift it.',
   event_suspended: 'Nobody can clock in while the event is suspended. Clock in again once it resumes.',
+  stored_copy_damaged: 'The server’s copy of this is damaged. Tell whoever runs the server.',
   must_be_settled: 'Conflicting versions must be compared and settled.',
   invalid: 'Some of the data is not valid.',
 

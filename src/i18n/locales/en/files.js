@@ -44,7 +44,9 @@ export const files = {
     skippedRows: 'Skipped rows',
     skippedHint: 'Correct the file and import it again, or add these people by hand.',
     unread: 'Unreadable values',
-    unreadHint: 'The rest of each of these rows is imported.',
+    unreadHint:
+      'The rest of each of these rows is imported. A medical history that cannot be read counts as not collected.',
+    failedCell: 'cell {{cell}} holds the formula error {{text}}',
     import: 'Import {{number}}',
     done: 'Start list imported',
     doneHint: 'The team’s phones get it as soon as they have signal.',

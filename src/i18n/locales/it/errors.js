@@ -51,6 +51,7 @@ export const errors = {
   not_sender: 'Solo chi ha lanciato l’allarme o un coordinatore può terminarlo.',
   must_be_resumed: 'La squadra è già stata avvisata della sospensione. Per revocarla va ripresa la gara.',
   event_suspended: 'A gara sospesa non si può iniziare un turno. Ripeti l’inizio turno alla ripresa.',
+  stored_copy_damaged: 'La copia sul server è danneggiata. Avvisa chi gestisce il server.',
   must_be_settled: 'Le versioni in conflitto vanno confrontate e risolte.',
   invalid: 'Alcuni dati non sono validi.',
 
