@@ -1,4 +1,6 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { FULL_LOAD_BYTES, LEAST_LOAD_BYTES } from '@staffetta/domain/sync/request';
+import { shallowEqual } from 'react-redux';
 
 import { linkChanged } from '#src/store/link-slice.js';
 import { heardConfirmed, selectHeard } from '#src/store/live-slice.js';
@@ -19,6 +21,8 @@ const clockSkew = (from, to, serverTime) => Math.max(0, from - serverTime) + Mat
  */
 export function createExchange(workspace) {
   const { store, services } = workspace;
+  // With no signal the same backlog is tried again and again, and packing it holds up the screen.
+  const pack = lruMemoize((items, pull, load) => packBatch(items, { pull }, load), shallowEqual);
   let loadBytes = FULL_LOAD_BYTES;
   let pushFirst = false;
 
@@ -27,7 +31,7 @@ export function createExchange(workspace) {
     const cursor = state.cursors[eventId]?.cursor ?? null;
     const maxBytes = Math.max(LEAST_LOAD_BYTES, loadBytes);
     const pull = pushFirst && items.length > 0 ? null : { eventId, cursor, maxBytes };
-    const batch = packBatch(items, { pull }, loadBytes);
+    const batch = pack(items, pull, loadBytes);
     const startedAt = services.clock.now();
     let answer;
 

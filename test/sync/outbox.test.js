@@ -93,6 +93,20 @@ it('drains a backlog that is too large for one request in smaller batches, in or
   assert.deepEqual(idsOf(await race.pulled('intervention')), ids);
 });
 
+it('packs a backlog once however often it is tried, and again when it grows', async (test) => {
+  const phone = await phoneOf(race.giulia);
+  const { mock } = test.mock.method(phone.link, 'transport');
+  const bodies = () => mock.calls.flatMap(({ arguments: [{ url, data }] }) => (url === '/sync' ? [data] : []));
+
+  phone.link.offline = true;
+  await closeRecord(phone);
+  await phone.wait(untilNextTry(phone));
+  assert.deepEqual([bodies().length > 1, new Set(bodies()).size], [true, 1]);
+
+  await closeRecord(phone);
+  assert.equal(phone.link.requests.at(-1).body.items.length, 2);
+});
+
 it('takes a backlog sent as columns and the same items sent plainly as one delivery', async () => {
   const phone = await phoneOf(race.giulia);
   const ids = await queueRecords(phone, 40);
