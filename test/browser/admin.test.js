@@ -147,10 +147,11 @@ test('an erasure is refused with a reason, asked again and carried out; the reco
   await expect(card(admin, 'Giulia Zanella')).toHaveCount(0);
 
   await press(admin, 'Back');
+  await expect(heading(admin, 'Latest activity')).toBeVisible();
+  await expect(admin.getByText('Zanella')).toHaveCount(0);
   await press(admin, /^Verify the logs/);
   await press(admin, 'Verify');
   await expect(shown(admin, 'Both logs are intact')).toBeVisible();
-  await expect(admin.getByText('Zanella')).toHaveCount(0);
 
   await phone.reload();
   await expect(heading(phone, 'Sign in')).toBeVisible();
