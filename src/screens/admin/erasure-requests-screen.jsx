@@ -9,6 +9,7 @@ import { ServerListScreen } from '#src/components/server-list-screen.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
 import { useFresh } from '#src/hooks/use-fresh.js';
+import { breakableEmail } from '#src/i18n/breakable-email.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useDecideErasureMutation, useErasureRequestsQuery } from '#src/store/api/admin-api.js';
 
@@ -27,7 +28,7 @@ function RequestCard({ onDecide, request: { decidedAt, email, fullName, note, re
 
   return (
     <Card aria-label={name} gap={3} role="group">
-      <Summary message={email} title={name} {...LOOKS[status]} />
+      <Summary message={breakableEmail(email)} title={name} {...LOOKS[status]} />
       <Divider />
       <Column>
         <ValueRow label={t('admin.erasureRequests.at.open')} value={format.dateTime(requestedAt)} />

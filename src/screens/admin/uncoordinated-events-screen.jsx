@@ -7,13 +7,19 @@ import { ServerOptionSheet } from '#src/components/server-option-sheet.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { useConfirmedRequest } from '#src/confirm/use-confirmed-request.js';
 import { useFresh } from '#src/hooks/use-fresh.js';
+import { breakableEmail } from '#src/i18n/breakable-email.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useAccountsQuery, useGiveCoordinatorMutation, useUncoordinatedEventsQuery } from '#src/store/api/admin-api.js';
 
 const coordinatorsAmong = (users) =>
   users
     .filter(({ role, status }) => role === 'coordinator' && status === 'approved')
-    .map(({ email, fullName, id }) => ({ value: id, label: fullName, subtitle: email }));
+    .map(({ email, fullName, id }) => ({
+      value: id,
+      label: fullName,
+      subtitle: breakableEmail(email),
+      keywords: email,
+    }));
 
 export function UncoordinatedEventsScreen() {
   const { t, format } = useWords();

@@ -8,6 +8,7 @@ import { SearchField } from '#src/components/search-field.jsx';
 import { Segmented } from '#src/components/segmented.jsx';
 import { ServerListScreen } from '#src/components/server-list-screen.jsx';
 import { useFresh } from '#src/hooks/use-fresh.js';
+import { breakableEmail } from '#src/i18n/breakable-email.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { describeJob } from '#src/screens/settings/account-card.jsx';
@@ -28,7 +29,12 @@ function UserRow({ onPress, user }) {
 
   return (
     <Card padding={0}>
-      <ListRow subtitle={`${describeJob(t, user)}\n${user.email}`} title={user.fullName} onPress={onPress} {...look} />
+      <ListRow
+        subtitle={`${describeJob(t, user)}\n${breakableEmail(user.email)}`}
+        title={user.fullName}
+        onPress={onPress}
+        {...look}
+      />
     </Card>
   );
 }

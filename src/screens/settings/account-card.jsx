@@ -5,6 +5,7 @@ import { Divider } from '#src/components/divider.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { ValueRow } from '#src/components/value-row.jsx';
+import { breakableEmail } from '#src/i18n/breakable-email.js';
 import { useWords } from '#src/i18n/use-words.js';
 
 export const describeJob = (t, { profession, role }) =>
@@ -19,7 +20,7 @@ export function AccountCard({ actions, children, footer, user }) {
       <Summary icon="account-outline" message={describeJob(t, user)} title={user.fullName} />
       <Divider />
       <Column>
-        <ValueRow label={t('auth.email')} value={user.email} />
+        <ValueRow label={t('auth.email')} value={breakableEmail(user.email)} />
         {user.licenceNo ? <ValueRow label={t('settings.licence')} value={user.licenceNo} /> : null}
         <ValueRow label={t('admin.registered')} value={format.dateTime(user.createdAt)} />
         {children}
