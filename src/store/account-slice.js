@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 const initialState = { user: null, eventId: null, eventsListedAt: null, directory: null };
 
@@ -22,3 +22,9 @@ export const selectIsCoordinator = (state) => state.account.user?.role === 'coor
 
 /** `{ people, listedAt }`: the approved staff as a coordinator last fetched them, or null. */
 export const selectDirectory = (state) => state.account.directory;
+
+/** When each of the staff who share a name registered, by their id. Only a coordinator's phone knows. */
+export const selectRegistrations = createSelector(
+  [selectDirectory],
+  (directory) => new Map(directory?.people.map(({ id, registeredAt }) => [id, registeredAt])),
+);

@@ -89,6 +89,15 @@ describe('searching the audit trail', () => {
     assert.deepEqual(await actions({ actorId: people[0].id }), ['intervention.close', 'user.signIn']);
   });
 
+  it('says when each of two people of one name registered', async () => {
+    const times = ['2027-03-01T09:00:00.000Z', '2027-04-02T10:00:00.000Z'];
+
+    for (const createdAt of times) await server.signedIn('operator', { fullName: 'Ugo Bassi', createdAt });
+    const { people } = (await auditor.get('/audit/names', { q: 'bassi' })).body;
+
+    assert.deepEqual(people.map(({ registeredAt }) => registeredAt).sort(), times);
+  });
+
   it('gives one entry by its position, the newest too', async () => {
     const [newest] = await search({});
     const { body } = await auditor.get('/audit', { cursor: newest.position + 1, limit: 1 });

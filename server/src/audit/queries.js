@@ -54,7 +54,9 @@ export async function loadNames(db, ids) {
 
 /** What a log can be searched by. Of the participants, only those whose history has been opened, with `bib` if given. */
 export async function listSearchableNames(db, bib) {
-  const people = await db.query(`SELECT id, full_name AS "fullName", profession FROM users WHERE status <> 'erased'`);
+  const people = await db.query(
+    `SELECT id, full_name AS "fullName", profession, created_at AS "createdAt" FROM users WHERE status <> 'erased'`,
+  );
   const participants = await db.query(
     `SELECT participants.id, bib, events.name AS "eventName"
      FROM participants JOIN events ON events.id = event_id

@@ -1,3 +1,4 @@
+import { toldApart } from '@staffetta/domain/accounts/namesakes';
 import { notedHeadsSchema } from '@staffetta/domain/accounts/noted-heads';
 import { CONSOLE_ROLES } from '@staffetta/domain/accounts/roles';
 import { searchPeople } from '@staffetta/domain/accounts/search-people';
@@ -48,7 +49,7 @@ export function auditRoutes({ pool, keyring }) {
     const { q } = parseQuery(namesSchema, request.query);
     const { people, participants } = await listSearchableNames(pool, q);
 
-    response.json({ people: searchPeople(people, q), participants });
+    response.json({ people: searchPeople(toldApart(people), q), participants });
   });
 
   router.get('/audit/verify', readers, async (request, response) => {

@@ -23,9 +23,10 @@ const ICONS = {
 const NamesSheet = (props) => <ServerOptionSheet query={useLogNamesQuery()} {...props} />;
 
 export function LogFilters({ choices, empty, onChange, search }) {
-  const { t } = useWords();
+  const words = useWords();
   const [open, setOpen] = useState(null);
 
+  const { t } = words;
   const names = [...Object.keys(choices), 'dates'];
   const inUse = names.filter((name) => search[name]);
   const sheet = {
@@ -71,7 +72,7 @@ export function LogFilters({ choices, empty, onChange, search }) {
       {choices[open] ? (
         <NamesSheet
           empty={empty}
-          optionsOf={(known) => choices[open](t, known)}
+          optionsOf={(known) => choices[open](words, known)}
           title={t(`logs.filters.${open}`)}
           {...sheet}
         />

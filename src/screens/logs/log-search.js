@@ -1,5 +1,8 @@
 import { AUDIT_ACTIONS } from '@staffetta/domain/accounts/audit-actions';
+import { dotted } from '@staffetta/domain/records/describe';
 import moment from 'moment/moment.js';
+
+import { describeMember } from '#src/screens/setup/staff/describe-staff.js';
 
 import { describeAction, describeBib, describeKind } from './describe-entry.js';
 
@@ -24,29 +27,27 @@ export function byDays(days, format) {
 
 const kindOf = (action) => action.split('.')[0];
 
-const people = (t, param, names) =>
-  names.people.map((person) =>
-    byPerson(param, person, person.profession && t(`vocabulary.profession.${person.profession}`)),
-  );
+const people = (words, param, names, kind) =>
+  names.people.map((person) => byPerson(param, person, dotted([kind, describeMember(person, words)])));
 
 const bibs = (t, param, names) =>
   names.participants.map((runner) => filterOn(param, runner.id, describeBib(t, runner)));
 
 /** For each log, the filters on offer, given the names that the server knows. */
 export const TRAIL_CHOICES = {
-  person: (t, names) => people(t, 'actorId', names),
-  action: (t) =>
+  person: (words, names) => people(words, 'actorId', names),
+  action: ({ t }) =>
     AUDIT_ACTIONS.map((action) =>
       filterOn('action', action, describeAction(t, action), describeKind(t, kindOf(action))),
     ),
-  subject: (t, names) => [
-    ...[...new Set(AUDIT_ACTIONS.map(kindOf))].map((kind) => filterOn('entity', kind, describeKind(t, kind))),
-    ...names.people.map((person) => byPerson('entityId', person, t('admin.account'))),
-    ...bibs(t, 'entityId', names),
+  subject: (words, names) => [
+    ...[...new Set(AUDIT_ACTIONS.map(kindOf))].map((kind) => filterOn('entity', kind, describeKind(words.t, kind))),
+    ...people(words, 'entityId', names, words.t('admin.account')),
+    ...bibs(words.t, 'entityId', names),
   ],
 };
 
 export const ACCESS_CHOICES = {
-  person: (t, names) => people(t, 'userId', names),
-  bib: (t, names) => bibs(t, 'participantId', names),
+  person: (words, names) => people(words, 'userId', names),
+  bib: ({ t }, names) => bibs(t, 'participantId', names),
 };

@@ -3,12 +3,11 @@ import { describePatient, dotted } from '@staffetta/domain/records/describe';
 import { isStale } from '@staffetta/domain/whereabouts';
 
 import { PROFESSION_ICONS, STATION_ICONS, VEHICLE_ICON } from '#src/components/map/map-icons.js';
+import { describeMember } from '#src/screens/setup/staff/describe-staff.js';
 
 // Closer than this, a direction would only be the error of two fixes.
 const SAME_PLACE_M = 25;
 const CREW_NAMED = 4;
-
-const initialled = (name) => name.replace(/^(\S)\S*\s+/u, '$1. ');
 
 function moving(thing, { icon, short, what }, { format, now, t }) {
   const ago = thing.at && format.ago(thing.at, now);
@@ -53,8 +52,8 @@ const DESCRIBE = {
 
   person(thing, words) {
     const { profession } = thing.row;
-    const short = thing.isSelf ? words.t('map.you') : initialled(thing.name);
-    const what = words.t(`vocabulary.profession.${profession}`);
+    const short = thing.isSelf ? words.t('map.you') : thing.short;
+    const what = dotted([describeMember({ profession, registeredAt: thing.registeredAt }, words), thing.post]);
 
     return moving(thing, { icon: PROFESSION_ICONS[profession], short, what }, words);
   },

@@ -3,8 +3,10 @@ import { distanceM, isLocated, linesOf } from '@staffetta/domain/geo';
 import { coverageOf } from '@staffetta/domain/shifts/duty';
 import { latestOf, nearestTo } from '@staffetta/domain/whereabouts';
 
-import { selectIsCoordinator, selectUser } from '#src/store/account-slice.js';
+import { selectIsCoordinator, selectRegistrations, selectUser } from '#src/store/account-slice.js';
 import { rowsOf, selectCourse, tableOf } from '#src/store/view.js';
+
+import { tellApart } from './tell-apart.js';
 
 // A thing is whatever the map can show: `{ id, kind, row }`, with `lat` and `lon` when known and `at` when it moves.
 
@@ -35,9 +37,16 @@ export const selectVehicles = createSelector([rowsOf('vehicle')], (vehicles) =>
 );
 
 export const selectStaff = createSelector(
-  [rowsOf('assignment'), tableOf('person'), tableOf('station'), tableOf('vehicle'), (state) => selectUser(state)?.id],
-  (assignments, people, stations, vehicles, ownId) =>
-    assignments
+  [
+    rowsOf('assignment'),
+    tableOf('person'),
+    tableOf('station'),
+    tableOf('vehicle'),
+    (state) => selectUser(state)?.id,
+    selectRegistrations,
+  ],
+  (assignments, people, stations, vehicles, ownId, registrations) => {
+    const staff = assignments
       .filter(({ userId }) => people.get(userId)?.fullName)
       .map(({ stationId, userId, vehicleId }) =>
         thingOf('person', people.get(userId), {
@@ -46,8 +55,10 @@ export const selectStaff = createSelector(
           station: stations.get(stationId),
           vehicle: vehicles.get(vehicleId),
         }),
-      )
-      .sort(byName),
+      );
+
+    return tellApart(staff, registrations).sort(byName);
+  },
 );
 
 /** Latest first. An operator's phone holds some records too, but pins are for coordinators. */

@@ -10,6 +10,7 @@ import { Screen } from '#src/components/screen.jsx';
 import { Summary } from '#src/components/summary.jsx';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
+import { useDirectoryRefresh } from '#src/screens/setup/staff/use-directory-refresh.js';
 
 import { selectCoverage, selectLatestRuns } from './coverage-selectors.js';
 import { TeamCard } from './team-card.jsx';
@@ -42,6 +43,8 @@ export function CoverageScreen() {
   const { elsewhere, posts } = useSelector(selectCoverage);
   const runs = useSelector(selectLatestRuns);
   const mayBeBehind = useSelector((state) => selectMayBeBehind(state, posts.length > 0));
+
+  useDirectoryRefresh();
 
   const hasOthers = elsewhere.some(({ shift }) => shift) || (posts.length > 0 && elsewhere.length > 0);
 

@@ -13,6 +13,8 @@ import { ListRow } from '#src/components/list-row.jsx';
 import { StatusStrip } from '#src/components/status-strip.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+import { describeMember } from '#src/screens/setup/staff/describe-staff.js';
+import { selectRegistrations } from '#src/store/account-slice.js';
 import { selectRow } from '#src/store/view.js';
 
 import { describeShift } from './describe-shift.js';
@@ -20,6 +22,7 @@ import { describeShift } from './describe-shift.js';
 function Member({ member: { isOnShift, shift, userId }, now }) {
   const { t, format } = useWords();
   const person = useSelector((state) => selectRow(state, 'person', userId));
+  const registeredAt = useSelector((state) => selectRegistrations(state).get(userId));
 
   const standing = shift ? describeShift(shift, now, { format, t }) : t('shifts.coverage.notStarted');
 
@@ -28,7 +31,7 @@ function Member({ member: { isOnShift, shift, userId }, now }) {
       <Icon name={isOnShift ? 'check-circle' : 'circle-outline'} size={20} tone={isOnShift ? 'success' : 'border'} />
       <Column grow gap={0.5}>
         <Text weight="semibold">{person?.fullName ?? t('record.unknownPerson')}</Text>
-        <Caption>{dotted([person?.profession && t(`vocabulary.profession.${person.profession}`), standing])}</Caption>
+        <Caption>{dotted([describeMember({ ...person, registeredAt }, { format, t }), standing])}</Caption>
         {isOnShift && shift.outOfZone ? (
           <Badge icon="map-marker-alert-outline" label={t('shifts.review.outOfZone.in')} tone="warning" />
         ) : null}

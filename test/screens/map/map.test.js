@@ -46,6 +46,30 @@ test('shows the active stations, and on a tap the card and radius of one', async
   expect(map().props.circles).toMatchObject([{ lat: STATIONS.rifugio.lat, radiusM: 200 }]);
 });
 
+test('namesakes are told apart by their post, and at one post by when they registered, as in the coverage', async () => {
+  const joiners = { 'Gino Ferri': 'malga', 'Luca Conti': 'rifugio', 'Paolo Riva': 'rifugio' };
+
+  for (const [index, [fullName, station]] of Object.entries(joiners).entries()) {
+    const joiner = await race.enrol({ role: 'operator', profession: 'doctor', fullName });
+
+    await race.setUp('assignment', 'put', { userId: joiner.id, stationId: race.stations[station].id });
+    await reportPosition(race.server, race, joiner, north(3000 * (index + 1)));
+  }
+
+  await openMap('elena');
+
+  expect(labels()).toEqual(expect.arrayContaining(['Gino Ferri', 'L. Conti · PMA Rifugio Alto']));
+
+  await press('Back');
+  await press(/^Coverage/);
+  expect(await screen.findAllByText(/^Doctor · registered .* · Not clocked in/)).toHaveLength(4);
+
+  await press('Back');
+  await press(/^Map/);
+  expect(marker('Paolo Riva').spokenLabel).toMatch(/registered/);
+  expect(marker('Luca Conti').spokenLabel).not.toMatch(/registered/);
+});
+
 test('offline, a position turns grey after two minutes and carries its time', async () => {
   await report('luca', north(5000));
 

@@ -9,7 +9,7 @@ export const privacy = {
   topics: {
     account: {
       title: 'Your account',
-      text: 'Your name, e-mail, profession, licence number and language, and the model of each phone that you sign in on.\nAdministrators see all of these. Coordinators, your team and auditors see your name and your job. If a colleague has your name, coordinators also see when you registered.',
+      text: 'Your name, e-mail, profession, licence number and language, and the model of each phone that you sign in on.\nAdministrators see all of these. Coordinators, your team and auditors see your name and your job. If a colleague has your name, coordinators and auditors also see when you registered.',
     },
     location: {
       title: 'Your location',

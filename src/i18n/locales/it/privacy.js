@@ -9,7 +9,7 @@ export const privacy = {
   topics: {
     account: {
       title: 'Il tuo account',
-      text: 'Nome, e-mail, qualifica, numero di iscrizione all’albo, lingua e modello dei telefoni da cui accedi.\nGli amministratori vedono tutti questi dati. Coordinatori, squadra e revisori vedono il tuo nome e la tua qualifica. In caso di omonimia, i coordinatori vedono anche la data di registrazione.',
+      text: 'Nome, e-mail, qualifica, numero di iscrizione all’albo, lingua e modello dei telefoni da cui accedi.\nGli amministratori vedono tutti questi dati. Coordinatori, squadra e revisori vedono il tuo nome e la tua qualifica. In caso di omonimia, coordinatori e revisori vedono anche la data di registrazione.',
     },
     location: {
       title: 'La tua posizione',
