@@ -17,7 +17,7 @@ const shared = {
 const listening = ({ port, serverUrl }) => ({
   host: '127.0.0.1',
   port,
-  proxy: { '/api/': { target: serverUrl, ws: true, rewrite: (path) => path.slice('/api'.length) } },
+  proxy: { '/api/': { target: serverUrl, changeOrigin: true, ws: true, rewrite: (path) => path.slice('/api'.length) } },
 });
 
 /** Lets the panel read what the fake push gateway was given. */

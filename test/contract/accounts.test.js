@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { before, it } from 'node:test';
 
+import { DEMO_HOST } from '../../dev/demo/host.js';
 import { PEOPLE } from '../../dev/demo/people.js';
 import { stageSmallRace } from '../support/small-race.js';
 import { onBothServers, verdictOf } from './both-servers.js';
@@ -23,6 +24,16 @@ onBothServers('accounts', (server) => {
 
     assert.deepEqual(body, { user: { ...api.user, locale: 'en' } });
     assert.deepEqual(await api.get('/me'), { ...body, erasureRequest: null });
+  });
+
+  it('tells anyone who is responsible for the data', async () => {
+    const { body } = await race.api.request('GET', '/privacy');
+
+    assert.deepEqual(body, {
+      organisation: DEMO_HOST.ORGANISATION,
+      contact: 'privacy@example.org',
+      retentionYears: 10,
+    });
   });
 
   it('lists a new registration as pending, whatever it claims to be', async () => {

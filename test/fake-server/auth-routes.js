@@ -3,11 +3,18 @@ import { refreshSchema, registrationSchema, signInSchema } from '@staffetta/doma
 import { ApiError } from '@staffetta/server/http/api-error';
 import { parse } from '@staffetta/server/http/parse';
 
+import { DEMO_HOST } from '../../dev/demo/host.js';
 import { addAccount, findAccount } from './accounts.js';
 
 /** Every route declared after these needs an access token. */
 export function authRoutes(app, context) {
   const { tables, sessions, logs } = context;
+
+  app.get('/privacy', (_request, response) => {
+    const { ORGANISATION, PRIVACY_CONTACT, RETENTION_YEARS } = DEMO_HOST;
+
+    response.json({ organisation: ORGANISATION, contact: PRIVACY_CONTACT, retentionYears: Number(RETENTION_YEARS) });
+  });
 
   app.post('/auth/register', ({ body }, response) => {
     const applicant = parse(registrationSchema, body);

@@ -53,11 +53,24 @@ describe("the server's commands", () => {
   }
 
   it('start names every missing or wrong setting, and none of their values', async () => {
-    const { code, errors } = await run('start', { DATABASE_URL: '', TOKEN_SECRET: 'hunter2', DATA_KEY: 'c2hvcnQ=' })
-      .ended;
+    const { code, errors } = await run('start', {
+      DATABASE_URL: '',
+      TOKEN_SECRET: 'hunter2',
+      DATA_KEY: 'c2hvcnQ=',
+      ORGANISATION: '',
+      PRIVACY_CONTACT: 'the office',
+      RETENTION_YEARS: '0',
+    }).ended;
 
     assert.equal(code, 1);
-    assert.deepEqual(errors.match(/^\w+/gm), ['DATABASE_URL', 'TOKEN_SECRET', 'DATA_KEY']);
+    assert.deepEqual(errors.match(/^\w+/gm), [
+      'DATABASE_URL',
+      'TOKEN_SECRET',
+      'DATA_KEY',
+      'ORGANISATION',
+      'PRIVACY_CONTACT',
+      'RETENTION_YEARS',
+    ]);
     assert.doesNotMatch(errors, /hunter2|c2hvcnQ/);
   });
 

@@ -10,6 +10,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
+import { DEMO_HOST } from '../../dev/demo/host.js';
 import { createApiClient } from './api-client.js';
 import { createScratchDatabase } from './scratch-database.js';
 
@@ -21,6 +22,7 @@ const failuresOnly = { info() {}, warn() {}, error: ({ err }) => console.error(e
 
 export const testEnvironment = (databaseUrl) => ({
   DATABASE_URL: databaseUrl,
+  ...DEMO_HOST,
   TOKEN_SECRET: randomBytes(32).toString('hex'),
   DATA_KEY: randomBytes(32).toString('base64'),
 });

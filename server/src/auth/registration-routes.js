@@ -15,6 +15,9 @@ export function registrationRoutes(context) {
   const router = Router();
   const throttles = createThrottles(context);
 
+  // People read the privacy notice before they have an account.
+  router.get('/privacy', (_request, response) => response.json(context.settings.privacy));
+
   router.post('/auth/register', async (request, response) => {
     const { password, ...applicant } = parse(registrationSchema, request.body);
 

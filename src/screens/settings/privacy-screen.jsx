@@ -3,6 +3,7 @@ import { Screen } from '#src/components/screen.jsx';
 import { Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
+import { HostCard } from './host-card.jsx';
 import { TopicCard } from './topic-card.jsx';
 
 const TOPICS = {
@@ -20,6 +21,7 @@ export function PrivacyScreen({ navigation }) {
   return (
     <Screen title={t('privacy.title')}>
       <Text tone="secondary">{t('privacy.intro')}</Text>
+      <HostCard />
       {Object.entries(TOPICS).map(([topic, icon]) => (
         <TopicCard
           key={topic}

@@ -39,6 +39,9 @@ test('the form names the location data, and reading the whole notice or going ba
   await expectText(/records your location when you clock in/);
   await press('Read the privacy notice');
   await expectText(/Only the latest position is kept/);
+  await expectText(/^Soccorso delle Cime ODV/);
+  await expectText('About your data, write to privacy@example.org');
+  await expectText(/kept for 10 years/);
   await press('Close');
   await waitFor(() => expect(screen.queryByText('Your rights', { includeHiddenElements: true })).toBeNull());
   await press('Back');

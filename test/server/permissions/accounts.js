@@ -35,6 +35,7 @@ const openWith = (subject) => ({
 export const routes = {
   'GET /health': { allowed: ANYONE },
   'HEAD /health': { allowed: ANYONE },
+  'GET /privacy': { allowed: ANYONE },
 
   'POST /auth/register': openWith(application),
   'POST /auth/login': openWith(someone),

@@ -6,6 +6,15 @@ export const privacy = {
   intro:
     'The organisation that runs your Staffetta service is responsible for this data, and uses it only to give and document medical cover.',
 
+  host: {
+    title: 'Who is responsible',
+    contact: 'About your data, write to {{contact}}',
+    years_one: 'Records and logs are kept for {{count}} year, and your account until it is erased.',
+    years_other: 'Records and logs are kept for {{count}} years, and your account until it is erased.',
+    unlimited: 'Records and logs are kept with no time limit, and your account until it is erased.',
+    away: 'The organisation’s name, its contact and how long it keeps data come from its server, which has not answered.',
+  },
+
   topics: {
     account: {
       title: 'Your account',
@@ -13,7 +22,7 @@ export const privacy = {
     },
     location: {
       title: 'Your location',
-      text: 'It is stored with each clock-in and clock-out, each record that you open and each alert that you send.\nWhile you are on shift or on call, your team sees it on the map, also when the phone is in your pocket. Only the latest position is kept, never your track.\nYou can deny the permission in the phone’s settings. Records still save without it, but you cannot clock in.',
+      text: 'It is stored with each clock-in and clock-out, each record that you open and each alert that you send.\nWhile you are on shift or on call, your team sees it on the map, also when the phone is in your pocket. If you forget to clock out, that stops when the event is closed, or two hours after its end or its last alert. Only the latest position is kept, never your track.\nYou can deny the permission in the phone’s settings. Records still save without it, but you cannot clock in.',
     },
     activity: {
       title: 'What you do',
@@ -29,7 +38,7 @@ export const privacy = {
     },
     rights: {
       title: 'Your rights',
-      text: 'In Settings you can see your details and request erasure. Records and logs that the law requires are kept, detached from your name.\nFor a copy of your data, a correction or anything else, ask an administrator. You can also complain to your data protection authority.',
+      text: 'In Settings you can see your details and request erasure. Records and logs that the law requires are kept, detached from your name.\nFor a copy of your data, a correction or anything else, write to the contact above. You can also complain to your data protection authority.',
     },
   },
 };

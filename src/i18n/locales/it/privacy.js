@@ -6,6 +6,15 @@ export const privacy = {
   intro:
     'Titolare del trattamento è l’organizzazione che gestisce il tuo servizio Staffetta. Usa questi dati solo per prestare e documentare l’assistenza sanitaria.',
 
+  host: {
+    title: 'Titolare del trattamento',
+    contact: 'Per i tuoi dati scrivi a {{contact}}',
+    years_one: 'Schede e registri sono conservati per {{count}} anno, il tuo account fino alla cancellazione.',
+    years_other: 'Schede e registri sono conservati per {{count}} anni, il tuo account fino alla cancellazione.',
+    unlimited: 'Schede e registri sono conservati senza limiti di tempo, il tuo account fino alla cancellazione.',
+    away: 'Nome, contatto e tempi di conservazione arrivano dal server dell’organizzazione, che non ha risposto.',
+  },
+
   topics: {
     account: {
       title: 'Il tuo account',
@@ -13,7 +22,7 @@ export const privacy = {
     },
     location: {
       title: 'La tua posizione',
-      text: 'Viene salvata a ogni inizio e fine turno, con ogni scheda che apri e con ogni allarme che invii.\nMentre sei in turno o reperibile la squadra la vede sulla mappa, anche con il telefono in tasca. Resta solo l’ultima posizione, mai il tuo tragitto.\nPuoi negare il permesso dalle impostazioni del telefono: le schede si salvano lo stesso, ma non potrai iniziare il turno.',
+      text: 'Viene salvata a ogni inizio e fine turno, con ogni scheda che apri e con ogni allarme che invii.\nMentre sei in turno o reperibile la squadra la vede sulla mappa, anche con il telefono in tasca. Se dimentichi di finire il turno, la condivisione cessa a gara conclusa, oppure due ore dopo l’orario di fine o l’ultimo allarme. Resta solo l’ultima posizione, mai il tuo tragitto.\nPuoi negare il permesso dalle impostazioni del telefono: le schede si salvano lo stesso, ma non potrai iniziare il turno.',
     },
     activity: {
       title: 'Le tue operazioni',
@@ -29,7 +38,7 @@ export const privacy = {
     },
     rights: {
       title: 'I tuoi diritti',
-      text: 'Dalle Impostazioni puoi vedere i tuoi dati e chiedere la cancellazione. Schede e registri richiesti dalla legge restano, scollegati dal tuo nome.\nPer una copia dei dati, una rettifica o altre richieste rivolgiti a un amministratore. Puoi anche presentare reclamo al Garante per la protezione dei dati personali.',
+      text: 'Dalle Impostazioni puoi vedere i tuoi dati e chiedere la cancellazione. Schede e registri richiesti dalla legge restano, scollegati dal tuo nome.\nPer una copia dei dati, una rettifica o altre richieste scrivi al contatto indicato sopra. Puoi anche presentare reclamo al Garante per la protezione dei dati personali.',
     },
   },
 };
