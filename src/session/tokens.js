@@ -4,7 +4,7 @@ import { createHttp, RequestFailure } from './http.js';
 
 // Half a minute short of the token's ten, so that a backlog is not sent over a thin link only to be turned away.
 const TRUSTED_FOR_MS = 9.5 * MINUTE_MS;
-const SIGNED_OUT_CODES = ['unauthenticated', 'account_suspended'];
+const SIGNED_OUT_CODES = ['unauthenticated', 'account_suspended', 'account_erased'];
 
 export const refreshTokenName = (userId) => `refresh-token.${userId}`;
 

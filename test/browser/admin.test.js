@@ -153,6 +153,7 @@ test('an erasure is refused with a reason, asked again and carried out; the reco
   await press(admin, 'Verify');
   await expect(shown(admin, 'Both logs are intact')).toBeVisible();
 
+  await expect(shown(phone, 'Your account has been erased')).toBeVisible();
   await phone.reload();
   await expect(heading(phone, 'Sign in')).toBeVisible();
   expect(await race.records()).toMatchObject([{ id: record.id }]);

@@ -73,6 +73,17 @@ it('signs a suspended user out at the 401 on refresh, and says what is unsent', 
   assert.deepEqual(phone.session.getState().ended, { code: 'account_suspended', unsent: 2 });
 });
 
+it('tells an erased user so, and not to sign in again', async () => {
+  const phone = await phoneOf(race.giulia);
+  const admin = await server.signedIn('admin');
+  const { erasureRequest } = (await race.giulia.post('/me/erasure-request')).body;
+
+  await queueRecords(phone, 1);
+  await admin.post(`/erasure-requests/${erasureRequest.id}/carry-out`, { reason: 'Records are kept by law' });
+  await phone.sync();
+  assert.deepEqual(phone.session.getState().ended, { code: 'account_erased', unsent: 1 });
+});
+
 it("hides one user's unsent work from the next, and sends it only under its author's name", async () => {
   const phone = await phoneOf(race.giulia);
   const { read } = serverApi.injectEndpoints({

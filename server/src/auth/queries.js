@@ -84,14 +84,26 @@ export async function suspendSessions(db, userId) {
   await db.query('UPDATE sessions SET is_suspended = true WHERE user_id = $1', [userId]);
 }
 
-export async function isTokenOfSuspendedUser(db, tokenHash) {
-  const { rowCount } = await db.query(
-    `SELECT FROM refresh_tokens JOIN sessions ON sessions.id = session_id JOIN users ON users.id = user_id
-     WHERE hash = $1 AND status = 'suspended'`,
+export async function eraseSessions(db, userId) {
+  await db.query(
+    `WITH ended AS (DELETE FROM sessions WHERE user_id = $1 RETURNING id)
+     INSERT INTO erased_tokens SELECT hash FROM refresh_tokens JOIN ended ON ended.id = session_id`,
+    [userId],
+  );
+}
+
+/** The error code for a refresh token that no longer works. */
+export async function findTokenRefusal(db, tokenHash) {
+  const { rows } = await db.query(
+    `SELECT 'account_suspended' AS code
+     FROM refresh_tokens JOIN sessions ON sessions.id = session_id JOIN users ON users.id = user_id
+     WHERE hash = $1 AND status = 'suspended'
+     UNION ALL
+     SELECT 'account_erased' FROM erased_tokens WHERE hash = $1`,
     [tokenHash],
   );
 
-  return rowCount > 0;
+  return rows[0]?.code ?? 'unauthenticated';
 }
 
 export async function replaceResetCode(db, { userId, digest, expiresAt }) {

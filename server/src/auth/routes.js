@@ -53,11 +53,7 @@ export function authRoutes(context) {
       return session && { ...session.tokens, user: await findUser(db, session.userId) };
     });
 
-    if (!answer) {
-      const isSuspended = await sessions.isOfSuspendedUser(pool, refreshToken);
-
-      throw new ApiError(401, isSuspended ? 'account_suspended' : 'unauthenticated');
-    }
+    if (!answer) throw new ApiError(401, await sessions.refusalOf(pool, refreshToken));
 
     response.json(answer);
   });

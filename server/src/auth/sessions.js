@@ -45,7 +45,7 @@ export function createSessions(context) {
       return { userId: used.userId, tokens: await issueTokens(db, { ...used, generation: used.generation + 1 }) };
     },
 
-    isOfSuspendedUser: (db, refreshToken) => queries.isTokenOfSuspendedUser(db, hashOf(refreshToken)),
+    refusalOf: (db, refreshToken) => queries.findTokenRefusal(db, hashOf(refreshToken)),
 
     close: (db, refreshToken) => queries.deleteSessionByToken(db, hashOf(refreshToken)),
 

@@ -1,4 +1,4 @@
-import { deleteSessions } from '#server/auth/queries.js';
+import { eraseSessions } from '#server/auth/queries.js';
 import { publishChanges } from '#server/sync/feed-queries.js';
 import { changesOfPerson, leaveEveryTeam } from '#server/users/teams.js';
 
@@ -18,7 +18,7 @@ const ERASURES = [
 /** Leaves an id that leads to nobody. Records and logs hold only that id, so they stay as they are. */
 export async function eraseAccount({ db, keyring }, userId) {
   // First, since it waits for any batch of theirs that is being stored. Push tokens go with their sessions.
-  await deleteSessions(db, userId);
+  await eraseSessions(db, userId);
 
   const departures = await leaveEveryTeam(db, userId);
   const whereabouts = await eraseWhereabouts({ db, keyring }, userId);

@@ -15,7 +15,7 @@ export function EndedNotice() {
   return (
     <Notice
       icon="account-lock-outline"
-      message={unsent > 0 ? `${cause} ${t('auth.unsent', { count: unsent })}` : cause}
+      message={unsent > 0 ? `${cause} ${t('auth.unsent', { context: code, count: unsent })}` : cause}
       title={t(`auth.standing.${code}.title`)}
       tone="warning"
     />

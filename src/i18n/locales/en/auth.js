@@ -53,6 +53,11 @@ export const auth = {
       title: 'Account suspended',
       message: 'An administrator must restore your account before you can sign in.',
     },
+    account_erased: {
+      title: 'Your account has been erased',
+      message:
+        'Records and logs are kept as the law requires, without your name. To work again, request a new account.',
+    },
     unauthenticated: { title: 'Your session has ended', message: 'Sign in again to go on.' },
   },
   reason: 'Reason',
@@ -62,6 +67,8 @@ export const auth = {
   unsent_one: '{{count}} item has not been sent. It stays on this phone, and is sent when you sign in here again.',
   unsent_other:
     '{{count}} items have not been sent. They stay on this phone, and are sent when you sign in here again.',
+  unsent_account_erased_one: '{{count}} item was not sent, and no longer can be. Tell your coordinator.',
+  unsent_account_erased_other: '{{count}} items were not sent, and no longer can be. Tell your coordinator.',
 
   storage: {
     storage_unreadable: {

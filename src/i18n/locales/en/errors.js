@@ -13,6 +13,7 @@ export const errors = {
   too_many_attempts: 'Too many attempts. Wait a few minutes and try again.',
   account_pending: 'Your account is awaiting approval.',
   account_rejected: 'Your account request was rejected.',
+  account_erased: 'Your account has been erased.',
   account_suspended: 'Your account is suspended. Ask an administrator to restore it.',
   email_taken: 'An account with this e-mail already exists.',
   wrong_status: 'This account has changed in the meantime. Check it and try again.',

@@ -53,6 +53,11 @@ export const auth = {
       title: 'Account sospeso',
       message: 'Potrai accedere quando un amministratore avrà riattivato il tuo account.',
     },
+    account_erased: {
+      title: 'Il tuo account è stato cancellato',
+      message:
+        'Schede e registri restano per obbligo di legge, senza il tuo nome. Per tornare in servizio richiedi un nuovo account.',
+    },
     unauthenticated: { title: 'La sessione è terminata', message: 'Accedi di nuovo per continuare.' },
   },
   reason: 'Motivo',
@@ -62,6 +67,9 @@ export const auth = {
   unsent_one: 'C’è {{count}} elemento da inviare: resta su questo telefono e partirà al tuo prossimo accesso da qui.',
   unsent_other:
     'Ci sono {{count}} elementi da inviare: restano su questo telefono e partiranno al tuo prossimo accesso da qui.',
+  unsent_account_erased_one: '{{count}} elemento non è stato inviato e non potrà più esserlo. Avvisa il coordinatore.',
+  unsent_account_erased_other:
+    '{{count}} elementi non sono stati inviati e non potranno più esserlo. Avvisa il coordinatore.',
 
   storage: {
     storage_unreadable: {

@@ -13,6 +13,7 @@ export const errors = {
   too_many_attempts: 'Troppi tentativi. Aspetta qualche minuto e riprova.',
   account_pending: 'Il tuo account è in attesa di approvazione.',
   account_rejected: 'La tua richiesta di account è stata respinta.',
+  account_erased: 'Il tuo account è stato cancellato.',
   account_suspended: 'Il tuo account è sospeso. Chiedi a un amministratore di riattivarlo.',
   email_taken: 'Esiste già un account con questa e-mail.',
   wrong_status: 'Nel frattempo questo account è cambiato. Controllalo e riprova.',
