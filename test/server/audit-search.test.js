@@ -7,7 +7,7 @@ import { outcomeOf } from '../support/api-client.js';
 import { stageEvent } from '../support/staffed-event.js';
 import { startTestServer } from '../support/test-server.js';
 
-it('tells an auditor which role was given, and a suspension from an emergency', async (t) => {
+it('tells an auditor which role was given, a suspension from an emergency, and a closing from an edit', async (t) => {
   const server = await startTestServer();
 
   t.after(server.stop);
@@ -20,11 +20,15 @@ it('tells an auditor which role was given, and a suspension from an emergency', 
   await admin.post(`/users/${id}/role`, { role: 'admin' });
   await raise({ type: 'emergency' });
   await raise({ type: 'resume', suspensionId: (await raise({ type: 'suspend' })).id });
-  const { entries } = (await admin.get('/audit', { limit: 6 })).body;
+  await store(coordinator, 'shift', 'create', { kind: 'out', at: event.startAt });
+  await store(coordinator, 'event', 'put', { id: event.id, starters: 900 });
+  await store(coordinator, 'event', 'put', { id: event.id, status: 'closed' });
+  const { entries } = (await admin.get('/audit', { limit: 9 })).body;
 
   assert.deepEqual(entries.map(({ action }) => action).reverse(), [
     ...['user.approve', 'user.giveRole.operator', 'user.giveRole.admin'],
     ...['alert.create', 'alert.suspend', 'alert.resume'],
+    ...['shift.clockOut', 'event.put', 'event.close'],
   ]);
 });
 
@@ -76,7 +80,7 @@ describe('searching the audit trail', () => {
         ['participant.put', 'F12', 'Trail delle Cime'],
         ['assignment.put', 'Giulia Ferri', 'Trail delle Cime'],
         ['station.put', 'Rifugio', 'Trail delle Cime'],
-        ['event.put', 'Trail delle Cime', 'Trail delle Cime'],
+        ['event.activate', 'Trail delle Cime', 'Trail delle Cime'],
       ],
     );
     assert.doesNotMatch(JSON.stringify(entries), /Huber|blisters|@/);

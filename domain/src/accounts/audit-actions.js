@@ -13,6 +13,8 @@ const BESIDE_THE_OPERATIONS = {
   alert: ['suspend', 'resume'],
   erasureRequest: ['open', 'carryOut', 'refuse'],
   event: [
+    'activate',
+    'close',
     'giveCoordinator',
     'importParticipants',
     'setCourse',
@@ -23,6 +25,7 @@ const BESIDE_THE_OPERATIONS = {
   ],
   intervention: ['read', 'conflict', 'exportPdf'],
   participant: ['readHistory', 'readCare'],
+  shift: ['clockIn', 'clockOut'],
   accessLog: ['read'],
   item: ['refused'],
   request: ['refused'],

@@ -29,6 +29,7 @@ export const event = setupEntity('event', {
   optional: { emergencyPhone: text(30).regex(/^\+?[\d\s()./-]{3,}$/), starters: z.int().min(1).max(LIMITS.starters) },
 
   onPut: {
+    auditedAs: ({ status }) => ({ active: 'activate', closed: 'close' })[status],
     check(row, { ledger }) {
       if (row.endAt < row.startAt) return invalid([{ path: 'endAt', code: 'before_start' }]);
       if (!ledger.get('event', row.id) && ledger.get('assignment', row.id)) return clash('wrong_event');

@@ -9,6 +9,7 @@ import { requireCoordinator } from './access.js';
  * fields must be there at creation and cannot be cleared; `null` returns an `optional` one to its default.
  *
  * The hooks in `onPut` and `onDelete` are an operation's own, but take the row as it would become, and the payload last.
+ * `auditedAs` takes the payload alone.
  */
 export function setupEntity(entity, { required, optional = {}, defaults = {}, onPut = {}, onDelete = {} }) {
   const ids = entity === 'event' ? { id: uuid } : { id: uuid, eventId: uuid };
@@ -41,6 +42,7 @@ export function setupEntity(entity, { required, optional = {}, defaults = {}, on
       ...each(required, (schema) => schema.optional()),
       ...each(optional, (schema) => schema.nullish()),
     }),
+    auditedAs: onPut.auditedAs,
     check({ payload }, context) {
       const before = stored(payload, context);
       const row = rowAfter(payload, context);

@@ -58,6 +58,7 @@ const create = {
       return invalid([{ path: 'note', code: 'required' }]);
     }
   },
+  auditedAs: ({ kind }) => (kind === 'in' ? 'clockIn' : 'clockOut'),
   verify(item, context) {
     const { at, eventId, kind } = item.payload;
 

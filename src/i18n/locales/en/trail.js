@@ -61,6 +61,8 @@ export const trail = {
     },
     event: {
       put: 'Event saved',
+      activate: 'Medical cover started',
+      close: 'Event closed',
       giveCoordinator: 'Coordinator appointed',
       importParticipants: 'Start list imported',
       setCourse: 'Course uploaded',
@@ -70,6 +72,7 @@ export const trail = {
       exportCsv: 'Encounters exported as a CSV',
     },
     alert: { suspend: 'Event suspension ordered', resume: 'Event resumption ordered' },
+    shift: { clockIn: 'Clocked in', clockOut: 'Clocked out' },
     station: { put: 'Station saved' },
     checklistTemplate: { put: 'Checklist saved' },
     vehicle: { put: 'Vehicle saved' },

@@ -64,6 +64,8 @@ export const trail = {
     },
     event: {
       put: 'Gara salvata',
+      activate: 'Assistenza attivata',
+      close: 'Gara conclusa',
       giveCoordinator: 'Gara affidata a un coordinatore',
       importParticipants: 'Elenco iscritti importato',
       setCourse: 'Percorso caricato',
@@ -73,6 +75,7 @@ export const trail = {
       exportCsv: 'Interventi esportati in CSV',
     },
     alert: { suspend: 'Sospensione della gara', resume: 'Ripresa della gara' },
+    shift: { clockIn: 'Inizio turno', clockOut: 'Fine turno' },
     station: { put: 'Postazione salvata' },
     checklistTemplate: { put: 'Checklist salvata' },
     vehicle: { put: 'Mezzo salvato' },
