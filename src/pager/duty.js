@@ -1,20 +1,36 @@
 import { isEventClosed } from '@staffetta/domain/setup/event-phase';
+import { dutyLapsesAt } from '@staffetta/domain/shifts/duty';
+import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { shallowEqual } from 'react-redux';
 
 import { selectEventId } from '#src/store/account-slice.js';
-import { onCallChanged } from '#src/store/pager-slice.js';
-import { selectIsOnShift } from '#src/store/shift-selectors.js';
-import { selectEvents } from '#src/store/view.js';
+import { wentOffCall } from '#src/store/pager-slice.js';
+import { selectOpenShift } from '#src/store/shift-selectors.js';
+import { selectEvents, selectRows } from '#src/store/view.js';
 
 import { commitIfPossible, followStore } from './follow-store.js';
 import { sharePosition } from './share-position.js';
 
-/** `{ kind: 'shift' | 'call', eventId, eventName }`, or null. Closing the event or leaving its staff ends either. */
-export function selectDuty(state) {
+const LAPSE_NOTICE = 'duty-lapsed';
+
+function dutyIn(state, { endAt, id, name }, now) {
+  const { onCallEventId, onCallSince } = state.pager;
+  const shift = selectOpenShift(state, id);
+  const lasts = (since) =>
+    now < Date.parse(endAt) || now < dutyLapsesAt({ endAt, since, alerts: selectRows(state, 'alert', id) });
+  const kind = (shift && lasts(shift.at) && 'shift') || (id === onCallEventId && lasts(onCallSince) && 'call');
+
+  return kind ? { kind, eventId: id, eventName: name } : [];
+}
+
+/**
+ * `{ kind: 'shift' | 'call', eventId, eventName }`, or null. Closing the event or leaving its staff ends either, and so
+ * does the end of its overtime.
+ */
+export function selectDuty(state, now) {
   const duties = selectEvents(state)
     .filter((event) => !isEventClosed(event))
-    .map(({ id, name }) => ({ kind: selectIsOnShift(state, id) ? 'shift' : 'call', eventId: id, eventName: name }))
-    .filter(({ eventId, kind }) => kind === 'shift' || eventId === state.pager.onCallEventId);
+    .flatMap((event) => dutyIn(state, event, now));
 
   return duties.find(({ eventId }) => eventId === selectEventId(state)) ?? duties[0] ?? null;
 }
@@ -22,14 +38,16 @@ export function selectDuty(state) {
 /** On shift or on call, keeps the app awake and its position shared. `obstacles` says what the system forbids. */
 export function startDuty(workspace, { i18n, obstacles }) {
   const { services, store } = workspace;
-  const { lifecycle, notifications } = services;
+  const { clock, lifecycle, notifications } = services;
   let wanted = {};
+  let wantedAt;
   let running = null;
   let isInFront = true;
   let hasAsked = false;
   let isAdjusting = false;
   let leftForQuestion = false;
   let lastTurn = Promise.resolve();
+  let cancelTick;
 
   function report(found) {
     const next = { ...obstacles.get(), ...found };
@@ -92,18 +110,41 @@ export function startDuty(workspace, { i18n, obstacles }) {
     else lastTurn.then(() => obstacles.get().maySleep || adjustInTurn());
   }
 
+  const sayLapsed = ({ eventName }) =>
+    notifications.tell({
+      id: LAPSE_NOTICE,
+      title: eventName,
+      body: i18n.t('alerts.pocket.lapsed'),
+      channel: i18n.t('alerts.followUp.channel'),
+    });
+
   function follow(state) {
-    const next = { ...selectDuty(state), hasEvent: Boolean(selectEventId(state)) };
+    const next = { ...selectDuty(state, clock.now()), hasEvent: Boolean(selectEventId(state)) };
 
     if (shallowEqual(next, wanted)) return;
 
+    const hasLapsed = wanted.eventId && !next.eventId && selectDuty(state, wantedAt);
+
+    if (hasLapsed) sayLapsed(wanted);
+    else if (next.eventId) notifications.silence(LAPSE_NOTICE);
+
     wanted = next;
+    wantedAt = clock.now();
     // A shift takes over from being on call, so that clocking out stops the sharing.
-    if (next.kind === 'shift' && state.pager.onCallEventId) commitIfPossible(workspace, onCallChanged(null));
+    if (next.kind === 'shift' && state.pager.onCallEventId) commitIfPossible(workspace, wentOffCall());
     adjustInTurn();
   }
 
-  const subscriptions = [followStore(store, follow), lifecycle.subscribe(followLifecycle)];
+  function tick() {
+    cancelTick = clock.after(MINUTE_MS, () => {
+      follow(store.getState());
+      tick();
+    });
+  }
+
+  const subscriptions = [followStore(store, follow), lifecycle.subscribe(followLifecycle), () => cancelTick()];
+
+  tick();
 
   return {
     check: adjustInTurn,

@@ -11,10 +11,11 @@ export const pagerSlice = createSlice({
   name: 'pager',
   initialState,
   reducers: {
-    onCallChanged: (state, { payload: onCallEventId }) => ({ ...state, onCallEventId }),
+    wentOnCall: (state, { payload: { at, eventId } }) => ({ ...state, onCallEventId: eventId, onCallSince: at }),
+    wentOffCall: (state) => ({ ...state, onCallEventId: null }),
     alertsRung: (state, { payload: ids }) => ({ ...state, rung: [...state.rung.slice(-REMEMBERED), ...ids] }),
   },
   extraReducers: (builder) => builder.addCase(accountCleared, () => initialState),
 });
 
-export const { onCallChanged, alertsRung } = pagerSlice.actions;
+export const { wentOnCall, wentOffCall, alertsRung } = pagerSlice.actions;

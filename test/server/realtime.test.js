@@ -1,8 +1,10 @@
 import { CLOSE_CODES, MOST_FRAME_BYTES } from '@staffetta/domain/realtime/frames';
+import { findPositions } from '@staffetta/server/realtime/queries';
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { WebSocket } from 'ws';
 
+import { outboxItem } from '../../dev/race-client.js';
 import { emergency, minutesAgo } from '../support/alert-items.js';
 import { stageBareRace, store } from '../support/bare-race.js';
 import { raceForEachTest } from '../support/race-tests.js';
@@ -97,6 +99,16 @@ it("erases a person's position and push token with their account, and closes the
 
   await admin.post(`/erasure-requests/${erasureRequest.id}/carry-out`, { reason: 'Su richiesta' });
   assert.deepEqual([(await luca.next('closed')).code, await kept()], [CLOSE_CODES.unauthenticated, 0]);
+});
+
+it('shows no stored position once the event is closed', async () => {
+  const shown = async () => (await findPositions(server.pool, race.eventId)).length;
+
+  await shareAndWatch(race.luca, minutesAgo(0));
+  assert.equal(await shown(), 1);
+
+  await store(race.elena, outboxItem('event', 'put', { id: race.eventId, status: 'closed' }));
+  assert.equal(await shown(), 0);
 });
 
 it('dates no position in the future', async () => {

@@ -1,3 +1,7 @@
+import { HOUR_MS } from '../time-units.js';
+
+const OVERTIME_MS = 2 * HOUR_MS;
+
 /** When a shift record or a checklist run was made. A phone's clock may run ahead, but not past the server's receipt. */
 export const madeAt = ({ at, receivedAt }) => (receivedAt && receivedAt < at ? receivedAt : at);
 
@@ -34,4 +38,19 @@ export function coverageOf({ assignments, shifts, stations }) {
     .sort((a, b) => a.isCovered - b.isCovered || a.station.name.localeCompare(b.station.name));
 
   return { posts, elsewhere: members.filter(({ stationId }) => !active.some(({ id }) => id === stationId)) };
+}
+
+/**
+ * When a phone stands down by itself, since people forget to clock out and coordinators to close the event. Races run
+ * late, so the overtime counts from the latest of the race's end, the duty's start and any alert raised meanwhile.
+ */
+export function dutyLapsesAt({ endAt, since = endAt, alerts }) {
+  const overtimeFrom = (instant) => Date.parse(instant) + OVERTIME_MS;
+
+  return inOrderMade(alerts)
+    .map(madeAt)
+    .reduce(
+      (lapse, at) => (Date.parse(at) < lapse ? Math.max(lapse, overtimeFrom(at)) : lapse),
+      Math.max(overtimeFrom(endAt), overtimeFrom(since)),
+    );
 }

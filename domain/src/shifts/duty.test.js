@@ -3,7 +3,7 @@ import { it } from 'node:test';
 
 import { runForShift } from '../checklists/runs.js';
 import { shifted } from '../geo.js';
-import { coverageOf, inOrderMade, timeAfter } from './duty.js';
+import { coverageOf, dutyLapsesAt, inOrderMade, timeAfter } from './duty.js';
 import { placeInZone } from './zone.js';
 
 const at = (time) => `2027-06-12T${time}:00.000Z`;
@@ -57,4 +57,17 @@ it('counts a check made just before a shift, and none from another shift or stat
   assert.equal(counts('01:00', first), false);
   assert.equal(counts('06:30', first, 'b'), false);
   assert.equal(counts('06:30', [...first, record('out', '07:00'), record('in', '08:00')]), false);
+});
+
+it('ends a duty two hours after the race, a later start or an alert, and revives none that has lapsed', () => {
+  const hour = (time) => `2027-09-12T${time}:00.000Z`;
+  const lapse = (since, ...alerts) =>
+    new Date(
+      dutyLapsesAt({ endAt: hour('16:00'), since: hour(since), alerts: alerts.map((time) => ({ at: hour(time) })) }),
+    ).toISOString();
+
+  assert.equal(lapse('06:00', '09:00'), hour('18:00'));
+  assert.equal(lapse('19:00'), hour('21:00'));
+  assert.equal(lapse('06:00', '19:00', '17:30'), hour('21:00'));
+  assert.equal(lapse('06:00', '18:30'), hour('18:00'));
 });

@@ -51,10 +51,12 @@ export async function savePositions(db, positions) {
   return rows;
 }
 
+/** None once the event is closed: by then someone's last position may be their home. */
 export async function findPositions(db, eventId) {
   const { rows } = await db.query(
     `SELECT user_id AS "userId", lat, lon, at FROM positions JOIN assignments USING (event_id, user_id)
-     WHERE event_id = $1 AND live`,
+     JOIN events ON events.id = event_id
+     WHERE event_id = $1 AND live AND coalesce(status_on_resume, status) <> 'closed'`,
     [eventId],
   );
 

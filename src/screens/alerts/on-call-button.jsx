@@ -7,22 +7,22 @@ import { Column } from '#src/components/layout/column.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { useWords } from '#src/i18n/use-words.js';
-import { selectDuty } from '#src/pager/duty.js';
+import { useDuty } from '#src/pager/use-duty.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectEventId } from '#src/store/account-slice.js';
-import { onCallChanged } from '#src/store/pager-slice.js';
+import { wentOffCall, wentOnCall } from '#src/store/pager-slice.js';
 
 /** For whoever cannot clock in: the phone rings and shares its position as on shift, with no shift record. */
 export function OnCallButton({ variant = 'tint' }) {
   const { t } = useWords();
-  const { commit } = useWorkspace();
+  const { commit, services } = useWorkspace();
   const eventId = useSelector(selectEventId);
-  const isOnCall = useSelector((state) => selectDuty(state)?.kind === 'call');
+  const isOnCall = useDuty() === 'call';
   const [failure, setFailure] = useState(null);
 
   function toggle() {
     try {
-      commit(onCallChanged(isOnCall ? null : eventId));
+      commit(isOnCall ? wentOffCall() : wentOnCall({ at: new Date(services.clock.now()).toISOString(), eventId }));
       setFailure(null);
     } catch (error) {
       setFailure(error);

@@ -11,10 +11,11 @@ import { Sheet } from '#src/components/sheet.jsx';
 import { useSharedState } from '#src/hooks/shared-state.js';
 import { useLasting } from '#src/hooks/use-lasting.js';
 import { useWords } from '#src/i18n/use-words.js';
-import { selectDuty } from '#src/pager/duty.js';
 import { usePager } from '#src/pager/pager-context.js';
+import { useDuty } from '#src/pager/use-duty.js';
 import { useServices } from '#src/services/services-context.js';
 import { selectIsLive } from '#src/store/live-slice.js';
+import { selectIsOnShift } from '#src/store/shift-selectors.js';
 import { selectEvent } from '#src/store/view.js';
 
 import { FactLine } from './fact-line.jsx';
@@ -26,6 +27,7 @@ const RECONNECTING_MS = 10_000;
 const LOOKS = {
   ready: { icon: 'bell-ring-outline', tone: 'success' },
   offDuty: { icon: 'bell-sleep-outline', tone: 'warning' },
+  lapsed: { icon: 'bell-sleep-outline', tone: 'warning' },
   closed: { icon: 'bell-sleep-outline', tone: 'neutral' },
   muted: { icon: 'bell-off-outline', tone: 'danger' },
   maySleep: { icon: 'bell-alert-outline', tone: 'danger' },
@@ -43,11 +45,13 @@ function useRingState(duty, isClosed) {
   const { isMuted, maySleep } = useSharedState(usePager().obstacles);
   const isLive = useSelector(selectIsLive);
   const isCutOff = useSelector(selectIsCutOff);
+  const isOnShift = useSelector((state) => selectIsOnShift(state));
   const staysDown = useLasting(!isLive, RECONNECTING_MS);
 
   if (isMuted) return 'muted';
   if (staysDown || (isCutOff && !isLive)) return 'cutOff';
-  if (!duty) return isClosed ? 'closed' : 'offDuty';
+  if (!duty && isClosed) return 'closed';
+  if (!duty) return isOnShift ? 'lapsed' : 'offDuty';
 
   return maySleep ? 'maySleep' : 'ready';
 }
@@ -57,7 +61,7 @@ export function RingRow() {
   const { t } = useWords();
   const pager = usePager();
   const { location, notifications } = useServices();
-  const duty = useSelector((state) => selectDuty(state)?.kind);
+  const duty = useDuty();
   const isClosed = useSelector((state) => isEventClosed(selectEvent(state)));
   const state = useRingState(duty, isClosed);
   const [isOpen, setIsOpen] = useState(false);

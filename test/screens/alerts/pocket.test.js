@@ -29,13 +29,13 @@ async function openTappedHome(options) {
   return { positions, ...(await openLiveHome('giulia', { race, services: { openSocket }, ...options })) };
 }
 
-function clock(race, kind) {
+function clock(race, kind, ago = 0) {
   const { id: stationId, lat, lon } = race.stations.rifugio;
   const shift = {
     id: randomUUID(),
     eventId: race.event.id,
     kind,
-    at: secondsAgo(race, 0),
+    at: secondsAgo(race, ago),
     stationId,
     lat,
     lon,
@@ -100,6 +100,25 @@ test('a lost fix is not passed off as a new position', async () => {
   phone.setGps('timeout');
   await phone.advance(60_000);
   expect(positions).toHaveLength(1);
+});
+
+test('a forgotten shift stops sharing two hours after the race, says so, and can go on as on call', async () => {
+  const { phone, positions, race } = await openTappedHome();
+
+  await race.setUp('event', 'put', { id: race.event.id, endAt: secondsAgo(race, 7150) });
+  await clock(race, 'in', 8000);
+  await phone.advance(16_000);
+  await expectText('This phone will ring');
+
+  await phone.advance(60_000);
+  positions.length = 0;
+  await phone.advance(31_000);
+  expect([positions, phone.conditions.awake]).toEqual([[], null]);
+  expect(phone.conditions.told).toMatchObject([{ body: expect.stringContaining('no longer shares your position') }]);
+
+  await goOnCall();
+  await phone.advance(1000);
+  expect([positions.length, phone.conditions.told]).toEqual([1, []]);
 });
 
 test('signing out stops the sharing', async () => {

@@ -140,6 +140,7 @@ export const alerts = {
     state: {
       ready: { title: 'This phone will ring', detail: 'Also in your pocket' },
       offDuty: { title: 'Rings only with the app open', detail: 'Start your shift or go on call' },
+      lapsed: { title: 'Rings only with the app open', detail: 'Still working after the race? Go on call' },
       closed: { title: 'Rings only with the app open', detail: 'The event is over' },
       muted: { title: 'This phone will not ring', detail: 'Allow notifications and their sound' },
       maySleep: { title: 'Will not ring in your pocket', detail: 'Allow location to keep the app awake' },
@@ -156,6 +157,8 @@ export const alerts = {
       volume: 'Keep the volume up, and silent mode and Do Not Disturb off.',
     },
     channel: 'On shift or on call',
+    lapsed:
+      'The race’s time is up, so this phone no longer shares your position or rings in your pocket. If you are still working, go on call.',
     awake: 'Listening for alerts and sharing your position',
   },
 };

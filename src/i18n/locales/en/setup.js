@@ -51,7 +51,8 @@ export const setup = {
     action: 'Close the event',
     hint: 'When it is over, or called off',
     question: 'Close the event?',
-    message: 'Medical histories can no longer be opened. Records stay, and can still be finished and amended.',
+    message:
+      'Phones stop sharing their position and ringing in a pocket, and medical histories can no longer be opened. Records stay, and can still be finished and amended.',
     confirm: 'Close event',
     done: 'Event closed',
   },

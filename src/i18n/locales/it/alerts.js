@@ -140,6 +140,7 @@ export const alerts = {
     state: {
       ready: { title: 'Questo telefono suonerà', detail: 'Anche in tasca' },
       offDuty: { title: 'Suona solo ad app aperta', detail: 'Inizia il turno o renditi reperibile' },
+      lapsed: { title: 'Suona solo ad app aperta', detail: 'In servizio oltre l’orario? Renditi reperibile' },
       closed: { title: 'Suona solo ad app aperta', detail: 'La gara è finita' },
       muted: { title: 'Questo telefono non suonerà', detail: 'Consenti le notifiche e i loro suoni' },
       maySleep: { title: 'In tasca non suonerà', detail: 'Consenti la posizione: tiene attiva l’app' },
@@ -156,6 +157,8 @@ export const alerts = {
       volume: 'Tieni alto il volume e disattiva Silenzioso e Non disturbare.',
     },
     channel: 'Turno e reperibilità',
+    lapsed:
+      'L’orario di gara è finito: il telefono non condivide più la posizione e non suona in tasca. Se sei ancora in servizio, renditi reperibile.',
     awake: 'Ricevi gli allarmi e condividi la tua posizione',
   },
 };

@@ -51,7 +51,8 @@ export const setup = {
     action: 'Concludi la gara',
     hint: 'Quando è finita o annullata',
     question: 'Concludere la gara?',
-    message: 'Le anamnesi non si potranno più aprire. Le schede restano e si possono ancora completare e rettificare.',
+    message:
+      'I telefoni smettono di condividere la posizione e di suonare in tasca, e le anamnesi non si potranno più aprire. Le schede restano e si possono ancora completare e rettificare.',
     confirm: 'Concludi',
     done: 'Gara conclusa',
   },
