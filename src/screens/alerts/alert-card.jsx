@@ -11,6 +11,7 @@ import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 
 import { selectSenderPost } from './alert-facts.js';
+import { AlertMessage } from './alert-message.jsx';
 import { ALERT_ICONS, describeSender } from './alert-words.js';
 import { useStanding } from './use-standing.js';
 
@@ -35,7 +36,7 @@ export function AlertCard({ alert, now }) {
         </Column>
         <Caption>{format.when(alert.at, now)}</Caption>
       </Row>
-      {alert.message ? <Text numberOfLines={2}>{alert.message}</Text> : null}
+      <AlertMessage alert={alert} numberOfLines={2} />
     </Card>
   );
 }

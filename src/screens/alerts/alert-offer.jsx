@@ -1,12 +1,11 @@
 import { offersAlert } from '@staffetta/domain/alerts/standing';
-import { dotted } from '@staffetta/domain/records/describe';
 import { useState } from 'react';
 
-import { describeSeverity } from '#src/i18n/describe-severity.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useEditor, useFields } from '#src/screens/editor/editor-context.js';
 
 import { RaiseSheet } from './raise-sheet.jsx';
+import { casePhrase } from './ready-phrases.js';
 
 /** Offers the alert as class III or IV is chosen. A reopened draft has had its offer, and an amendment is history. */
 export function AlertOffer() {
@@ -20,7 +19,7 @@ export function AlertOffer() {
   return (
     <RaiseSheet
       cancelLabel={t('alerts.notNow')}
-      initialMessage={dotted([describeSeverity(t, severity), complaint && t(`vocabulary.complaintShort.${complaint}`)])}
+      initialMessage={casePhrase(t, { complaint, severity })}
       title={t('alerts.offer', { severity })}
       type="emergency"
       onClose={() => setOfferedAt(severity)}

@@ -10,7 +10,6 @@ import { Row } from '#src/components/layout/row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Freshness, OnceDownloaded, selectIsCutOff } from '#src/components/records/pull-state.jsx';
 import { Screen } from '#src/components/screen.jsx';
-import { Text } from '#src/components/text.jsx';
 import { useLasting } from '#src/hooks/use-lasting.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
@@ -21,6 +20,7 @@ import { selectEvent } from '#src/store/view.js';
 
 import { AlertDetails } from './alert-details.jsx';
 import { selectUnsentWord } from './alert-facts.js';
+import { AlertMessage } from './alert-message.jsx';
 import { EmergencyCall } from './dial-button.jsx';
 import { RaiseSheet } from './raise-sheet.jsx';
 import { RollCall } from './roll-call.jsx';
@@ -93,7 +93,7 @@ function AlertPage({ alert, navigation }) {
         </Card>
       ) : null}
       <Card gap={2.5}>
-        {alert.message ? <Text variant="title">{alert.message}</Text> : null}
+        <AlertMessage alert={alert} variant="title" />
         <AlertDetails alert={alert} />
         {isOpenEmergency || isLocated(alert) ? (
           <Button

@@ -21,6 +21,7 @@ import { radius, size, space } from '#src/theme/metrics.js';
 import { useColors } from '#src/theme/use-colors.js';
 
 import { AlertDetails } from './alert-details.jsx';
+import { AlertMessage } from './alert-message.jsx';
 import { ALERT_ICONS, describeGoing } from './alert-words.js';
 import { FactLine } from './fact-line.jsx';
 import { useAlertActions } from './use-alert-actions.js';
@@ -102,11 +103,7 @@ export function IncomingAlert({ alert, onDone, waiting }) {
           <Text role="heading" tone="onFill" variant="display">
             {title}
           </Text>
-          {alert.message ? (
-            <Text tone="onFill" variant="headline" weight="semibold">
-              {alert.message}
-            </Text>
-          ) : null}
+          <AlertMessage alert={alert} tone="onFill" variant="headline" weight="semibold" />
           <Column gap={3.5} style={styles.facts}>
             <FactLine {...LINE} icon="flag-variant" text={eventName} />
             <AlertDetails {...LINE} alert={alert} />

@@ -11,6 +11,7 @@ import { Row } from '#src/components/layout/row.jsx';
 import { ListGroup } from '#src/components/list-group.jsx';
 import { Text } from '#src/components/text.jsx';
 import { ROUTES } from '#src/navigation/routes.js';
+import { readMessage } from '#src/screens/alerts/ready-phrases.js';
 
 import { describeCrew, describeDoubt, describeWay } from './describe-thing.js';
 import { ThingRow } from './thing-row.jsx';
@@ -24,7 +25,7 @@ function factsOf(thing, { self, teams }, words) {
   const takenAt = isStale(thing, now) && format.when(thing.at, now);
 
   return Object.entries({
-    'message-text-outline': kind === 'alert' && row.message,
+    'message-text-outline': kind === 'alert' && readMessage(row, words),
     'map-marker-alert-outline': kind === 'alert' && describeDoubt(thing, words),
     'navigation-variant-outline': self && !thing.isSelf && isLocated(thing) && describeWay(self, thing, words),
     'account-multiple-outline': (kind === 'station' || kind === 'vehicle') && describeCrew(crewOf(thing, teams), t),

@@ -5,14 +5,15 @@ import { renderApp, stageFakeRace } from '../support/render-app.jsx';
 import { expectNoText, expectText, press } from '../support/steps.js';
 import { openLiveHome, secondsAgo, sendAs } from './steps.js';
 
-test('several alerts queue with emergencies first, and a lock screen shows no message', async () => {
+test('several alerts queue with emergencies first, in the reader’s language, and a lock screen shows no message', async () => {
   const { phone, race } = await openLiveHome();
+  const message = 'Classe IV, Arresto o decesso · Collasso · Serve il DAE · Jonas Huber, al ponte';
 
   await sendAs(race, 'elena', suspension(race.event.id));
-  await sendAs(race, 'luca', emergency(race.event.id, { at: secondsAgo(race, 2), message: 'Jonas Huber, arrest' }));
+  await sendAs(race, 'luca', emergency(race.event.id, { at: secondsAgo(race, 2), message }));
   await sendAs(race, 'paolo', emergency(race.event.id, { at: secondsAgo(race, 1) }));
   await expectText('2 more alerts');
-  await expectText('Jonas Huber, arrest');
+  await expectText('Class IV, Arrest or death · Collapse · AED needed · Jonas Huber, al ponte');
   expect(JSON.stringify(phone.conditions.ringing)).not.toMatch(/Huber|Frana/);
 
   await press('I’m going');
