@@ -3,8 +3,21 @@ import equal from 'fast-deep-equal';
 import { MINUTE_MS } from '../time-units.js';
 import { changesBetween, filledIn, sameEntry } from './changes.js';
 import { ENTRY_LISTS } from './entry-schemas.js';
-import { contentOf } from './record-schema.js';
+import { CONTENT_FIELDS, contentOf } from './record-schema.js';
 import { partsAbove, TIERS } from './tiers.js';
+
+// Where two people wrote different things, both may be true.
+const PROSE_SEPARATORS = { allergies: '; ', complaintNote: '; ', notes: '\n\n' };
+
+const joined = (field, a, b) => a[field] + PROSE_SEPARATORS[field] + b[field];
+
+function canKeepBoth({ key, list }, a, b) {
+  if (list) return Boolean(a && b);
+
+  return Boolean(
+    key in PROSE_SEPARATORS && a[key] && b[key] && CONTENT_FIELDS[key].safeParse(joined(key, a, b)).success,
+  );
+}
 
 /** Whether two entries could be two accounts of one thing: the same drug, the same kind, a reading of the same minute. */
 function sameSubject(list, one, other) {
@@ -58,7 +71,7 @@ export function differencesBetween(a, b, base) {
     ...change,
     a: before,
     b: after,
-    choices: change.list && type === 'changed' ? ['a', 'b', 'both'] : ['a', 'b'],
+    choices: canKeepBoth(change, before, after) ? ['a', 'b', 'both'] : ['a', 'b'],
   }));
 
   return differences.map((difference) => {
@@ -99,6 +112,7 @@ export function mergeRecords(a, b, choices) {
 
   for (const { fields = [], choice } of settled) {
     if (choice === 'b') for (const field of fields) merged[field] = b[field];
+    if (choice === 'both') for (const field of fields) merged[field] = joined(field, a, b);
   }
 
   for (const list of ENTRY_LISTS) {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { LIMITS } from '../limits.js';
 import { changesBetween, sameEntry } from './changes.js';
 import { differencesBetween, mergeRecords } from './merge.js';
 
@@ -21,6 +22,18 @@ const given = (...medications) => record({ medications });
 
 const suggestions = (...versions) =>
   Object.fromEntries(differencesBetween(...versions).map(({ key, suggested }) => [key, suggested]));
+
+test('two people’s notes or allergies can both be kept, while they fit', () => {
+  const [a, b] = [record({ notes: 'ROSC', allergies: 'Latex' }), record({ notes: 'Flown out', allergies: 'Nuts' })];
+  const { allergies, notes } = mergeRecords(a, b, { allergies: 'both', notes: 'both' });
+  const unjoinable = differencesBetween(a, record({ notes: 'x'.repeat(LIMITS.notes) }));
+
+  assert.deepEqual([allergies, notes], ['Latex; Nuts', 'ROSC\n\nFlown out']);
+  assert.deepEqual(
+    unjoinable.map(({ choices }) => choices.join()),
+    ['a,b', 'a,b'],
+  );
+});
 
 test('each field comes from the side chosen for it', () => {
   const a = record({ schwellnus: 'III', notes: 'Confused' });

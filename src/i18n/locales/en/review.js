@@ -45,6 +45,7 @@ export const review = {
     keepBoth: 'Keep both entries',
     hint: {
       both: 'The record will hold two separate entries.',
+      joined: 'The record will hold both texts, one after the other.',
       changed: 'Suggested: the other version left this as it was.',
       added: 'Suggested: a new entry that the other version lacks.',
       dropped: 'The other entry ({{name}}) will stay only in the history.',

@@ -45,6 +45,7 @@ export const review = {
     keepBoth: 'Tieni entrambe le voci',
     hint: {
       both: 'In scheda risulteranno due voci distinte.',
+      joined: 'In scheda risulteranno entrambi i testi, uno dopo l’altro.',
       changed: 'Scelta proposta: l’altra versione non lo ha modificato.',
       added: 'Scelta proposta: è una voce nuova, che manca nell’altra versione.',
       dropped: 'L’altra voce ({{name}}) resterà solo nello storico.',

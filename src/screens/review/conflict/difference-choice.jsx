@@ -19,7 +19,7 @@ function hintOf(difference, choice, names, t) {
   const { a, b, list, suggested } = difference;
 
   if (!choice) return null;
-  if (choice === 'both') return t('review.conflict.hint.both');
+  if (choice === 'both') return t(list ? 'review.conflict.hint.both' : 'review.conflict.hint.joined');
   if (choice === suggested) return t(a && b ? 'review.conflict.hint.changed' : 'review.conflict.hint.added');
   if (!list) return null;
 
