@@ -95,6 +95,14 @@ describe("an event's files", () => {
     assert.equal((await opened('1')).notCollected, undefined);
   });
 
+  it('knows a runner whose bib has lost its zeros, and no one else by it', async () => {
+    await importList('Bib,Name,Allergies\n007,Ada Neri,Latex\n008,Ugo Riva,Nuts\n');
+    const { created, updated } = await importList('Bib,Name,Sex\n7,NERI Ada,F\n8,Leo Conti,M\n');
+
+    assert.deepEqual([created, updated, (await runner('007')).sex, await runner('7')], [1, 1, 'F', undefined]);
+    assert.equal((await opened('8')).history, null);
+  });
+
   it('gives nobody the history, tag or record of whoever had their bib', async () => {
     await importList('Bib,Name,NFC\n1,Ada Neri,9B3E71C4\n2,Ugo Riva,\n');
     await scene.addRecord('close', { participantId: (await runner('2')).id });

@@ -1,3 +1,4 @@
+import { plainBib } from '@staffetta/domain/participants/plain-bib';
 import { fold } from '@staffetta/domain/search-text';
 
 import { declaresAnything } from './histories.js';
@@ -6,6 +7,25 @@ const wordsOf = (name) => fold(name).replaceAll('.', '').split(' ').sort().join(
 
 /** `ROSSI Niccolo` is `Niccolò Rossi`. */
 const isSameName = (one, other) => one === other || wordsOf(one) === wordsOf(other);
+
+/** A spreadsheet turns `007` into `7`. Entered twice, that runner would be found without their history. */
+function findRetyped(matches, roster) {
+  const claimed = new Set(matches.map(({ read }) => read.bib?.toUpperCase()));
+  const keyOf = ({ bib, name }) => `${plainBib(bib)} ${wordsOf(name)}`;
+  const absent = new Map(
+    roster.filter(({ bib }) => !claimed.has(bib.toUpperCase())).map((stored) => [keyOf(stored), stored]),
+  );
+
+  for (const match of matches) {
+    if (absent.size === 0) return;
+    if (match.stored || match.skip) continue;
+
+    const key = keyOf(match.read);
+
+    match.stored = absent.get(key);
+    absent.delete(key);
+  }
+}
 
 /** Takes the first row of each bib and tag, and finds who has that bib already. */
 function matchRows(rows, roster) {
@@ -59,6 +79,7 @@ const placeOf = ({ row, failedCells }) => ({ row, ...(failedCells && { failedCel
 export function planImport(rows, roster) {
   const matches = matchRows(rows, roster);
 
+  findRetyped(matches, roster);
   skipTakenTags(matches, roster);
 
   const accepted = matches.filter(({ skip }) => !skip);
