@@ -27,7 +27,8 @@ export function TimeDialog({ keepDay, onChange, onClose, title, value }) {
   return <DateTimePicker mode="time" title={title} value={shown} onCancel={onClose} onPick={pick} />;
 }
 
-export function TimeField({ disabled, keepDay, onChange, placeholder, value, ...field }) {
+/** While it is empty, its dialog opens at `openAt`, or else at the present. */
+export function TimeField({ disabled, keepDay, onChange, openAt, placeholder, value, ...field }) {
   const { clock } = useServices();
   const { format } = useWords();
   const [open, setOpen] = useState(false);
@@ -50,7 +51,7 @@ export function TimeField({ disabled, keepDay, onChange, placeholder, value, ...
         <TimeDialog
           keepDay={keepDay}
           title={field.label}
-          value={value}
+          value={value ?? openAt}
           onChange={onChange}
           onClose={() => setOpen(false)}
         />

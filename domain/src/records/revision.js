@@ -35,7 +35,10 @@ export function reviseRecord(item, { base, current = base, actorId, receivedAt }
     receivedAt,
   });
 
-  if (isClosed(record)) record.closedAt = closedAt ?? base?.closedAt ?? item.createdAt;
+  if (isClosed(record)) record.closedAt = closedAt ?? (isClosed(base) ? base.closedAt : item.createdAt);
+  // A draft copied from paper can have its end time already. Only its status says whether a record is closed.
+  else if (closedAt) record.closedAt = closedAt;
+
   if (settles && item.op === 'settle') record.settles = settles;
 
   return record;

@@ -1,11 +1,12 @@
 import { differencesBetween, mergeRecords } from '../records/merge.js';
 import { placeOf } from '../records/record-schema.js';
+import { isClosed } from '../records/revision.js';
 
-/** A record that either side closed stays closed, so its closing time is a choice only when both have one. */
+/** A record that either side closed stays closed, so its end time is a choice only when both closed it. */
 function foregoneChoices(current, rival) {
-  if (Boolean(current.closedAt) === Boolean(rival.closedAt)) return {};
+  if (isClosed(current) && isClosed(rival)) return {};
 
-  return { closedAt: current.closedAt ? 'a' : 'b' };
+  return { closedAt: isClosed(current) ? 'a' : 'b' };
 }
 
 /** What a coordinator must choose between the `current` version (a) and a `rival` (b), which parted at `base`. */
@@ -19,6 +20,8 @@ export function differencesToSettle({ current, rival, base }) {
 export const settlementOf = ({ current, rival }, { choices, reason }) => ({
   ...placeOf(current.locationMissing ? rival : current),
   ...mergeRecords(current, rival, { ...choices, ...foregoneChoices(current, rival) }),
+  // A settlement with an end time closes the record, and two drafts must stay a draft.
+  ...(!isClosed(current) && !isClosed(rival) && { closedAt: null }),
   id: current.id,
   eventId: current.eventId,
   baseRevision: current.revision,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { isClosing } from '../records/revision.js';
 import { differencesToSettle, settlementOf } from './settlement.js';
 
 const closedAt = '2027-09-12T10:30:00.000Z';
@@ -14,14 +15,23 @@ const version = (revision, fields) => ({
 
 test('a record that either side closed stays closed, with nothing to choose', () => {
   for (const [current, rival] of [
-    [{ closedAt }, {}],
-    [{}, { closedAt }],
+    [{ status: 'closed', closedAt }, {}],
+    [
+      { status: 'draft', closedAt: '2027-09-12T10:10:00.000Z' },
+      { status: 'closed', closedAt },
+    ],
   ]) {
     const pair = { current: version('a', current), rival: version('b', rival) };
 
     assert.deepEqual(differencesToSettle(pair), []);
     assert.equal(settlementOf(pair, { choices: {} }).closedAt, closedAt);
   }
+});
+
+test('two drafts stay a draft, even when both have an end time', () => {
+  const [current, rival] = ['a', 'b'].map((side) => version(side, { status: 'draft', closedAt }));
+
+  assert.equal(isClosing({ op: 'settle', payload: settlementOf({ current, rival }, { choices: {} }) }), false);
 });
 
 test('a settlement builds on the current version, names its rival, and takes the only fix there is', () => {

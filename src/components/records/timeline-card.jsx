@@ -41,7 +41,7 @@ function momentsOf(record, words) {
         key: 'end',
         at: closedAt,
         icon: OUTCOME_ICONS[outcome] ?? 'clock-end',
-        text: t(`vocabulary.outcome.${outcome}`),
+        text: t(outcome ? `vocabulary.outcome.${outcome}` : 'record.field.closedAt'),
       },
     ].filter(Boolean),
   );

@@ -17,6 +17,29 @@ test('a note still being typed survives a kill', async () => {
   expect(screen.getByLabelText('Clinical notes')).toHaveDisplayValue('Dizzy since km 40');
 });
 
+test('a record copied from paper keeps its own end time through a kill, and closes as version 1', async () => {
+  const phone = await openNewRecord();
+  const [start, end] = [90, 70].map(
+    (ago) => new Date((Math.floor(phone.services.clock.now() / 60_000) - ago) * 60_000),
+  );
+
+  await type('Bib', '377');
+  await press(/^Time and location/);
+  await press(/^Start time/);
+  phone.pickDateTime(start);
+  await press(/^End time/);
+  phone.pickDateTime(end);
+  await phone.relaunch();
+  expect(await phone.sent()).toMatchObject([{ status: 'draft' }]);
+  await press(/Élodie Marchand/);
+  await assess();
+  await leaveBy('Close record');
+
+  expect(await phone.sent()).toMatchObject([
+    { status: 'closed', version: 1, startedAt: start.toISOString(), closedAt: end.toISOString() },
+  ]);
+});
+
 test('after a kill a new record opens empty, and the interrupted one is a draft of its own', async () => {
   const phone = await openNewRecord();
 

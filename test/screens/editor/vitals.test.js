@@ -74,16 +74,24 @@ test('a pulseless patient is recorded with marks in place of numbers', async () 
     fireEventAsync.press(within(screen.getByLabelText(name)).getByRole('checkbox', { name: sign }));
 
   await type('HR', '0');
+  await press('Add reading');
+  expect(screen.getByText('HR: for no pulse, tap “Absent or no value…”.')).toBeOnTheScreen();
   await press('Absent or no value…');
   await mark('Absent', 'HR');
   await mark('Absent', 'Temp');
   await mark('Below range', 'Temp');
   await press('Done');
   await choose('Rectal');
+  await choose(/^Class IV/);
+  await press('Not now');
+  await press('Add: CPR');
   await leaveBy('Save draft');
 
-  expect((await phone.sent())[0].vitals).toEqual([
-    { id: 1, at: expect.any(String), marks: { hr: 'absent', tempC: 'below_range' }, tempSite: 'rectal' },
+  const [{ treatments, vitals }] = await phone.sent();
+
+  expect(treatments).toMatchObject([{ kind: 'cpr' }]);
+  expect(vitals).toEqual([
+    { id: 2, at: expect.any(String), marks: { hr: 'absent', tempC: 'below_range' }, tempSite: 'rectal' },
   ]);
 });
 

@@ -101,6 +101,8 @@ export const editor = {
 
   place: {
     title: 'Time and location',
+    onClosing: 'When the record is closed',
+    clearEnd: 'Clear the end time',
     endsFirst: 'The end cannot come before the start. The time is unchanged.',
     taken: 'Location taken',
     searching: 'Finding the location',
@@ -140,6 +142,7 @@ export const editor = {
     marksHint: 'Tap the signs that it applies to.',
     invalid: {
       out_of_range: 'enter a value from {{min}} to {{max}}.',
+      no_pulse: 'for no pulse, tap “$t(editor.vitals.mark)”.',
       not_whole: 'enter a whole number from {{min}} to {{max}}.',
       above_systolic: 'it cannot be above the systolic.',
     },

@@ -101,6 +101,8 @@ export const editor = {
 
   place: {
     title: 'Ora e posizione',
+    onClosing: 'Alla chiusura della scheda',
+    clearEnd: 'Togli l’ora di fine',
     endsFirst: 'La fine non può precedere l’inizio. L’ora non è stata cambiata.',
     taken: 'Posizione rilevata',
     searching: 'Ricerca della posizione',
@@ -140,6 +142,7 @@ export const editor = {
     marksHint: 'Tocca i parametri interessati.',
     invalid: {
       out_of_range: 'inserisci un valore tra {{min}} e {{max}}.',
+      no_pulse: 'se il polso è assente, tocca «$t(editor.vitals.mark)».',
       not_whole: 'inserisci un numero intero tra {{min}} e {{max}}.',
       above_systolic: 'non può superare la massima.',
     },

@@ -1,4 +1,4 @@
-import { EVERYDAY_TREATMENTS } from '@staffetta/domain/clinical/quick-picks';
+import { quickTreatmentsFor } from '@staffetta/domain/clinical/quick-picks';
 
 import { Chip } from '#src/components/chip.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
@@ -12,7 +12,7 @@ import { useEditor, useFields } from '../editor-context.js';
 export function QuickTreatments() {
   const { t } = useWords();
   const { form, putEntry, record, removeEntry, startEntry } = useEditor();
-  const [treatments] = useFields('treatments');
+  const [treatments, schwellnus] = useFields('treatments', 'schwellnus');
 
   const isGiven = (kind) => treatments.some((treatment) => treatment.kind === kind);
 
@@ -31,7 +31,7 @@ export function QuickTreatments() {
 
   return (
     <Grid>
-      {optionsOf(t, 'treatment', EVERYDAY_TREATMENTS).map(({ label, value }) => (
+      {optionsOf(t, 'treatment', quickTreatmentsFor(schwellnus)).map(({ label, value }) => (
         <Chip
           key={value}
           label={label}

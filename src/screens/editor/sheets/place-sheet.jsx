@@ -45,7 +45,7 @@ function PlaceNotice({ place: { fix, missing } }) {
 
 export function PlaceSheet({ onClose, place }) {
   const { t } = useWords();
-  const { change } = useEditor();
+  const { change, record } = useEditor();
   const [startedAt, closedAt] = useFields('startedAt', 'closedAt');
   const [refused, setRefused] = useState(null);
 
@@ -59,12 +59,13 @@ export function PlaceSheet({ onClose, place }) {
     if (!endsFirst) change({ [name]: at });
   }
 
-  const field = (name) => (
+  const field = (name, props) => (
     <TimeField
       error={refused === name ? t('editor.place.endsFirst') : null}
       label={t(`record.field.${name}`)}
       value={times[name]}
       onChange={(at) => correct(name, at)}
+      {...props}
     />
   );
 
@@ -75,7 +76,15 @@ export function PlaceSheet({ onClose, place }) {
       onClose={onClose}
     >
       {field('startedAt')}
-      {closedAt ? field('closedAt') : null}
+      {field('closedAt', { openAt: startedAt, placeholder: t('editor.place.onClosing') })}
+      {closedAt && record.mode !== 'amend' ? (
+        <Button
+          size="compact"
+          title={t('editor.place.clearEnd')}
+          variant="text"
+          onPress={() => correct('closedAt', null)}
+        />
+      ) : null}
       <PlaceNotice place={place} />
     </Sheet>
   );

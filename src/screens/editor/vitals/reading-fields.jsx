@@ -99,7 +99,8 @@ export function ReadingFields({ error, form }) {
 
   function drawIssue({ code, path }) {
     const { max, min } = VITALS[path];
-    const advice = t([`editor.vitals.invalid.${code}`, 'editor.vitals.invalid.out_of_range'], { max, min });
+    const cause = path === 'hr' && Number(values.hr) === 0 ? 'no_pulse' : code;
+    const advice = t([`editor.vitals.invalid.${cause}`, 'editor.vitals.invalid.out_of_range'], { max, min });
 
     return (
       <RowError
