@@ -12,9 +12,14 @@ export default {
   },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@reduxjs|@rneui|immer|react-error-boundary|react-redux|standard-navigation))',
+    // Already plain CommonJS, and a fifth of all that Babel would read.
+    'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
+  testEnvironment: '<rootDir>/test/screens/support/environment.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/screens/support/setup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/quiet-console.js', '<rootDir>/test/screens/support/timers.js'],
+  // The default leaves a core idle.
+  maxWorkers: '100%',
   // React Native loads its modules on first use, so with a cold cache a file's first test also pays for Babel.
   testTimeout: 60_000,
 };

@@ -5,6 +5,8 @@ import { networkLink } from '#src/device/network-link.js';
 jest.mock('@react-native-community/netinfo', () => ({ addEventListener: jest.fn(), configure: jest.fn() }));
 
 test('probes no outside host', () => {
+  jest.requireActual('#src/device/network-link.js');
+
   const [{ reachabilityShouldRun }] = NetInfo.configure.mock.lastCall;
 
   expect(reachabilityShouldRun()).toBe(false);
