@@ -89,6 +89,9 @@ export function createEditor(record, form) {
     /** What stops the record from going down to `tier`, a reading still being typed included. */
     partsAbove: (tier) => partsAbove({ ...content(), ...(typing.reading && { vitals: [typing.reading] }) }, tier),
 
+    /** The time that a new entry starts with. A draft that has an end time is being copied, and nothing in it is new. */
+    entryTime: (closedAt = form.getValues('closedAt')) => (record.mode !== 'amend' && closedAt) || record.now(),
+
     typedReading: () => typing.reading,
 
     typeReading(values) {

@@ -33,10 +33,22 @@ test('a record copied from paper keeps its own end time through a kill, and clos
   expect(await phone.sent()).toMatchObject([{ status: 'draft' }]);
   await press(/Élodie Marchand/);
   await assess();
+  await choose('2 · Clinical');
+  await addReading('80');
+  await press('Add: Ice pack');
   await leaveBy('Close record');
 
+  const at = end.toISOString();
+
   expect(await phone.sent()).toMatchObject([
-    { status: 'closed', version: 1, startedAt: start.toISOString(), closedAt: end.toISOString() },
+    {
+      status: 'closed',
+      version: 1,
+      startedAt: start.toISOString(),
+      closedAt: at,
+      vitals: [{ at }],
+      treatments: [{ at }],
+    },
   ]);
 });
 

@@ -4,7 +4,7 @@ export const privacy = {
   summary:
     'Staffetta conserva questi dati e registra le tue operazioni. Salva la tua posizione a inizio e fine turno, quando apri una scheda o invii un allarme, e la mostra alla squadra mentre sei in turno o reperibile.',
   intro:
-    'Titolare del trattamento è l’organizzazione che gestisce il tuo servizio Staffetta. Usa questi dati solo per prestare e documentare l’assistenza sanitaria.',
+    'L’organizzazione che gestisce il tuo servizio Staffetta risponde di questi dati e li usa solo per prestare e documentare l’assistenza sanitaria.',
 
   host: {
     title: 'Titolare del trattamento',

@@ -27,14 +27,14 @@ export function FullNotice() {
 export function EntryList({ children, list }) {
   const words = useWords();
   const now = usePhoneNow();
-  const { record, startEntry } = useEditor();
+  const { entryTime, startEntry } = useEditor();
   const [entries] = useFields(list);
 
   const { format, t } = words;
   const add = {
     'aria-label': t(`editor.${list}.add`),
     icon: 'plus',
-    onPress: () => startEntry(list, { at: record.now() }),
+    onPress: () => startEntry(list, { at: entryTime() }),
     title: t('common.add'),
   };
 

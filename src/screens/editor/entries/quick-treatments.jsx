@@ -11,7 +11,7 @@ import { useEditor, useFields } from '../editor-context.js';
 /** One tap records a treatment as given now. A second tap opens it, so a finger that bounces never records two. */
 export function QuickTreatments() {
   const { t } = useWords();
-  const { form, putEntry, record, removeEntry, startEntry } = useEditor();
+  const { entryTime, form, putEntry, record, removeEntry, startEntry } = useEditor();
   const [treatments, schwellnus] = useFields('treatments', 'schwellnus');
 
   const isGiven = (kind) => treatments.some((treatment) => treatment.kind === kind);
@@ -23,7 +23,7 @@ export function QuickTreatments() {
 
     const id = record.newEntryId();
 
-    putEntry('treatments', { at: record.now(), id, kind });
+    putEntry('treatments', { at: entryTime(), id, kind });
     toast(t('editor.treatments.added', { name }), {
       action: { onPress: () => removeEntry('treatments', id), title: t('common.remove') },
     });

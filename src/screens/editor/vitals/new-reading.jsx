@@ -11,7 +11,7 @@ import { useFormField } from '#src/forms/use-form-field.js';
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
 import { useWords } from '#src/i18n/use-words.js';
 
-import { useEditor } from '../editor-context.js';
+import { useEditor, useFields } from '../editor-context.js';
 import { useEntryForm } from '../entries/use-entry-form.js';
 import { ReadingFields } from './reading-fields.jsx';
 
@@ -22,6 +22,7 @@ export function NewReading({ ref, title }) {
   const { format, t } = useWords();
   const now = usePhoneNow(10_000);
   const editor = useEditor();
+  const [closedAt] = useFields('closedAt');
   const [picking, setPicking] = useState(false);
   const timeWasPicked = useRef(false);
   const [form, submit] = useEntryForm('vitals', editor.typedReading() ?? BLANK, {
@@ -42,7 +43,7 @@ export function NewReading({ ref, title }) {
   function type(values) {
     const isStarted = isReadingStarted(values);
 
-    if (isStarted && !values.at) return form.setValue('at', editor.record.now());
+    if (isStarted && !values.at) return form.setValue('at', editor.entryTime());
     if (!isStarted && values.at && !timeWasPicked.current) return form.setValue('at', null);
     if (isStarted && vitals.error) editor.form.clearErrors('vitals');
 
@@ -70,7 +71,7 @@ export function NewReading({ ref, title }) {
     form.setValue('at', picked);
   }
 
-  const time = format.when(at ?? now, now);
+  const time = format.when(at ?? editor.entryTime(closedAt), now);
   const timeButton = {
     'aria-label': t('common.labelled', { label: t('editor.vitals.time'), value: time }),
     icon: 'clock-outline',
