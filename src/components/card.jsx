@@ -17,6 +17,7 @@ export const Card = memoPart(function Card({
   onPress,
   padding = 3.5,
   style,
+  subject,
   title,
   trailing,
   ...props
@@ -24,7 +25,7 @@ export const Card = memoPart(function Card({
   const styles = useStyles();
 
   const Surface = onPress ? Touchable : View;
-  const pressProps = onPress && { 'aria-label': label, onPress, pressedStyle: styles.pressed };
+  const pressProps = onPress && { 'aria-label': label, onPress, pressedStyle: styles.pressed, subject };
   const heading = title ? <SectionHeading action={action} title={title} trailing={trailing} /> : null;
   const inner = flexStyle(gap, padding);
 

@@ -37,6 +37,7 @@ export const ListRow = memoControl(function ListRow({
   leading,
   onPress,
   selected,
+  subject,
   subtitle,
   title,
   tone,
@@ -47,7 +48,7 @@ export const ListRow = memoControl(function ListRow({
 
   const Surface = onPress ? Touchable : View;
   const isChoice = selected !== undefined;
-  const pressProps = onPress && { 'aria-label': label, onPress, pressedStyle: styles.highlighted };
+  const pressProps = onPress && { 'aria-label': label, onPress, pressedStyle: styles.highlighted, subject };
   const choiceProps = isChoice && { 'aria-checked': selected, role: 'radio' };
   const showsChevron = chevron ?? (!!onPress && !trailing && !accessory && !isChoice);
 

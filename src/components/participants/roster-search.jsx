@@ -58,6 +58,7 @@ function Results({ onPick, onUnlisted, query }) {
           <ListRow
             key={place}
             leading={<BibPlate bib={participant.bib} />}
+            subject={participant.id}
             subtitle={describeSexAndAge(participant, clock.now(), t)}
             title={participant.name}
             onPress={() => onPick(participant)}

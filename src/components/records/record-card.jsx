@@ -65,6 +65,7 @@ export const RecordCard = memo(function RecordCard({ record }) {
     <Card
       footer={<StatusStrip {...strip} />}
       label={dotted([grade, patient, time, summary, post, strip.label])}
+      subject={record.id}
       onPress={() => navigation.navigate(route, { recordId: record.id })}
     >
       <Row gap={2.5}>

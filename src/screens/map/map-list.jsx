@@ -32,7 +32,7 @@ const Entry = memo(function Entry({ entry, ...row }) {
     <SectionHeading title={entry.heading} trailing={<Caption>{row.words.format.number(entry.count)}</Caption>} />
   ) : (
     <Card padding={0}>
-      <ThingRow thing={entry} {...row} />
+      <ThingRow subject={entry.id} thing={entry} {...row} />
     </Card>
   );
 });

@@ -30,6 +30,22 @@ test.each(['it', 'en'])('a dose of 0,5 is a half, and 1.000 is asked again (%s)'
   expect(await sent()).toMatchObject([{ medications: [{ atcCode: 'M01AE01', dose: 0.5, unit: 'mg', route: 'oral' }] }]);
 });
 
+test('a finger that went down on one drug never picks the one that took its row', async () => {
+  await openDrugScreen();
+  await type(SEARCH, 'paracetamol');
+
+  const row = screen.getByRole('radio', { name: /Paracetamol/ });
+
+  await fireEventAsync(row, 'pressIn');
+  await type(SEARCH, 'ketorolac');
+  expect(row).toHaveTextContent(/Ketorolac/);
+  await fireEventAsync.press(row);
+  expect(row).not.toBeChecked();
+
+  await fireEventAsync.press(row);
+  expect(row).toBeChecked();
+});
+
 test('a search that was typed and erased is left with no question', async () => {
   await openDrugScreen();
   await type(SEARCH, 'adre');

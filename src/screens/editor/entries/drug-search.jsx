@@ -70,6 +70,7 @@ export function DrugSearch({ form, onChange }) {
           <ListRow
             key={place}
             selected={drug === chosen}
+            subject={drug.id}
             subtitle={name.includes(alias) ? null : alias}
             title={name}
             trailing={<Badge outline label={drug.atcCode} />}

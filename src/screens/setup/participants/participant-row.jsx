@@ -20,6 +20,7 @@ export const ParticipantRow = memo(function ParticipantRow({ onOpen, participant
             <BibPlate bib={bib} />
           </View>
         }
+        subject={id}
         subtitle={dotted([sex, birthYear, nfcUid && t('setup.participants.tagged')])}
         title={name}
         onPress={onOpen ? () => onOpen(id) : undefined}
