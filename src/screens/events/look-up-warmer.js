@@ -1,9 +1,9 @@
 import { prepareCare } from '@staffetta/domain/participants/earlier-care';
 import { PREPARE_ROSTER } from '@staffetta/domain/participants/roster-search';
-import { useEffect, useSyncExternalStore } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
 
-import { createSharedState } from '#src/hooks/shared-state.js';
+import { createSharedState, useSharedState } from '#src/hooks/shared-state.js';
 import { indexOfPage } from '#src/screens/interventions/record-search.js';
 import { useServices } from '#src/services/services-context.js';
 import { selectEventId } from '#src/store/account-slice.js';
@@ -62,10 +62,8 @@ export function LookUpWarmer() {
 
 /** False in a large event's first moments, when selecting its records would work but would hold the screen up. */
 export function useAreRecordsWarm() {
-  const store = useStore();
+  // Reading a page changes nothing in the store.
+  useSharedState(warmings);
 
-  return useSyncExternalStore(
-    warmings.subscribe,
-    () => selectRecords(store.getState()).unread().length <= PAGES_READ_UNNOTICED,
-  );
+  return useSelector((state) => selectRecords(state).unread().length <= PAGES_READ_UNNOTICED);
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { selectRecordCounts, selectUnfinished } from '#src/screens/events/home/home-selectors.js';
 
@@ -22,7 +22,8 @@ test('home counts the day’s records of the post, and lists only one’s own dr
   expectNoText('To review');
 });
 
-test('a large event opens before its records have been read, and then counts them and lists the drafts', async () => {
+/** Offline, with one draft among ten pages of records, and with `changes` made to the disk. */
+async function launchLargeEvent(changes = {}) {
   const race = await stageFakeRace();
 
   await race.addRecord({ ago: 5, bib: '1284', lasted: null });
@@ -33,11 +34,36 @@ test('a large event opens before its records have been read, and then counts the
 
   await expectText('1 today · 1 draft');
   for (let page = 1; page < 10; page += 1) disk.set(`rows/${race.event.id}/intervention/${page}`, '{}');
+  for (const [key, text] of Object.entries(changes)) disk.set(key, text);
   await phone.setAirplaneMode(true);
   await phone.relaunch();
 
   expect(await screen.findByRole('button', { name: /^Interventions/ })).toHaveTextContent(/Loading…/);
+
+  return phone;
+}
+
+test('a large event opens before its records have been read, and then counts them and lists the drafts', async () => {
+  const phone = await launchLargeEvent();
+
   await phone.advance(1000);
+  await expectText('1 today · 1 draft');
+  await expectText('1284 · Marco Bellini');
+});
+
+test('it does so too when a new download replaces its unread records while home is covered', async () => {
+  const phone = await launchLargeEvent({ cursors: '{}' });
+
+  await press('Settings');
+  await phone.setAirplaneMode(false);
+  await waitFor(() =>
+    expect(JSON.stringify([...phone.services.disks.values()].map(({ values }) => [...values.keys()]))).not.toMatch(
+      'intervention/9',
+    ),
+  );
+  await phone.advance(1000);
+  await press('Back');
+
   await expectText('1 today · 1 draft');
   await expectText('1284 · Marco Bellini');
 });
