@@ -39,8 +39,9 @@ export async function openWorkspace(services, { userId, accessToken, onRevoked, 
 
   const tokens = createTokens(services, { userId, accessToken, onRefreshed, onRevoked });
   const http = createHttp(services, tokens);
-  const { store, commit } = await openStore(await openDisk(services, `user-${userId}`), http, onUnreadable);
+  const disk = await openDisk(services, `user-${userId}`);
   let closed = false;
+  const { store, commit } = await openStore(disk, http, () => closed || onUnreadable());
 
   const workspace = {
     services,

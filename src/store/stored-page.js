@@ -3,7 +3,6 @@
 
 export class LatePage {
   #readText;
-  #text;
   #rows;
   #onFailure;
 
@@ -18,12 +17,20 @@ export class LatePage {
 
   /** Call before its key is removed. A failed write puts the page back, and a covered screen may still show it. */
   leaveDisk() {
-    if (!this.#rows) this.#text ??= this.#readText();
+    let text;
+
+    try {
+      if (!this.#rows) text = this.#readText();
+    } catch {
+      // One that cannot be read must still be able to go.
+    }
+
+    this.#readText = () => text;
   }
 
   open() {
     try {
-      return (this.#rows ??= JSON.parse(this.#text ?? this.#readText()));
+      return (this.#rows ??= JSON.parse(this.#readText()));
     } catch (error) {
       throw this.#onFailure(error);
     }

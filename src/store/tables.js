@@ -62,7 +62,7 @@ function tableOf(held) {
   if (!shallowEqual(lineage.held, held)) {
     lineage.held = held;
     lineage.table = createTable(
-      (id) => openPage(held.findLast((page) => Object.hasOwn(openPage(page), id)))?.[id],
+      (id) => (id ? openPage(held.findLast((page) => Object.hasOwn(openPage(page), id)))?.[id] : undefined),
       lazy(() => {
         const opened = held.map(openPage);
 

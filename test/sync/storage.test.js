@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
 import { eventDropped } from '#src/store/rows-slice.js';
+import { selectRow, selectRows } from '#src/store/view.js';
 
 import { store } from '../support/bare-race.js';
 import { editorOn, fillDisk, idsOf, notesOf, phonesAtARace, queueRecords } from './phones.js';
@@ -109,6 +110,54 @@ it('puts back the pages that it had not read yet, when dropping their event fail
 
   assert.throws(() => phone.workspace().commit(eventDropped(race.eventId)), { code: 'storage_write_failed' });
   assert.deepEqual([disk.get(key), phone.rows('participant')], [page, roster]);
+});
+
+it('clears the phone at sign-out, though a page that it never needed cannot be read', async (test) => {
+  await store(race.elena, ...race.runners(3));
+
+  const { phone, disk } = await watchedPhone();
+  const read = disk.get.bind(disk);
+
+  test.mock.method(disk, 'get', (key) =>
+    key.includes('/participant/') ? assert.fail('Input/output error') : read(key),
+  );
+  await phone.launch();
+  await phone.session.signOut();
+
+  assert.deepEqual(
+    [...disk.keys()].filter((key) => key.includes(race.eventId)),
+    [],
+  );
+});
+
+it('stays open when a workspace that has ended finds one of its pages gone', async () => {
+  await store(race.elena, ...race.runners(3));
+
+  const { phone } = await watchedPhone();
+
+  await phone.launch();
+
+  const ended = phone.workspace();
+
+  await phone.session.open();
+  phone.workspace().commit(eventDropped(race.eventId));
+  assert.throws(() => selectRows(ended.store.getState(), 'participant'), { code: 'storage_unreadable' });
+  await phone.rest();
+
+  assert.equal(phone.session.getState().status, 'signedIn');
+});
+
+it('reads no page to look up the participant of a record that has none', async (test) => {
+  await store(race.elena, ...race.runners(3));
+
+  const { phone, disk } = await watchedPhone();
+
+  await phone.launch();
+
+  const { mock } = test.mock.method(disk, 'get');
+
+  assert.equal(selectRow(phone.workspace().store.getState(), 'participant', undefined), undefined);
+  assert.equal(mock.callCount(), 0);
 });
 
 it('reports a failed write, shows nothing as saved, and lets the same editor try again', async () => {

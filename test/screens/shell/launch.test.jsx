@@ -51,6 +51,22 @@ test('started on a locked phone, the app opens and sends by itself once unlocked
   expect(await race.records()).toHaveLength(1);
 });
 
+test('a roster that proves unreadable after the launch is offered the same retry', async () => {
+  const { race, phone } = await phoneWithUnsentRecord();
+  const { values } = phone.services.disks.get(`user-${race.giulia.id}`);
+  const [key, page] = [...values].find(([name]) => name.includes('/participant/'));
+
+  values.set(key, page.slice(0, 50));
+  await phone.relaunch();
+  await expectText('1 item to send');
+  await phone.advance(1000);
+  await expectText(UNREADABLE);
+
+  values.set(key, page);
+  await press('Try again');
+  await expectText('1 item to send');
+});
+
 test('data saved by a newer version asks for an update', async () => {
   const { race, phone } = await phoneWithUnsentRecord();
   const { values } = phone.services.disks.get(`user-${race.giulia.id}`);
