@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { Badge } from '#src/components/badge.jsx';
+import { Later } from '#src/components/later.js';
 import { memoControl } from '#src/components/memo-part.jsx';
 import { useInViewFirst } from '#src/components/searched-rows.js';
 import { Touchable } from '#src/components/touchable.jsx';
@@ -44,4 +45,31 @@ test('a search draws the rows in view first, and then all of them', () => {
   press('Type');
 
   expect(drawn).toEqual(['abcd', 'XYc', 'XYZ']);
+});
+
+test('what appears later is never shown under another runner’s name', () => {
+  const frames = [];
+  const Care = jest.fn(() => null);
+
+  function Runner() {
+    const [bib, setBib] = useState('12');
+
+    useLayoutEffect(() => void frames.push([bib, Care.mock.lastCall?.[0].bib]));
+
+    return (
+      <Touchable aria-label="Another" onPress={() => setBib('58')}>
+        <Later>
+          <Care bib={bib} />
+        </Later>
+      </Touchable>
+    );
+  }
+
+  renderPart(<Runner />);
+  press('Another');
+
+  expect(frames).toEqual([
+    ['12', undefined],
+    ['58', '58'],
+  ]);
 });
