@@ -72,6 +72,18 @@ describe('breaking the glass', () => {
     assert.equal(outcomeOf(await open({ justification: 'x'.repeat(20) })), '201');
   });
 
+  it('gives no history when its entry cannot be committed', async (test) => {
+    await server.pool.query(`
+      CREATE FUNCTION fail() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE 'The disk is full'; END $$;
+      CREATE CONSTRAINT TRIGGER fail AFTER INSERT ON access_logs INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION fail()`);
+    test.after(() => server.pool.query('DROP FUNCTION fail CASCADE'));
+    test.mock.method(server.log, 'error', () => {});
+
+    const { status, body } = await open();
+
+    assert.deepEqual([status, Object.keys(body), await logged()], [500, ['error'], []]);
+  });
+
   it('tells "nothing declared" from "not collected"', async () => {
     const historyAfter = async (fields) =>
       (await open({ participantId: (await scene.put('participant', fields)).id })).body.history;
