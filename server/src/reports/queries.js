@@ -1,4 +1,5 @@
 import { encounterReader } from '@staffetta/domain/reports/encounters';
+import pLimit from 'p-limit';
 
 import { findOpenRecordReviews } from '#server/participants/queries.js';
 import { loadRows, loadRowsWhere } from '#server/sync/row-queries.js';
@@ -15,13 +16,13 @@ async function findRoster(db, eventId) {
   return rows;
 }
 
-async function findRecordIds(db, eventId) {
+async function findCurrentRevisionIds(db, eventId) {
   const { rows } = await db.query(
-    "SELECT id FROM interventions WHERE event_id = $1 AND status <> 'discarded' ORDER BY id",
+    "SELECT revision FROM interventions WHERE event_id = $1 AND status <> 'discarded' ORDER BY id",
     [eventId],
   );
 
-  return rows.map(({ id }) => id);
+  return rows.map(({ revision }) => revision);
 }
 
 /** How many records have a conflicting or a refused version that no coordinator has decided on. */
@@ -31,21 +32,26 @@ async function countUndecided(store, eventId) {
   return new Set(reviews.map(({ id, entityId }) => entityId ?? id)).size;
 }
 
+async function readEncounters(store, ids, encounterOf) {
+  // PostgreSQL reads one page while another is being opened.
+  const inTurn = pLimit(2);
+  const read = async (page) => (await loadRows(store, 'revision', page)).map(({ record }) => encounterOf(record));
+  const pages = [];
+
+  for (let first = 0; first < ids.length; first += RECORDS_IN_A_PAGE) {
+    pages.push(inTurn(read, ids.slice(first, first + RECORDS_IN_A_PAGE)));
+  }
+
+  return (await Promise.all(pages)).flat();
+}
+
 /** What the report and the export are made from. */
 export async function loadRace(store, eventId) {
   const [event] = await loadRows(store, 'event', [eventId]);
   const stations = await loadRowsWhere(store, 'station', eventId, 'eventId', [eventId]);
-  const ids = await findRecordIds(store.db, eventId);
-  const roster = await findRoster(store.db, eventId);
+  const [ids, roster] = await Promise.all([findCurrentRevisionIds(store.db, eventId), findRoster(store.db, eventId)]);
   const undecided = await countUndecided(store, eventId);
-  const encounterOf = encounterReader(event, roster);
-  const encounters = [];
-
-  for (let first = 0; first < ids.length; first += RECORDS_IN_A_PAGE) {
-    const records = await loadRows(store, 'intervention', ids.slice(first, first + RECORDS_IN_A_PAGE));
-
-    encounters.push(...records.map(encounterOf));
-  }
+  const encounters = await readEncounters(store, ids, encounterReader(event, roster));
 
   return { event, stations, entrants: roster.filter(({ deleted }) => !deleted).length, encounters, undecided };
 }
