@@ -19,7 +19,7 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     rolldownOptions: {
       input: [join(root, 'index.html'), join(root, 'phone.html')],
-      // Only the kit's theme is used. Metro never runs its other modules either, as it requires each on first use.
+      // Only the kit's theme is used. A phone never runs its other modules either: see babel.config.cjs.
       treeshake: { moduleSideEffects: [{ test: /@rneui/, sideEffects: false }] },
       onLog(level, log, report) {
         // The stack navigator probes for InteractionManager, and does without it.
