@@ -29,11 +29,11 @@ const AGES_REDRAWN_MS = 5000;
 const TILES_DEADLINE_MS = 8000;
 
 function useMapWords() {
-  const { format, t } = useWords();
+  const words = useWords();
   const now = useServerNow(AGES_REDRAWN_MS);
   const participantOf = useSelector((state) => selectTable(state, 'participant').get);
 
-  return useMemo(() => ({ format, now, participantOf, t }), [format, now, participantOf, t]);
+  return useMemo(() => ({ ...words, now, participantOf }), [now, participantOf, words]);
 }
 
 function describeFreshness(teams, isCutOff, { format, now, t }) {
