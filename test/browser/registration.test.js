@@ -33,7 +33,7 @@ test('acceptance 1, acceptance 2: a new user awaits approval, and reaches the ev
   const admin = await openPhone(await race.enrol({ role: 'admin' }));
 
   await press(admin, /^Registrations/);
-  await expect(card(admin, 'Nora Bassi')).toContainText(/Nurse.*nora\.bassi@example\.org.*OPI-BL-77/);
+  await expect(card(admin, 'Nora Bassi')).toContainText(/Nurse.*nora\u200b\.bassi\u200b@example\u200b\.org.*OPI-BL-77/);
   await expectAccessible(admin);
   await press(card(admin, 'Nora Bassi'), 'Approve');
   await press(admin, /^Operator/, 'radio');
