@@ -16,7 +16,11 @@ export default {
     'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
   testEnvironment: '<rootDir>/test/screens/support/environment.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/screens/support/setup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test/screens/support/lean-react.js',
+    '<rootDir>/test/screens/support/setup.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/quiet-console.js', '<rootDir>/test/screens/support/timers.js'],
   // The default leaves a core idle.
   maxWorkers: '100%',

@@ -29,6 +29,17 @@ function pushMessages({ pushGateway }) {
   return { name: 'push-messages', configureServer: serve, configurePreviewServer: serve };
 }
 
+/** Vite would compress the whole bundle again for every page load, which on loopback saves nothing. */
+const plainAssets = {
+  name: 'plain-assets',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use('/assets', (request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 const running = (vite) => ({ url: vite.resolvedUrls.local[0], stop: () => vite.close() });
 
 /** Serves the sources, and reloads the page as they change. */
@@ -53,7 +64,7 @@ export async function serveBuild({ outDir, ...address }) {
   return running(
     await preview({
       ...shared,
-      plugins: [pushMessages(address)],
+      plugins: [pushMessages(address), plainAssets],
       build: { outDir },
       preview: listening(address),
     }),

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
+import { createRequire } from 'node:module';
 
 import { settle } from './settle.js';
 
+const AXE = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 const OPTIONS = {
@@ -14,7 +15,7 @@ const OPTIONS = {
 
 export async function expectAccessible(page) {
   await settle(page);
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ path: AXE });
 
   const { violations } = await page.evaluate((options) => window.axe.run(options), OPTIONS);
   const faults = violations.flatMap(({ id, nodes }) =>
