@@ -32,11 +32,16 @@ async function countUndecided(store, eventId) {
   return new Set(reviews.map(({ id, entityId }) => entityId ?? id)).size;
 }
 
-async function readEncounters(store, ids, encounterOf) {
+async function readEncounters({ db, keyring }, ids, encounterOf) {
   // PostgreSQL reads one page while another is being opened.
   const inTurn = pLimit(2);
-  const read = async (page) => (await loadRows(store, 'revision', page)).map(({ record }) => encounterOf(record));
   const pages = [];
+
+  async function read(page) {
+    const { rows } = await db.query('SELECT id, sealed FROM revisions WHERE id = ANY($1)', [page]);
+
+    return rows.map(({ id, sealed }) => encounterOf(keyring.open(sealed, id).record));
+  }
 
   for (let first = 0; first < ids.length; first += RECORDS_IN_A_PAGE) {
     pages.push(inTurn(read, ids.slice(first, first + RECORDS_IN_A_PAGE)));
