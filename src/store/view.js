@@ -64,20 +64,28 @@ const layersOf = weakMapMemoize((known, entries, actor, eventId) => {
   const isRecord = ({ item }) => item.entity === 'intervention';
   const records = own.filter(isRecord);
   const lower = layerOver(known)(actor, ...own.filter((entry) => !isRecord(entry)));
-  const backlog = layerOver(lower)(actor, ...records.slice(0, -1));
 
-  return [known, lower, backlog, layerOver(backlog)(actor, ...records.slice(-1))];
+  const withRecords = lruMemoize(() => {
+    const backlog = layerOver(lower)(actor, ...records.slice(0, -1));
+
+    return [known, lower, backlog, layerOver(backlog)(actor, ...records.slice(-1))];
+  });
+
+  // Previewing a new record reads every page of records, which a launch must not wait for. Only settling writes elsewhere.
+  const settles = records.some(({ item }) => item.op === 'settle');
+
+  return (entity) => (entity === 'intervention' || settles ? withRecords() : [known, lower]);
 });
 
-const selectLayers = (state, eventId) =>
-  layersOf(heardLayer(state.rows, state.live.heard, eventId), state.outbox.entries, state.account.user, eventId);
+const selectLayers = ({ account, live, outbox, rows }, entity, eventId) =>
+  layersOf(heardLayer(rows, live.heard, eventId), outbox.entries, account.user, eventId)(entity);
 
 /** A ledger over all that the phone knows of an event, for checking an item before it is queued. */
-export const selectLedger = (state, eventId) => selectLayers(state, eventId).at(-1);
+export const selectLedger = (state, eventId) => selectLayers(state, 'intervention', eventId).at(-1);
 
 /** The table of an entity of the open event, without what is deleted. Stable until its rows change. */
 export const selectTable = (state, entity, eventId = state.account.eventId) =>
-  selectLayers(state, eventId).reduce(
+  selectLayers(state, entity, eventId).reduce(
     (table, { writes }) => overlaidTable(table, writes.get(entity)),
     confirmedTable(state.rows, eventId, entity),
   );

@@ -160,6 +160,18 @@ it('reads no page to look up the participant of a record that has none', async (
   assert.equal(mock.callCount(), 0);
 });
 
+it('shows the event after a launch with unsent records, without reading those that it has synced', async (test) => {
+  await store(race.giulia, ...race.closings(1));
+
+  const { phone, disk } = await watchedPhone();
+  const { mock } = test.mock.method(disk, 'get');
+  const hasReadRecords = () => mock.calls.some(({ arguments: [key] }) => key.includes('/intervention/'));
+
+  await phone.launch();
+  assert.deepEqual([idsOf(phone.rows('event')), hasReadRecords()], [[race.eventId], false]);
+  assert.deepEqual([phone.rows('intervention').length > 3, hasReadRecords()], [true, true]);
+});
+
 it('reports a failed write, shows nothing as saved, and lets the same editor try again', async () => {
   const phone = await phoneOf(race.giulia);
   const editor = editorOn(phone);
