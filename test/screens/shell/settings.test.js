@@ -1,5 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { breakableEmail } from '#src/i18n/breakable-email.js';
+
 import { closeRecord, expectNoText, expectText, openHome, press, signIn } from '../support/steps.js';
 
 test('signing out with everything sent warns of nothing, and can be called off', async () => {
@@ -11,7 +13,7 @@ test('signing out with everything sent warns of nothing, and can be called off',
   expectNoText(/not been sent|nobody can sign in/);
 
   await press('Cancel');
-  await expectText(race.giulia.email);
+  await expectText(breakableEmail(race.giulia.email));
   await expectText('Nurse · Operator');
 });
 
