@@ -11,7 +11,7 @@ import { TABLES } from '#server/sync/tables.js';
 import { deferTagCheck, updateStatement } from './queries.js';
 
 // Other requests are served between one part and the next.
-const PART_ROWS = 1000;
+const PART_ROWS = 500;
 
 const DETAILS = ['name', 'birthYear', 'sex', 'nfcUid'];
 
