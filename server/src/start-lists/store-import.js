@@ -11,7 +11,7 @@ import { TABLES } from '#server/sync/tables.js';
 import { deferTagCheck, updateStatement } from './queries.js';
 
 // Other requests are served between one part and the next.
-const PART_ROWS = 500;
+const PART_ROWS = 1000;
 
 const DETAILS = ['name', 'birthYear', 'sex', 'nfcUid'];
 
@@ -41,7 +41,7 @@ async function loadHistories(store, part) {
 }
 
 /** Only what differs, so that a list imported again costs the phones no download. */
-function writesOf(part, { eventId, keyring, known, newIds }) {
+async function writesOf(part, { eventId, keyring, known, newIds }) {
   const [created, changed, newHistories, histories] = [[], [], [], []];
 
   for (const { read, stored } of part) {
@@ -69,29 +69,25 @@ function writesOf(part, { eventId, keyring, known, newIds }) {
 
 export async function storeImport({ db, keyring }, eventId, accepted) {
   const feed = await openBulkChanges(db, eventId);
-  const save = (writes) => allOf([sendAll(db, writes.statements), feed.add(writes.changes, writes)]);
+  const save = (writes) => writes && allOf([sendAll(db, writes.statements), feed.add(writes.changes, writes)]);
   // In order, each id goes next to the one before it in three indexes.
   const newIds = accepted
     .filter(({ stored }) => !stored)
     .map(() => randomUUID())
     .sort()
     .values();
-  let saving;
+  let ready;
 
   await deferTagCheck(db);
 
   for (let start = 0; start < accepted.length; start += PART_ROWS) {
     const part = accepted.slice(start, start + PART_ROWS);
     const known = await loadHistories({ db, keyring }, part);
-    const before = saving;
 
-    // Each part is sealed and sent while PostgreSQL writes the one before it.
-    saving = save(writesOf(part, { eventId, keyring, known, newIds }));
-    // Its failure is thrown one turn later.
-    saving.catch(() => {});
-    await before;
+    // Each part is sealed while PostgreSQL writes the one before it.
+    [, ready] = await allOf([save(ready), writesOf(part, { eventId, keyring, known, newIds })]);
   }
 
-  await saving;
+  await save(ready);
   await feed.publish();
 }
