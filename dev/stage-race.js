@@ -3,17 +3,19 @@ import { randomUUID } from 'node:crypto';
 
 import { outboxItem } from './race-client.js';
 
+export const registrationOf = ({ email, password, fullName, profession, licenceNo, locale }) => ({
+  email,
+  password,
+  fullName,
+  profession,
+  licenceNo,
+  locale,
+});
+
 /** Registers the person and, when they have a role, approves them and signs them in as `api`. Safe to repeat. */
 export async function enrol(api, admin, person) {
-  const { email, password, fullName, profession, licenceNo, locale, role } = person;
-  const registration = await api.request('POST', '/auth/register', {
-    email,
-    password,
-    fullName,
-    profession,
-    licenceNo,
-    locale,
-  });
+  const { email, role } = person;
+  const registration = await api.request('POST', '/auth/register', registrationOf(person));
 
   if (![201, 409].includes(registration.status)) throw new Error(`${email}: ${JSON.stringify(registration)}`);
 
@@ -30,9 +32,11 @@ export async function enrol(api, admin, person) {
 
 /**
  * Sets a race up through the API, as its admin and coordinator would, and gives the plan back with ids. With the same
- * `newId` sequence and `createdAt` it sends the same items, which the server stores once.
+ * `newId` sequence and `createdAt` it sends the same items, which the server stores once. `admit` takes the place of
+ * `enrol` for each of its people.
  */
-export async function stageRace(api, admin, plan, { newId = randomUUID, createdAt } = {}) {
+export async function stageRace(api, admin, plan, options = {}) {
+  const { newId = randomUUID, createdAt, admit = (person) => enrol(api, admin, person) } = options;
   const identify = (thing) => ({ id: newId(), ...thing });
   const identifyEach = (things = {}) =>
     Object.fromEntries(Object.entries(things).map(([key, thing]) => [key, identify(thing)]));
@@ -43,7 +47,7 @@ export async function stageRace(api, admin, plan, { newId = randomUUID, createdA
   const participants = plan.participants.map(identify);
   const people = {};
 
-  for (const [key, person] of Object.entries(plan.people)) people[key] = await enrol(api, admin, person);
+  for (const [key, person] of Object.entries(plan.people)) people[key] = await admit(person);
 
   const coordinator = Object.values(people).find(({ role }) => role === 'coordinator');
   const put = (entity, payload) => outboxItem(entity, 'put', payload, { id: newId(), createdAt });

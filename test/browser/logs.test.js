@@ -1,5 +1,8 @@
+import { stageSmallRace } from '../support/small-race.js';
 import { card, dialog, fill, heading, press, shown } from './support/accounts.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+
+test.use({ race: async ({ server }, use) => use(await stageSmallRace(server, { registered: true })) });
 
 const entries = (phone) => phone.getByRole('button', { name: /\d\d:\d\d$/ });
 

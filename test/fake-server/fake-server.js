@@ -34,6 +34,8 @@ export function createFakeServer({ clock = Date } = {}) {
 
   for (const routes of ROUTES) routes(app, { ...context, sockets });
 
+  const addUser = (role, details) => addAccount(context, { role, status: 'approved', ...details });
+
   function signedIn(role, details) {
     const login = {
       email: `${randomUUID()}@example.org`,
@@ -41,10 +43,19 @@ export function createFakeServer({ clock = Date } = {}) {
       fullName: `Test ${role}`,
       ...details,
     };
-    const { user, ...tokens } = context.sessions.open(addAccount(context, { role, status: 'approved', ...login }).id);
+    const { user, ...tokens } = context.sessions.open(addUser(role, login).id);
 
     return { ...user, ...tokens, password: login.password };
   }
 
-  return { url: 'https://staffetta.test', adapter, openSocket: sockets.open, clock, tables, requests, signedIn };
+  return {
+    url: 'https://staffetta.test',
+    adapter,
+    openSocket: sockets.open,
+    clock,
+    tables,
+    requests,
+    addUser,
+    signedIn,
+  };
 }

@@ -3,8 +3,11 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
 
+import { PEOPLE } from '../../dev/demo/people.js';
+import { enrol } from '../../dev/stage-race.js';
 import { outcomeOf } from '../support/api-client.js';
 import { foundInDump } from '../support/database-dump.js';
+import { clientsOf } from '../support/race-clients.js';
 import { startTestServer } from '../support/test-server.js';
 
 const MINUTE = 60_000;
@@ -119,7 +122,12 @@ describe('sessions', () => {
   });
 
   it('stores neither tokens nor passwords as they are', async () => {
-    const { id, email, password, refreshToken } = await server.signedIn('operator');
+    const { email, password } = PEOPLE.giulia;
+    const { api, admin } = await clientsOf(server);
+    const {
+      id,
+      api: { refreshToken },
+    } = await enrol(api, admin, PEOPLE.giulia);
     const { rows } = await server.pool.query('SELECT password_hash FROM users WHERE id = $1', [id]);
 
     assert.deepEqual(await foundInDump(server.pool, [email, password, refreshToken]), [email]);

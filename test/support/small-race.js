@@ -6,7 +6,7 @@ import { PEOPLE } from '../../dev/demo/people.js';
 import { STATIONS, VEHICLES } from '../../dev/demo/places.js';
 import { raceUnderWay } from '../../dev/demo/race-under-way.js';
 import { outboxItem } from '../../dev/race-client.js';
-import { enrol, stageRace } from '../../dev/stage-race.js';
+import { enrol, registrationOf, stageRace } from '../../dev/stage-race.js';
 import { clientsOf } from './race-clients.js';
 
 const BLISTERS = {
@@ -24,9 +24,10 @@ const withOwnEmail = (person) => ({ ...person, email: person.email.replace('@', 
 
 /**
  * A corner of the demo race, with accounts of its own and no records: Giulia and Paolo at the Rifugio, Luca at the
- * Malga, Elena coordinating, and the featured runners. `server` is the test server or the fake one.
+ * Malga, Elena coordinating, and the featured runners. `server` is the test server or the fake one. With
+ * `registered` the staff apply and are approved, which takes longer and shows in the audit trail.
  */
-export async function stageSmallRace(server) {
+export async function stageSmallRace(server, { registered = false } = {}) {
   const { clock } = server;
   const { api, admin } = await clientsOf(server);
   const { rifugio, malga } = STATIONS;
@@ -38,7 +39,14 @@ export async function stageSmallRace(server) {
     people: Object.fromEntries(['giulia', 'paolo', 'luca', 'elena'].map((key) => [key, withOwnEmail(PEOPLE[key])])),
     participants: featuredRunners(new Date(clock.now()).getUTCFullYear()),
   };
-  const race = await stageRace(api, admin, plan, stamp());
+
+  async function admit(person) {
+    const { id } = await server.addUser(person.role, registrationOf(person));
+
+    return { ...person, id, api: await api.signIn(person) };
+  }
+
+  const race = await stageRace(api, admin, plan, { ...stamp(), ...(!registered && { admit }) });
   // Afresh each time, since a test may have moved the clock past an access token's life.
   const signInAs = (key) => api.signIn(race.people[key]);
 

@@ -1,5 +1,5 @@
+import { hashSync } from '@node-rs/argon2';
 import { createAccessTokens } from '@staffetta/server/auth/access-tokens';
-import { hashPassword } from '@staffetta/server/auth/passwords';
 import { createSessions } from '@staffetta/server/auth/sessions';
 import { createPool } from '@staffetta/server/database/pool';
 import { createKeyring } from '@staffetta/server/sealing/keyring';
@@ -16,7 +16,8 @@ import { createScratchDatabase } from './scratch-database.js';
 
 export const TEST_PASSWORD = 'sentiero numero 12';
 
-const passwordHash = hashPassword(TEST_PASSWORD);
+// A hash names its own costs, so a staged user signs in at no cost. What the server hashes, it hashes in full.
+const LEAST_COSTS = { memoryCost: 8, timeCost: 1 };
 
 const failuresOnly = { info() {}, warn() {}, error: ({ err }) => console.error(err) };
 
@@ -58,22 +59,26 @@ export async function startTestServer({ env: overrides, log = failuresOnly, ...s
   const accessTokens = createAccessTokens(context);
   let people = 0;
 
-  /** A new approved user. Their `get`, `post` and `send` stay signed in wherever the clock is moved. */
-  async function signedIn(role, details) {
+  /** A new approved user, who has not had to register. */
+  function addUser(role, { password = TEST_PASSWORD, ...details } = {}) {
     people += 1;
 
-    const user = await insertUser(pool, {
+    return insertUser(pool, {
       email: `${role}.${randomBytes(4).toString('hex')}@example.org`,
       fullName: `Test ${role} ${people}`,
       profession: 'responder',
       locale: 'en',
-      passwordHash: await passwordHash,
+      passwordHash: hashSync(password, LEAST_COSTS),
       role,
       status: 'approved',
       createdAt: new Date(clock.now()),
       ...details,
     });
+  }
 
+  /** One whose `get`, `post` and `send` stay signed in wherever the clock is moved. */
+  async function signedIn(role, details) {
+    const user = await addUser(role, details);
     const tokens = await createSessions(context).open(pool, { userId: user.id });
     const sessionId = await accessTokens.sessionIdOf(tokens.accessToken);
     const client = createApiClient(url, () => accessTokens.issue({ userId: user.id, sessionId }));
@@ -93,6 +98,7 @@ export async function startTestServer({ env: overrides, log = failuresOnly, ...s
     ...createApiClient(url),
     url,
     env,
+    addUser,
     signedIn,
     openSocket: (address) => new WebSocket(address),
     withToken: (accessToken) => createApiClient(url, () => accessToken),
