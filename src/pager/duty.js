@@ -1,46 +1,21 @@
-import { isEventClosed } from '@staffetta/domain/setup/event-phase';
-import { dutyLapsesAt } from '@staffetta/domain/shifts/duty';
 import { MINUTE_MS } from '@staffetta/domain/time-units';
 import { shallowEqual } from 'react-redux';
 
 import { selectEventId } from '#src/store/account-slice.js';
+import { selectLink } from '#src/store/link-slice.js';
 import { wentOffCall } from '#src/store/pager-slice.js';
-import { selectOpenShift } from '#src/store/shift-selectors.js';
-import { selectEvents, selectRows } from '#src/store/view.js';
 
+import { selectDuty, selectIsUnended } from './duty-selectors.js';
 import { commitIfPossible, followStore } from './follow-store.js';
 import { sharePosition } from './share-position.js';
 
 const LAPSE_NOTICE = 'duty-lapsed';
-
-function dutyIn(state, { endAt, id, name }, now) {
-  const { onCallEventId, onCallSince } = state.pager;
-  const shift = selectOpenShift(state, id);
-  const lasts = (since) =>
-    now < Date.parse(endAt) || now < dutyLapsesAt({ endAt, since, alerts: selectRows(state, 'alert', id) });
-  const kind = (shift && lasts(shift.at) && 'shift') || (id === onCallEventId && lasts(onCallSince) && 'call');
-
-  return kind ? { kind, eventId: id, eventName: name } : [];
-}
-
-/**
- * `{ kind: 'shift' | 'call', eventId, eventName }`, or null. Closing the event or leaving its staff ends either, and so
- * does the end of its overtime.
- */
-export function selectDuty(state, now) {
-  const duties = selectEvents(state)
-    .filter((event) => !isEventClosed(event))
-    .flatMap((event) => dutyIn(state, event, now));
-
-  return duties.find(({ eventId }) => eventId === selectEventId(state)) ?? duties[0] ?? null;
-}
 
 /** On shift or on call, keeps the app awake and its position shared. `obstacles` says what the system forbids. */
 export function startDuty(workspace, { i18n, obstacles }) {
   const { services, store } = workspace;
   const { clock, lifecycle, notifications } = services;
   let wanted = {};
-  let wantedAt;
   let running = null;
   let isInFront = true;
   let hasAsked = false;
@@ -65,6 +40,9 @@ export function startDuty(workspace, { i18n, obstacles }) {
         body: i18n.t('alerts.pocket.awake'),
         channel: i18n.t('alerts.pocket.channel'),
       });
+
+      // Not before now: a duty that comes back while the phone is in a pocket cannot wake it.
+      notifications.silence(LAPSE_NOTICE);
 
       return { eventId, stop: () => Promise.all([stopSharing(), sleep()]) };
     } catch (error) {
@@ -119,17 +97,14 @@ export function startDuty(workspace, { i18n, obstacles }) {
     });
 
   function follow(state) {
-    const next = { ...selectDuty(state, clock.now()), hasEvent: Boolean(selectEventId(state)) };
+    const now = clock.now() - selectLink(state).clockSkewMs;
+    const next = { ...selectDuty(state, now), hasEvent: Boolean(selectEventId(state)) };
 
     if (shallowEqual(next, wanted)) return;
 
-    const hasLapsed = wanted.eventId && !next.eventId && selectDuty(state, wantedAt);
-
-    if (hasLapsed) sayLapsed(wanted);
-    else if (next.eventId) notifications.silence(LAPSE_NOTICE);
+    if (!next.eventId && selectIsUnended(state, wanted)) sayLapsed(wanted);
 
     wanted = next;
-    wantedAt = clock.now();
     // A shift takes over from being on call, so that clocking out stops the sharing.
     if (next.kind === 'shift' && state.pager.onCallEventId) commitIfPossible(workspace, wentOffCall());
     adjustInTurn();

@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
 
-import { usePhoneNow } from '#src/hooks/use-phone-now.js';
+import { useServerNow } from '#src/realtime/use-server-now.js';
 
-import { selectDuty } from './duty.js';
+import { selectDuty } from './duty-selectors.js';
 
 /** `shift`, `call`, or undefined. */
 export function useDuty() {
-  const now = usePhoneNow();
+  const now = useServerNow();
 
   return useSelector((state) => selectDuty(state, now)?.kind);
 }

@@ -8,6 +8,7 @@ import { Notice } from '#src/components/notice.jsx';
 import { describeError } from '#src/errors/describe-error.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useDuty } from '#src/pager/use-duty.js';
+import { useServerNow } from '#src/realtime/use-server-now.js';
 import { useWorkspace } from '#src/session/session-context.js';
 import { selectEventId } from '#src/store/account-slice.js';
 import { wentOffCall, wentOnCall } from '#src/store/pager-slice.js';
@@ -15,14 +16,15 @@ import { wentOffCall, wentOnCall } from '#src/store/pager-slice.js';
 /** For whoever cannot clock in: the phone rings and shares its position as on shift, with no shift record. */
 export function OnCallButton({ variant = 'tint' }) {
   const { t } = useWords();
-  const { commit, services } = useWorkspace();
+  const { commit } = useWorkspace();
+  const now = useServerNow();
   const eventId = useSelector(selectEventId);
   const isOnCall = useDuty() === 'call';
   const [failure, setFailure] = useState(null);
 
   function toggle() {
     try {
-      commit(isOnCall ? wentOffCall() : wentOnCall({ at: new Date(services.clock.now()).toISOString(), eventId }));
+      commit(isOnCall ? wentOffCall() : wentOnCall({ at: new Date(now).toISOString(), eventId }));
       setFailure(null);
     } catch (error) {
       setFailure(error);

@@ -1,8 +1,10 @@
+import { DAY_MS } from '@staffetta/domain/time-units';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { outboxItem } from '../../../dev/race-client.js';
 import { emergency } from '../../support/alert-items.js';
+import { createManualClock } from '../../support/memory-device.js';
 import { stageFakeRace } from '../support/render-app.jsx';
 import { expectText, press, pressLast } from '../support/steps.js';
 import { openLiveHome, secondsAgo, sendAs } from './steps.js';
@@ -119,6 +121,39 @@ test('a forgotten shift stops sharing two hours after the race, says so, and can
   await goOnCall();
   await phone.advance(1000);
   expect([positions.length, phone.conditions.told]).toEqual([1, []]);
+});
+
+test('a mistyped end time is not passed over in silence, and the notice stays until the phone is awake again', async () => {
+  const { phone, race } = await openTappedHome();
+
+  async function moveEnd(ago) {
+    await race.setUp('event', 'put', { id: race.event.id, endAt: secondsAgo(race, ago) });
+    await phone.advance(16_000);
+  }
+
+  await clock(race, 'in', 8000);
+  await phone.advance(16_000);
+  await setInFront(phone, false);
+  await moveEnd(7900);
+  expect(phone.conditions).toMatchObject({ awake: null, told: [{ title: race.event.name }] });
+
+  await moveEnd(-3600);
+  expect(phone.conditions).toMatchObject({ awake: null, told: [{ title: race.event.name }] });
+
+  await setInFront(phone, true);
+  expect(phone.conditions).toMatchObject({ awake: { title: race.event.name }, told: [] });
+});
+
+test('a phone whose date is a day ahead still rings on shift', async () => {
+  const race = await stageFakeRace();
+
+  await clock(race, 'in');
+
+  const services = { clock: createManualClock(race.server.clock.now() + DAY_MS) };
+  const { phone } = await openLiveHome('giulia', { race, services });
+
+  await expectText('This phone will ring');
+  expect(phone.conditions).toMatchObject({ awake: { title: race.event.name }, told: [] });
 });
 
 test('signing out stops the sharing', async () => {
