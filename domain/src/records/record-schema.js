@@ -47,6 +47,8 @@ export const recordSchema = z
     baseRevision: uuid.nullish(),
     reason: text(LIMITS.shortText).nullish(),
     settles: list(uuid, LIMITS.recordEntries).nullish(),
+    // Without it, a settlement that has an end time closes the record.
+    staysDraft: z.boolean().nullish(),
     ...PLACE_FIELDS,
     ...CONTENT_FIELDS,
   })

@@ -3,7 +3,7 @@ import { placeOf } from './record-schema.js';
 export const isClosed = (record) => record?.status === 'closed' || record?.status === 'amended';
 
 export const isClosing = ({ op, payload }) =>
-  op === 'close' || op === 'amend' || (op === 'settle' && Boolean(payload.closedAt));
+  op === 'close' || op === 'amend' || (op === 'settle' && Boolean(payload.closedAt) && !payload.staysDraft);
 
 function statusAfter(item, base) {
   if (isClosed(base)) return 'amended';
@@ -22,7 +22,7 @@ function placeAfter(payload, earlier) {
 
 /** The whole record that an item makes out of `base`, the revision it was edited from. */
 export function reviseRecord(item, { base, current = base, actorId, receivedAt }) {
-  const { stationId, lat, lon, accuracyM, closedAt, settles, ...record } = item.payload;
+  const { stationId, lat, lon, accuracyM, closedAt, settles, staysDraft, ...record } = item.payload;
 
   Object.assign(record, placeAfter(item.payload, base ?? current), {
     authorId: current?.authorId ?? actorId,

@@ -2,9 +2,9 @@ import { differencesBetween, mergeRecords } from '../records/merge.js';
 import { placeOf } from '../records/record-schema.js';
 import { isClosed } from '../records/revision.js';
 
-/** A record that either side closed stays closed, so its end time is a choice only when both closed it. */
+/** A record that either side closed stays closed, so the end time of a side that alone closed it is no choice. */
 function foregoneChoices(current, rival) {
-  if (isClosed(current) && isClosed(rival)) return {};
+  if (isClosed(current) === isClosed(rival)) return {};
 
   return { closedAt: isClosed(current) ? 'a' : 'b' };
 }
@@ -20,8 +20,7 @@ export function differencesToSettle({ current, rival, base }) {
 export const settlementOf = ({ current, rival }, { choices, reason }) => ({
   ...placeOf(current.locationMissing ? rival : current),
   ...mergeRecords(current, rival, { ...choices, ...foregoneChoices(current, rival) }),
-  // A settlement with an end time closes the record, and two drafts must stay a draft.
-  ...(!isClosed(current) && !isClosed(rival) && { closedAt: null }),
+  ...(!isClosed(current) && !isClosed(rival) && { staysDraft: true }),
   id: current.id,
   eventId: current.eventId,
   baseRevision: current.revision,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { isClosing } from '../records/revision.js';
+import { reviseRecord } from '../records/revision.js';
 import { differencesToSettle, settlementOf } from './settlement.js';
 
 const closedAt = '2027-09-12T10:30:00.000Z';
@@ -28,10 +28,22 @@ test('a record that either side closed stays closed, with nothing to choose', ()
   }
 });
 
-test('two drafts stay a draft, even when both have an end time', () => {
-  const [current, rival] = ['a', 'b'].map((side) => version(side, { status: 'draft', closedAt }));
+test('two drafts stay a draft, and keep the end time that was typed or chosen', () => {
+  const draft = (side, fields) => version(side, { status: 'draft', ...fields });
 
-  assert.equal(isClosing({ op: 'settle', payload: settlementOf({ current, rival }, { choices: {} }) }), false);
+  for (const [current, choices] of [
+    [draft('a', { closedAt }), {}],
+    [draft('a'), { closedAt: 'b' }],
+  ]) {
+    const pair = { current, rival: draft('b', { closedAt }) };
+    const settled = reviseRecord({ op: 'settle', payload: settlementOf(pair, { choices }) }, { base: current });
+
+    assert.deepEqual(
+      differencesToSettle(pair).map(({ key }) => key),
+      Object.keys(choices),
+    );
+    assert.deepEqual([settled.status, settled.closedAt, 'staysDraft' in settled], ['draft', closedAt, false]);
+  }
 });
 
 test('a settlement builds on the current version, names its rival, and takes the only fix there is', () => {
