@@ -49,7 +49,7 @@ export async function addReading(phone, signs) {
   await button(phone, 'editor.vitals.add').click();
 }
 
-export async function addInjury(phone, { kind, bodyRegion, side }) {
+async function addInjury(phone, { kind, bodyRegion, side }) {
   await button(phone, 'editor.injuries.add').click();
   await choose(phone, 'record.entryField.kind', 'injury', kind);
   if (bodyRegion) await choose(phone, 'record.entryField.bodyRegion', 'region', bodyRegion);
@@ -65,11 +65,11 @@ const addKind =
     await button(phone, 'common.add').click();
   };
 
-export const addTreatment = addKind('treatments', 'treatment');
-export const addPathology = addKind('pathologies', 'pathology');
+const addTreatment = addKind('treatments', 'treatment');
+const addPathology = addKind('pathologies', 'pathology');
 
 /** Opens the drug screen and takes the first drug that `search` finds. */
-export async function findDrug(phone, search) {
+async function findDrug(phone, search) {
   await button(phone, 'editor.medications.add').click();
   await phone.getByRole('searchbox').fill(search);
   await phone.getByRole('radio').first().click();
@@ -81,7 +81,7 @@ export async function typeDose(phone, { dose, unit, route }) {
   await choose(phone, 'record.entryField.route', 'route', route, 'routeShort');
 }
 
-export async function addDrug(phone, { search, ...given }) {
+async function addDrug(phone, { search, ...given }) {
   await findDrug(phone, search);
   await typeDose(phone, given);
   await button(phone, 'common.add').click();
