@@ -142,6 +142,18 @@ it('gives an id to one of two requests that both find it new, in one race or in 
   assert.equal((await race.read(closing)).revisions.length, 1);
 });
 
+it('lets no suspension delete again an event that a record has just brought back', async () => {
+  await store(race.elena, race.remove('event', race.eventId));
+
+  const verdicts = await whileLocked(server.pool, 'LOCK receipts IN SHARE MODE', [
+    () => push(race.giulia, race.record('close')),
+    () => push(race.marco, suspension(race.eventId)),
+  ]);
+
+  assert.equal((await race.pulled('intervention')).length, 1);
+  assert.deepEqual(verdicts.flat(), ['ok', 'deleted']);
+});
+
 it('misses nothing in pulls made while others write', async () => {
   const seen = new Map();
   let cursor = null;

@@ -67,6 +67,9 @@ const create = {
       return clash('id_reused');
     }
 
+    // A record may be bringing the event back under no lock of the alerts', and writing its row would delete it again.
+    if (type !== 'emergency' && context.ledger.get('event', eventId)?.deleted) return clash('deleted');
+
     if (type === 'resume' && (named?.type !== 'suspend' || named.eventId !== eventId)) {
       return invalid([{ path: 'suspensionId', code: 'unknown_reference' }]);
     }
