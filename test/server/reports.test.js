@@ -144,6 +144,17 @@ describe('the export', () => {
     );
   });
 
+  it('does not give away who came first within an hour', async () => {
+    const arrivals = [...Array(14).fill('I'), ...Array(14).fill('II')];
+
+    for (const schwellnus of arrivals) await scene.addRecord('close', { ...full, schwellnus });
+
+    const classes = (await csvIn('en')).match(/(?<=,)II?(?=,)/g);
+
+    assert.deepEqual(classes.toSorted(), arrivals);
+    assert.notDeepEqual(classes, arrivals);
+  });
+
   it("keeps users' text as text, in its cells and in its name", async () => {
     await scene.put('event', { name: '../Cà "d’Oro"\r\nX: 1' });
     await scene.put('station', { id: scene.station.id, name: '=1+1\n"Alto"' });

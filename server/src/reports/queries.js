@@ -38,7 +38,8 @@ async function readEncounters({ db, keyring }, ids, encounterOf) {
   const pages = [];
 
   async function read(page) {
-    const { rows } = await db.query('SELECT id, sealed FROM revisions WHERE id = ANY($1)', [page]);
+    // Ids are random. The table's own order would tell the export's readers who came first within an hour.
+    const { rows } = await db.query('SELECT id, sealed FROM revisions WHERE id = ANY($1) ORDER BY id', [page]);
 
     return rows.map(({ id, sealed }) => encounterOf(keyring.open(sealed, id).record));
   }
