@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import { beforeEach, it } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
 import { emergency, resumption, suspension } from '../support/alert-items.js';
 import { amend, decide, push, store } from '../support/bare-race.js';
 import { raceForEachTest } from '../support/race-tests.js';
 
 const { server, race } = await raceForEachTest();
+const RESEND = fileURLToPath(new URL('../../server/bin/resend.js', import.meta.url));
 let logged;
 
 beforeEach((test) => (logged = test.mock.method(server.log, 'error', () => {})));
@@ -40,6 +44,28 @@ it('holds the one item that needs a damaged record, which can be accepted once t
   await flip('revisions', closing.id);
   await store(race.elena, decide('accept', review));
   assert.equal((await race.currentOf(closing)).revision, amendment.id);
+});
+
+it('sends mended rows to a phone that had passed over them', async () => {
+  const [closing, sound] = race.closings(2);
+  const resend = (...ids) => promisify(execFile)(process.execPath, [RESEND, ...ids], { env: server.env });
+
+  await push(race.giulia, closing, sound, race.runner());
+
+  const [review] = await race.pulled('review');
+  const flipBoth = () => flip('revisions', closing.id).then(() => flip('reviews', review.id));
+
+  await flipBoth();
+  const { cursor } = await race.pull(race.elena);
+
+  await flipBoth();
+  assert.deepEqual((await race.pull(race.elena, cursor)).changes, []);
+
+  await resend(closing.id, review.id);
+  assert.deepEqual((await race.pull(race.elena, cursor)).changes.map(({ entity, data }) => [entity, data.id]).sort(), [
+    ['intervention', closing.payload.id],
+    ['review', review.id],
+  ]);
 });
 
 it('keeps nothing of an item that meets a damaged row halfway, and answers one whose receipt is damaged', async () => {
