@@ -11,7 +11,7 @@ import { Touchable } from './touchable.jsx';
 
 /**
  * A full-width line under the header. `urgent` makes it solid red, for what stops the race, and cuts its message at
- * three lines; `compact` then keeps it one target high.
+ * three lines. `compact` cuts it at one, since banners stack and never scroll away.
  */
 export function Banner({ compact, icon, message, onPress, title, tone = 'warning', urgent }) {
   const colors = useColors();
@@ -22,11 +22,16 @@ export function Banner({ compact, icon, message, onPress, title, tone = 'warning
   const backgroundColor = colors[urgent ? 'dangerFill' : `${tone}Tint`];
   const textProps = { maxFontSizeMultiplier: maxFontScale.banner, tone: ink };
   const isLarge = urgent && !compact;
-  const urgentLines = compact ? 1 : 3;
+  const fullLines = urgent ? 3 : undefined;
 
   return (
     <Surface
-      style={[styles.banner, !!message && !compact && styles.tall, isLarge && styles.urgent, { backgroundColor }]}
+      style={[
+        styles.banner,
+        !!message && !compact && styles.tall,
+        isLarge && styles.urgent,
+        { backgroundColor, borderColor: colors.page },
+      ]}
       {...surfaceProps}
     >
       {icon ? <Icon name={icon} size={isLarge ? 30 : 22} tone={ink} /> : null}
@@ -35,7 +40,7 @@ export function Banner({ compact, icon, message, onPress, title, tone = 'warning
           {title}
         </Text>
         {message ? (
-          <Text {...textProps} numberOfLines={urgent ? urgentLines : undefined} variant="label" weight="regular">
+          <Text {...textProps} numberOfLines={compact ? 1 : fullLines} variant="label" weight="regular">
             {message}
           </Text>
         ) : null}
@@ -48,6 +53,7 @@ export function Banner({ compact, icon, message, onPress, title, tone = 'warning
 const styles = StyleSheet.create({
   banner: {
     alignItems: 'center',
+    borderBottomWidth: 1,
     flexDirection: 'row',
     gap: space(2.5),
     minHeight: size.target,

@@ -45,8 +45,8 @@ export const Button = memoControl(function Button({
   const { edge, fill, ink } = VARIANTS[variant];
   const isBare = !fill && !edge;
   const working = !!busy || running;
-  // A button that shares its row needs all of its width for large words.
-  const showsIcon = !!icon && !(grow && isLargeText);
+  // Large words need all of a box's width, and an icon would be left stranded beside two lines of them.
+  const showsIcon = !!icon && (!isLargeText || size === 'hero' || (isBare && !grow));
 
   return (
     <Touchable
@@ -57,6 +57,7 @@ export const Button = memoControl(function Button({
         styles[size],
         fill && { backgroundColor: colors[fill] },
         edge && { borderColor: colors[edge], borderWidth: 1 },
+        isLargeText && styles.snug,
         isBare && styles.bare,
         grow && styles.grow,
         style,
@@ -91,6 +92,7 @@ const styles = StyleSheet.create({
   face: { flexShrink: 1 },
   // Hidden but still there, so that the button keeps its size while it works.
   hidden: { opacity: 0 },
+  snug: { paddingHorizontal: space(2.5) },
   bare: { paddingHorizontal: space(1) },
   grow: { flex: 1 },
 });

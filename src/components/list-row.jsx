@@ -12,7 +12,7 @@ import { Caption, Text } from './text.jsx';
 import { Touchable } from './touchable.jsx';
 
 // With less room than this for the title, what trails it moves underneath.
-const MIN_TITLE_WIDTH = 104;
+const MIN_TITLE_WIDTH = 120;
 
 const roomOf = sharedStyle((fontScale) => ({ flexBasis: MIN_TITLE_WIDTH * fontScale, flexGrow: 1, flexShrink: 1 }));
 

@@ -37,4 +37,4 @@ export function PickerBox({ disabled, focused, icon = 'menu-down', invalid, labe
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: space(2.5), paddingVertical: space(0.5) } });
+const styles = StyleSheet.create({ content: { paddingHorizontal: space(2.5), paddingVertical: space(1.5) } });

@@ -24,5 +24,6 @@ export const typography = {
 /**
  * How far the system's text size may grow our text. `compact` is for banners and plates, which cannot scroll. The
  * header barely grows, like the system's own: its one line ends in a bib, and a cut bib is another runner's.
+ * `display` is for words that are huge already, and would only push what follows them off the screen.
  */
-export const maxFontScale = { content: 2, compact: 1.4, banner: 1.2, segment: 1.2, header: 1.1 };
+export const maxFontScale = { content: 2, compact: 1.4, banner: 1.2, segment: 1.2, display: 1.1, header: 1.1 };

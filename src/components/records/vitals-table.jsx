@@ -87,7 +87,6 @@ export function VitalsTable({ onPress, readings }) {
   const taken = COLUMN_SIGNS.filter((sign) => rows.some((reading) => hasSign(sign, reading)));
   const columns = taken.slice(0, Math.min(COLUMNS, Math.floor(COLUMNS / fontScale)));
   const time = { width: TIME_WIDTH * fontScale };
-  const Surface = onPress ? Touchable : View;
 
   // Columns share the width by their longest word, so that none breaks in the middle.
   const shares = columns.map((sign) => {
@@ -100,38 +99,46 @@ export function VitalsTable({ onPress, readings }) {
     const signs = SHOWN_SIGNS.filter((sign) => hasSign(sign, reading));
     const others = signs.filter((sign) => !columns.includes(sign));
     const at = format.when(reading.at, now);
+    const spoken = [at, ...signs.map((sign) => withLevel(sign, reading, words))].join(', ');
 
+    // Bare numbers mean nothing when read out, so the button that names them lies over the cells.
     return (
-      <Surface
-        key={reading.id}
-        accessible
-        aria-label={[at, ...signs.map((sign) => withLevel(sign, reading, words))].join(', ')}
-        role={onPress ? 'button' : 'group'}
-        style={styles.row}
-        {...(onPress && { onPress: () => onPress(reading) })}
-      >
-        <Row>
-          <Text style={time} variant="label" weight="semibold">
-            {at}
-          </Text>
-          {columns.map((sign, column) => (
-            <Column key={sign} align="center" style={shares[column]}>
-              <Cell earlier={rows.slice(0, index)} reading={reading} sign={sign} />
-            </Column>
-          ))}
-        </Row>
-        {others.length > 0 ? (
-          <Row wrap gap={1} justify="flex-end">
-            {others.map((sign) => (
-              <Badge
-                key={sign}
-                label={withLevel(sign, reading, words)}
-                tone={readingLevel(sign, reading) ? 'warning' : 'neutral'}
-              />
+      <View key={reading.id}>
+        <View
+          style={styles.row}
+          {...(onPress ? { 'aria-hidden': true } : { accessible: true, 'aria-label': spoken, role: 'group' })}
+        >
+          <Row>
+            <Text style={time} variant="label" weight="semibold">
+              {at}
+            </Text>
+            {columns.map((sign, column) => (
+              <Column key={sign} align="center" style={shares[column]}>
+                <Cell earlier={rows.slice(0, index)} reading={reading} sign={sign} />
+              </Column>
             ))}
           </Row>
+          {others.length > 0 ? (
+            <Row wrap gap={1} justify="flex-end">
+              {others.map((sign) => (
+                <Badge
+                  key={sign}
+                  label={withLevel(sign, reading, words)}
+                  tone={readingLevel(sign, reading) ? 'warning' : 'neutral'}
+                />
+              ))}
+            </Row>
+          ) : null}
+        </View>
+        {onPress ? (
+          <Touchable
+            aria-label={spoken}
+            pressedStyle={styles.pressed}
+            style={styles.target}
+            onPress={() => onPress(reading)}
+          />
         ) : null}
-      </Surface>
+      </View>
     );
   }
 
@@ -157,6 +164,8 @@ export function VitalsTable({ onPress, readings }) {
 const useStyles = makeStyles(({ colors }) => ({
   head: { paddingBottom: space(1.5) },
   row: { gap: space(1), justifyContent: 'center', minHeight: size.target, paddingVertical: space(1.5) },
+  target: { inset: 0, position: 'absolute' },
+  pressed: { backgroundColor: colors.card, opacity: 0.4 },
   cell: { borderRadius: radius.badge, maxWidth: '100%', paddingVertical: space(0.5) },
   flagged: { backgroundColor: colors.warningTint, paddingHorizontal: space(1.25) },
 }));

@@ -3,6 +3,7 @@ import { Card } from '#src/components/card.jsx';
 import { Sheet } from '#src/components/sheet.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+import { maxFontScale } from '#src/theme/typography.js';
 
 export function ResetCodeSheet({ code, expiresAt, fullName, onClose }) {
   const { t, format } = useWords();
@@ -15,7 +16,7 @@ export function ResetCodeSheet({ code, expiresAt, fullName, onClose }) {
       onClose={onClose}
     >
       <Card gap={1} padding={5}>
-        <Text selectable align="center" tone="primary" variant="display">
+        <Text selectable align="center" maxFontSizeMultiplier={maxFontScale.display} tone="primary" variant="display">
           {code}
         </Text>
         <Caption align="center">{t('admin.code.until', { when: format.dateTime(expiresAt) })}</Caption>

@@ -17,6 +17,7 @@ const coordinatorsAmong = (users) =>
     .map(({ email, fullName, id }) => ({
       value: id,
       label: fullName,
+      icon: 'account-outline',
       subtitle: breakableEmail(email),
       keywords: email,
     }));

@@ -11,8 +11,8 @@ import { useLargeText } from '#src/theme/use-large-text.js';
 
 const EMERGENCY_NUMBER = '112';
 
-/** Opens the dialler or a message, beside an optional `note`, and says so where the phone has neither. */
-export function DialButton({ note, onDial, ...button }) {
+/** Opens the dialler or a message, beside a `note` or after a `leading` button, and says so where the phone has neither. */
+export function DialButton({ leading, note, onDial, ...button }) {
   const { t } = useWords();
   const { dialler } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
@@ -27,7 +27,8 @@ export function DialButton({ note, onDial, ...button }) {
   return (
     <Column gap={1}>
       {isStacked ? <Caption>{note}</Caption> : null}
-      <Row gap={3}>
+      <Row align={leading ? 'stretch' : 'center'} gap={2.5}>
+        {leading}
         {isStacked ? null : <Caption grow>{note}</Caption>}
         <Button grow={isStacked || !note} {...button} onPress={dial} />
       </Row>

@@ -18,6 +18,7 @@ import { ROUTES } from '#src/navigation/routes.js';
 import { selectOtherEventName } from '#src/store/view.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, size, space } from '#src/theme/metrics.js';
+import { maxFontScale } from '#src/theme/typography.js';
 import { useColors } from '#src/theme/use-colors.js';
 
 import { AlertDetails } from './alert-details.jsx';
@@ -100,7 +101,7 @@ export function IncomingAlert({ alert, onDone, waiting }) {
               </Text>
             ) : null}
           </Row>
-          <Text role="heading" tone="onFill" variant="display">
+          <Text maxFontSizeMultiplier={maxFontScale.display} role="heading" tone="onFill" variant="display">
             {title}
           </Text>
           <AlertMessage alert={alert} tone="onFill" variant="headline" weight="semibold" />

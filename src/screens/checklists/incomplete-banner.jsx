@@ -73,7 +73,7 @@ function UnnoticedBanner() {
     navigation.navigate(target.name, target.params);
   }
 
-  return <Banner icon={checklistIncomplete.icon} message={subject} title={title} onPress={open} />;
+  return <Banner compact icon={checklistIncomplete.icon} message={subject} title={title} onPress={open} />;
 }
 
 function UnnoticedToast() {

@@ -57,7 +57,7 @@ export function Assessment() {
       />
       <View>
         <Row gap={2} style={styles.heading}>
-          <Text grow variant="label">
+          <Text grow style={styles.label} variant="label">
             {t('record.field.schwellnus')}
           </Text>
           <Button size="compact" title={t('editor.classes.open')} variant="text" onPress={() => showSheet('classes')} />
@@ -88,5 +88,7 @@ export function Assessment() {
 const styles = StyleSheet.create({
   // Tier 1 has no height to spare, so the heading's button reaches under the chips on both sides of it.
   heading: { marginBottom: -space(2.5), marginTop: -space(3) },
+  // Words on two lines outgrow the button, and must stay clear of the chips themselves.
+  label: { marginVertical: space(3.5) },
   above: { zIndex: 1 },
 });

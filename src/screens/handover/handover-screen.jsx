@@ -5,8 +5,6 @@ import { useState } from 'react';
 
 import { Button } from '#src/components/button.jsx';
 import { LanguageChoice } from '#src/components/language-choice.jsx';
-import { Column } from '#src/components/layout/column.jsx';
-import { Row } from '#src/components/layout/row.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { EmergencyCall } from '#src/screens/alerts/dial-button.jsx';
@@ -33,12 +31,12 @@ export function HandoverScreen({ route }) {
   return (
     <Screen
       footer={
-        <Row align="flex-start" gap={2.5}>
-          <Button title={t('sharing.share')} variant="outline" onPress={shareText} />
-          <Column grow>
-            <EmergencyCall note={null} size="regular" variant="primary" />
-          </Column>
-        </Row>
+        <EmergencyCall
+          leading={<Button title={t('sharing.share')} variant="outline" onPress={shareText} />}
+          note={null}
+          size="regular"
+          variant="primary"
+        />
       }
       subtitle={describePatient(scene.record, scene.participant, { t })}
       title={t('handover.title')}

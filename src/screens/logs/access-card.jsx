@@ -16,13 +16,15 @@ export function AccessCard({ entry }) {
 
   return (
     <Card>
-      <Row align="flex-start" gap={2}>
-        <Column grow>
-          <Text variant="heading">{userName ?? t('logs.erased')}</Text>
-          <Caption>{describeBib(t, entry)}</Caption>
-        </Column>
-        <Caption>{format.exactTime(at)}</Caption>
-      </Row>
+      <Column>
+        <Row align="flex-start" gap={2}>
+          <Text grow variant="heading">
+            {userName ?? t('logs.erased')}
+          </Text>
+          <Caption>{format.exactTime(at)}</Caption>
+        </Row>
+        <Caption>{describeBib(t, entry)}</Caption>
+      </Column>
       {reasonCategory ? (
         <>
           <Badge icon="lock-open-alert-outline" label={t(`vocabulary.accessReason.${reasonCategory}`)} tone="warning" />

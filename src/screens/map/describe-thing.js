@@ -4,6 +4,7 @@ import { isStale } from '@staffetta/domain/whereabouts';
 
 import { PROFESSION_ICONS, STATION_ICONS, VEHICLE_ICON } from '#src/components/map/map-icons.js';
 import { describeMember } from '#src/screens/setup/staff/describe-staff.js';
+import { describeVehicleType } from '#src/screens/setup/vehicles/vehicle-kinds.js';
 
 // Closer than this, a direction would only be the error of two fixes.
 const SAME_PLACE_M = 25;
@@ -48,7 +49,8 @@ const DESCRIBE = {
     tone: 'post',
   }),
 
-  vehicle: (thing, words) => moving(thing, { icon: VEHICLE_ICON, short: thing.name, what: thing.row.type }, words),
+  vehicle: (thing, words) =>
+    moving(thing, { icon: VEHICLE_ICON, short: thing.name, what: describeVehicleType(thing.row.type, words.t) }, words),
 
   person(thing, words) {
     const { profession } = thing.row;

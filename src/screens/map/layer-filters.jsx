@@ -15,7 +15,7 @@ export function LayerFilters({ hidden, onChange, style }) {
     onChange(hidden.includes(layer) ? hidden.filter((other) => other !== layer) : [...hidden, layer]);
 
   return (
-    <Row wrap align="stretch" aria-label={t('map.layers')} gap={2.5} role="group" style={style}>
+    <Row wrap align="stretch" aria-label={t('map.layers')} gap={2} role="group" style={style}>
       {layers.map((layer) => (
         <Chip
           key={layer}

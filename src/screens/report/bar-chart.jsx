@@ -18,7 +18,7 @@ function Bar({ label, length, percent, severity, value }) {
 
   return (
     <Column accessible gap={1}>
-      <Row align="baseline" gap={1}>
+      <Row align="baseline" gap={2}>
         <Text grow>{label}</Text>
         <Text weight="bold">{value}</Text>
         <Caption align="right" style={{ minWidth: PERCENT_WIDTH * fontScale }}>

@@ -114,6 +114,11 @@ test('anyone can be removed from the staff but its last coordinator', async () =
   );
 });
 
+test('a vehicle type chosen in Italian reads in English', async () => {
+  await openSetup(/^Vehicles/);
+  await expectText('Ambulance · no staff');
+});
+
 test('two people of one name are told apart by when they registered', async () => {
   const race = await stageFakeRace();
 

@@ -6,7 +6,7 @@ export const logs = {
     title: 'Access log',
     hint: 'Medical histories opened, and why',
     none: 'No history has been opened',
-    noneHint: 'Each break-the-glass access shows here, with its justification.',
+    noneHint: 'Each emergency access shows here, with its justification.',
     until: 'open until {{time}}',
     tampered: 'Justification unreadable: it was tampered with',
   },

@@ -292,8 +292,8 @@ export const setup = {
   history: {
     title: 'Medical history (restricted)',
     hidden:
-      'This form can never show the stored history, or whether there is one. It opens only through break-the-glass.',
-    hidden_new: 'Once saved it cannot be seen here again. It opens only through break-the-glass.',
+      'This form can never show the stored history, or whether there is one. It opens only through emergency access.',
+    hidden_new: 'Once saved it cannot be seen here again. It opens only through emergency access.',
     change: {
       keep: 'Keep',
       keep_new: 'Not collected',

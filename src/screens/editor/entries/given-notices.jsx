@@ -1,19 +1,22 @@
 import { dosesRepeatedBy, isNsaid, possibleNsaids } from '@staffetta/domain/participants/earlier-care';
-import { dotted } from '@staffetta/domain/records/describe';
+import { dotted, entryPhrases } from '@staffetta/domain/records/describe';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '#src/components/icon.jsx';
 import { Column } from '#src/components/layout/column.jsx';
+import { Row } from '#src/components/layout/row.jsx';
 import { Notice } from '#src/components/notice.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { makeStyles } from '#src/theme/make-styles.js';
 import { radius, space } from '#src/theme/metrics.js';
-import { typography } from '#src/theme/typography.js';
+import { maxFontScale, typography } from '#src/theme/typography.js';
 
 const LINES = 2;
+const BRIEF = { maxFontSizeMultiplier: maxFontScale.header, numberOfLines: 1 };
+const WHOLE = { flexShrink: 0 };
 const TEXT_HEIGHT = typography.heading.lineHeight + LINES * typography.caption.lineHeight;
 
 function DoseList({ doses, tone }) {
@@ -27,20 +30,43 @@ function DoseList({ doses, tone }) {
   ));
 }
 
+/** One line, in which only the name can be cut short: 500 mL must never read as 50. */
+function BriefDose({ dose, lead, tone }) {
+  const words = useWords();
+  const { name = dose.what, ...amount } = dose.unit ? entryPhrases('medications', dose, words) : {};
+
+  return (
+    <Row gap={1}>
+      <Caption {...BRIEF} tone={tone}>
+        {dotted([lead, name])}
+      </Caption>
+      <Caption {...BRIEF} style={WHOLE} tone={tone} weight="bold">
+        {Object.values(amount).join(' ')}
+      </Caption>
+    </Row>
+  );
+}
+
 function Digest({ caveat, doses, tone }) {
   const [first, ...earlier] = doses;
   // The latest NSAID is never among those folded away.
   const nsaid = doses.find(({ atcCode }) => isNsaid(atcCode));
   const second = earlier.includes(nsaid) ? nsaid : earlier[0];
-  const inBrief = ({ ago, what }) => dotted([ago, what]);
 
   if (!first) return <Caption numberOfLines={LINES}>{caveat}</Caption>;
 
-  return (second ? [first, second].map(inBrief) : [first.what, dotted([first.ago, first.where])]).map((line, index) => (
-    <Caption key={index} numberOfLines={1} tone={tone}>
-      {line}
-    </Caption>
-  ));
+  return (
+    <>
+      <BriefDose dose={first} lead={second ? first.ago : null} tone={tone} />
+      {second ? (
+        <BriefDose dose={second} lead={second.ago} tone={tone} />
+      ) : (
+        <Caption {...BRIEF} tone={tone}>
+          {dotted([first.ago, first.where])}
+        </Caption>
+      )}
+    </>
+  );
 }
 
 /** One height until it is pressed: the server's answer must not move the list of drugs under a finger. */
@@ -65,7 +91,7 @@ export function GivenSummary({ given }) {
     >
       <Icon name={isCutOff ? 'cloud-off-outline' : 'history'} tone={tone} />
       <Column grow gap={isOpen ? 1.5 : 0} justify="center" style={{ minHeight: TEXT_HEIGHT * fontScale }}>
-        <Text numberOfLines={1} tone={hasDoses ? tone : 'text'} variant="heading">
+        <Text {...BRIEF} tone={hasDoses ? tone : 'text'} variant="heading">
           {t(hasDoses ? some : none)}
         </Text>
         {isOpen && hasDoses ? (

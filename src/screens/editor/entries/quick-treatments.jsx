@@ -4,6 +4,7 @@ import { Chip } from '#src/components/chip.jsx';
 import { Grid } from '#src/components/layout/grid.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { optionsOf } from '#src/i18n/vocabulary-options.js';
+import { useLargeText } from '#src/theme/use-large-text.js';
 import { toast } from '#src/toast/toast.js';
 
 import { useEditor, useFields } from '../editor-context.js';
@@ -11,6 +12,7 @@ import { useEditor, useFields } from '../editor-context.js';
 /** One tap records a treatment as given now. A second tap opens it, so a finger that bounces never records two. */
 export function QuickTreatments() {
   const { t } = useWords();
+  const isLargeText = useLargeText();
   const { entryTime, form, putEntry, record, removeEntry, startEntry } = useEditor();
   const [treatments, schwellnus] = useFields('treatments', 'schwellnus');
 
@@ -30,7 +32,7 @@ export function QuickTreatments() {
   }
 
   return (
-    <Grid>
+    <Grid columns={isLargeText ? 1 : 2}>
       {optionsOf(t, 'treatment', quickTreatmentsFor(schwellnus)).map(({ label, value }) => (
         <Chip
           key={value}

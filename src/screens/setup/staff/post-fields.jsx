@@ -7,6 +7,7 @@ import { FormOption } from '#src/forms/form-fields.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
 import { selectStations, selectTeam, selectVehicles } from '../setup-selectors.js';
+import { describeVehicleType } from '../vehicles/vehicle-kinds.js';
 import { describeCrew } from './describe-staff.js';
 
 export function PostFields({ control }) {
@@ -28,7 +29,7 @@ export function PostFields({ control }) {
     value: id,
     label: callSign,
     icon: VEHICLE_ICON,
-    subtitle: dotted([type, describeCrew(team, id, t)]),
+    subtitle: dotted([describeVehicleType(type, t), describeCrew(team, id, t)]),
   }));
 
   return (

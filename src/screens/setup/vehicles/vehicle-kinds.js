@@ -7,6 +7,13 @@ export const VEHICLE_KINDS = ['ambulance', 'car', 'offRoad', 'quad', 'motorbike'
 const kindOf = (type, t) =>
   VEHICLE_KINDS.find((kind) => LOCALES.some((lng) => fold(t(`setup.vehicles.kind.${kind}`, { lng })) === fold(type)));
 
+/** A usual type reads in the reader's language, whichever it was chosen in. */
+export function describeVehicleType(type, t) {
+  const kind = type && kindOf(type, t);
+
+  return kind ? t(`setup.vehicles.kind.${kind}`) : type;
+}
+
 /** "3 ambulances, 1 quad, Snowcat × 2" */
 export function describeFleet(types, t) {
   const kinds = types.map((type) => kindOf(type, t) ?? type);

@@ -12,6 +12,7 @@ import { useWords } from '#src/i18n/use-words.js';
 
 import { selectTeam, selectVehicles } from '../setup-selectors.js';
 import { describeCrew } from '../staff/describe-staff.js';
+import { describeVehicleType } from './vehicle-kinds.js';
 import { VehicleSheet } from './vehicle-sheet.jsx';
 
 export function VehiclesScreen({ event }) {
@@ -32,7 +33,7 @@ export function VehiclesScreen({ event }) {
             <ListRow
               key={vehicle.id}
               icon={VEHICLE_ICON}
-              subtitle={dotted([vehicle.type, describeCrew(team, vehicle.id, t)])}
+              subtitle={dotted([describeVehicleType(vehicle.type, t), describeCrew(team, vehicle.id, t)])}
               title={vehicle.callSign}
               onPress={() => setSheet({ vehicle })}
             />
