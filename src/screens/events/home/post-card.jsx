@@ -11,6 +11,7 @@ import { StatusStrip } from '#src/components/status-strip.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
+import { describeVehicleType } from '#src/screens/setup/vehicles/vehicle-kinds.js';
 import { describeShift } from '#src/screens/shifts/describe-shift.js';
 import { selectLink } from '#src/store/link-slice.js';
 import { selectOpenShift } from '#src/store/shift-selectors.js';
@@ -21,8 +22,9 @@ import { selectOwnPost } from './home-selectors.js';
 
 function describePost({ station, vehicle }, t) {
   if (station) return [station.name, dotted([t(`vocabulary.stationType.${station.type}`), vehicle?.callSign])];
+  if (vehicle) return [vehicle.callSign, describeVehicleType(vehicle.type, t)];
 
-  return vehicle ? [vehicle.callSign, vehicle.type] : [t('home.noStation'), t('home.anywhere')];
+  return [t('home.noStation'), t('home.anywhere')];
 }
 
 /** The user's post and shift, with the way to clock in or out. */
