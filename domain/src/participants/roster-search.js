@@ -30,11 +30,8 @@ function wordsOf({ bib, name }) {
 }
 
 // As one text, since folding costs far more by the call than by the letter. The empty ends keep it from being trimmed.
-const foldedRows = remembered((page) =>
-  fold(['', ...page.map(wordsOf), ''].join(BETWEEN_ROWS))
-    .split(BETWEEN_ROWS)
-    .slice(1, -1),
-);
+const foldedText = remembered((page) => fold(['', ...page.map(wordsOf), ''].join(BETWEEN_ROWS)));
+const foldedRows = remembered((page) => foldedText(page).split(BETWEEN_ROWS).slice(1, -1));
 
 /** Each readies a page for one of the look-ups here. A large roster is too much to ready within a keystroke. */
 export const PREPARE_ROSTER = { bibs: byBib.prepare, tags: byTag.prepare, names: foldedRows };
@@ -62,6 +59,8 @@ export function searchRoster(roster, query, limit) {
 
   for (const page of roster) {
     if (best.length >= limit) break;
+    // Once there are enough beginnings, only a page that has the whole words can still change the result.
+    if (!holdsAll(foldedText(page), rest.length >= limit ? wholes : starts)) continue;
 
     foldedRows(page).forEach((row, index) => {
       if (holdsAll(row, starts)) (holdsAll(row, wholes) ? best : rest).push(page[index]);

@@ -87,3 +87,15 @@ test('a tag finds the participant who wears it, or nobody', () => {
   assert.equal(findByTag(ROSTER, '04A1B2C3').bib, '12');
   assert.equal(findByTag(ROSTER, '04A1B2C4'), undefined);
 });
+
+test('a whole word in a later page comes first, however many beginnings came before it', () => {
+  const roster = rosterOf(
+    ['1', 'Ada Rossini'],
+    ['2', 'Ugo Rossino'],
+    ['3', 'Eva Conti'],
+    ['4', 'Leo Neri'],
+    ['5', 'Ida Rossi'],
+  );
+
+  assert.deepEqual(bibsFor('rossi', roster, 2), ['5', '1']);
+});
