@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { Button } from '#src/components/button.jsx';
-import { Later } from '#src/components/later.js';
 import { Screen } from '#src/components/screen.jsx';
 import { Section } from '#src/components/section.jsx';
 import { useAnnouncement } from '#src/hooks/use-announcement.js';
@@ -18,10 +17,22 @@ export function ParticipantScreen({ navigation }) {
   const { t } = useWords();
   const [participant, setParticipant] = useState(null);
   const finder = useFinder({ onPick: setParticipant });
+  // The name is drawn first, and the rest of the card around it a frame later.
+  const isNamed = useDeferredValue(participant) === participant;
 
   useAnnouncement(participant?.name);
 
   if (!participant) return <Screen {...finder} />;
+
+  const identity = <IdentityCard large participant={participant} />;
+
+  if (!isNamed) {
+    return (
+      <Screen {...finder} scroll>
+        {identity}
+      </Screen>
+    );
+  }
 
   return (
     <Screen
@@ -35,13 +46,11 @@ export function ParticipantScreen({ navigation }) {
       }
       title={t('runner.title')}
     >
-      <IdentityCard large participant={participant} />
-      <Later>
-        <HistoryRow participant={participant} />
-        <Section title={t('care.title')}>
-          <EarlierCare patient={participant} onOpen={(recordId) => navigation.navigate(ROUTES.record, { recordId })} />
-        </Section>
-      </Later>
+      {identity}
+      <HistoryRow participant={participant} />
+      <Section title={t('care.title')}>
+        <EarlierCare patient={participant} onOpen={(recordId) => navigation.navigate(ROUTES.record, { recordId })} />
+      </Section>
     </Screen>
   );
 }
