@@ -203,3 +203,20 @@ it('brings a deleted event back, so that a refused record can be accepted', asyn
   await store(race.elena, decide('accept', await onlyReview()));
   assert.equal((await race.read(closing)).intervention.authorId, race.giulia.id);
 });
+
+it('keeps the order of two settlements that arrive together', async () => {
+  const { closing, current, rival } = await conflict();
+  const other = amend(closing);
+  const first = settle(current, rival);
+  const second = settle(first, other);
+
+  assert.deepEqual(await push(race.giulia, other), ['conflict']);
+  await store(race.elena, first, second);
+
+  const { revisions } = await race.read(closing);
+
+  assert.deepEqual(
+    revisions.slice(-2).map(({ revision }) => revision),
+    [first.id, second.id],
+  );
+});

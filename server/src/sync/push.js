@@ -35,8 +35,10 @@ function foresee(source, { id, item, eventId }, actor) {
 function* statementsOf({ writes, trail, source }, keyring, puller) {
   for (const [entity, table] of Object.entries(TABLES)) {
     const [added, changed] = [[], []];
+    // Revisions are numbered as they are inserted, so they must stay in one list.
+    const isNew = ({ id }) => table.appendOnly || source.lacks(entity, id);
 
-    for (const row of writtenRows(writes, entity)) (source.lacks(entity, row.id) ? added : changed).push(row);
+    for (const row of writtenRows(writes, entity)) (isNew(row) ? added : changed).push(row);
 
     // First, since a change may free a bib or a post for an added row.
     yield* table.upsert(changed, keyring);

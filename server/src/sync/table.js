@@ -48,6 +48,7 @@ export function table(name, columns, { sealRest = false, usableUnopened = false,
     rows.length === 0 ? [] : [{ name: `${kind}-${name}`, text, values: valuesOf(rows, keyring) }];
 
   return {
+    appendOnly,
     columnOf,
     usableUnopened,
     select: `SELECT ${stored.map((field, index) => `${names[index]} AS "${field}"`)} FROM ${name}`,
