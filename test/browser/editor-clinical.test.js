@@ -154,7 +154,9 @@ test('readings on the night the clocks go back keep their order and times when r
   await saveDraft(phone);
 
   await phone.getByRole('button', { name: /Élodie Marchand/ }).click();
-  await expect(rows).toHaveText([/02:40/, /02:10/]);
+  await expect(rows).toHaveCount(2);
+  await expect(rows.first()).toHaveAccessibleName(/02:40/);
+  await expect(rows.last()).toHaveAccessibleName(/02:10/);
   await rows.last().click();
   await signField(phone, 'hr').last().fill('72');
   await button(phone, 'common.save').click();
