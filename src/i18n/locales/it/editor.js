@@ -177,7 +177,7 @@ export const editor = {
     removed: 'Farmaco rimosso',
     allergiesUnknown: 'Allergie non registrate',
     askAllergies: 'Chiedile al paziente e annotale',
-    search: 'Nome, principio attivo o ATC',
+    search: 'Farmaco o codice ATC',
     choose: 'Scegli un farmaco dall’elenco o inseriscine un altro con il codice ATC di 7 caratteri.',
     notFound: 'Non è nel prontuario',
     notFoundHint: 'Puoi registrarlo comunque come altro farmaco.',
