@@ -17,24 +17,21 @@ export const eventIdOf = ({ entity, payload }) => (entity === 'event' ? payload?
 
 /** Why an item is not even digested. JSON.parse reads `1e999` as Infinity, which has no canonical form. */
 function flawOf(raw) {
-  let values = 0;
-  let characters = 0;
+  let room = LIMITS.itemValues;
 
   function flawIn(value, depth) {
-    if (typeof value === 'string') characters += value.length;
     if (value === Infinity || value === -Infinity) return 'out_of_range';
     if (value === null || typeof value !== 'object') return null;
     if (depth === LIMITS.itemDepth) return 'too_deep';
 
-    const inner = Object.values(value);
+    const values = Object.values(value);
 
-    if ((values += inner.length) > LIMITS.itemValues) return 'too_many';
-    if (!Array.isArray(value)) for (const name in value) characters += name.length;
+    if ((room -= values.length) < 0) return 'too_many';
 
-    return inner.reduce((flaw, one) => flaw ?? flawIn(one, depth + 1), null);
+    return values.reduce((flaw, inner) => flaw ?? flawIn(inner, depth + 1), null);
   }
 
-  return flawIn(raw, 0) ?? (characters > LIMITS.itemBytes ? 'too_long' : null);
+  return flawIn(raw, 0) ?? (JSON.stringify(raw).length > LIMITS.itemBytes ? 'too_long' : null);
 }
 
 /** A sender's own bookkeeping, such as a count of attempts, must not make a repeat look like another item. */
