@@ -50,14 +50,14 @@ export function openSliceStorage(disk, { isLate, onUnreadable, paged }) {
   }
 
   function write(key, value) {
+    if (isWritten(key, value)) return;
+
     disk.set(key, serialise(openPage(value)));
     onDisk.set(key, value);
   }
 
   function writePages(slice, pages) {
-    for (const [name, page] of Object.entries(pages)) {
-      if (!isWritten(`${slice}/${name}`, page)) write(`${slice}/${name}`, page);
-    }
+    for (const [name, page] of Object.entries(pages)) write(`${slice}/${name}`, page);
 
     for (const key of pageKeys(slice).filter((candidate) => !(pageName(candidate) in pages))) {
       if (onDisk.get(key) instanceof LatePage) onDisk.get(key).leaveDisk();
@@ -79,7 +79,7 @@ export function openSliceStorage(disk, { isLate, onUnreadable, paged }) {
     setItem(slice, state) {
       try {
         if (paged.includes(slice)) writePages(slice, state);
-        else if (!isWritten(slice, state)) write(slice, { ...state });
+        else write(slice, { ...state });
       } catch (error) {
         failure = new StorageFailure('storage_write_failed', error);
       }

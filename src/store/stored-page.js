@@ -1,5 +1,5 @@
 // A page of rows is `{ [id]: row }`. One of a long table that has not changed since the store was opened is a `LatePage`,
-// which stays on the disk until it is needed: reading them all would double the time that a large event takes to open.
+// which stays on the disk until it is needed: reading them all would hold up a large event's launch.
 
 export class LatePage {
   #readText;
