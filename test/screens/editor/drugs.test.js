@@ -46,6 +46,16 @@ test('a finger that went down on one drug never picks the one that took its row'
   expect(row).toBeChecked();
 });
 
+test('a search still being typed survives a kill', async () => {
+  const phone = await openDrugScreen();
+
+  await type(SEARCH, 'adre');
+  await phone.relaunch();
+  await press(/Draft/);
+
+  expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('adre');
+});
+
 test('a search that was typed and erased is left with no question', async () => {
   await openDrugScreen();
   await type(SEARCH, 'adre');

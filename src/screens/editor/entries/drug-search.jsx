@@ -1,5 +1,5 @@
 import { formularyDrug, searchFormulary } from '@staffetta/domain/clinical/formulary';
-import { use, useEffect, useMemo, useRef } from 'react';
+import { use, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Badge } from '#src/components/badge.jsx';
@@ -33,15 +33,24 @@ export function DrugSearch({ form, onChange }) {
   const scroll = use(ScrollContext);
   const searchRef = useRef(null);
   const { control } = form;
-  const [typed, formularyId] = useWatch({ control, name: ['query', 'formularyId'] });
+  const formularyId = useWatch({ control, name: 'formularyId' });
   const code = useFormField({ control, messages: { default: t('editor.medications.choose') }, name: 'atcCode' });
+  const [query, setQuery] = useState(form.getValues('query') ?? '');
+  const answered = useDeferredValue(query);
 
-  const query = typed ?? '';
   const chosen = formularyDrug(formularyId);
   const rows = useInViewFirst(useMemo(() => rowsOf(query, chosen, format.locale), [chosen, format, query]));
 
   // The cautions above are read first. From the first letter they give way, or the keyboard would cover every match.
   useEffect(() => (query && !chosen ? scroll.keepInView(searchRef) : undefined), [chosen, query, scroll]);
+
+  // The form stores what it is given, which can wait until the matches have been drawn.
+  useEffect(() => form.setValue('query', answered), [answered, form]);
+
+  function search(text) {
+    setQuery(text);
+    if (chosen || code.error) onChange(NO_DRUG);
+  }
 
   function choose({ atcCode, id, units }, drugName) {
     // The unit is filled in only where there is no choice to make, and the route never is.
@@ -63,7 +72,7 @@ export function DrugSearch({ form, onChange }) {
         error={code.error}
         placeholder={t('editor.medications.search')}
         value={query}
-        onChangeText={(text) => onChange({ ...(chosen && NO_DRUG), query: text })}
+        onChangeText={search}
       />
       <ListGroup>
         {rows.map(({ alias, drug, name }, place) => (
