@@ -26,7 +26,7 @@ export function Screen({ banners, children, footer, gap, hero, list, onBack, ref
 
   // canGoBack() answers for the top of the stack, so it would give a covered first screen an arrow.
   const isPushed = navigation?.getState().routes.findIndex(({ key }) => key === route?.key) > 0;
-  const goBack = isPushed ? () => navigation.goBack() : null;
+  const goBack = isPushed ? navigation.goBack : null;
 
   function content() {
     if (list)

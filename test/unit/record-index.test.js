@@ -40,12 +40,8 @@ test('the records stay latest first, each of them once, however pulls add to the
   ));
 
 test('a search finds the same records whatever was typed before it', () => {
-  const index = ['12 anna rossi', '120 rosa conti', '7 marco de rossi'].map((text) => ({
-    record: text,
-    status: 'closed',
-    text,
-  }));
-  const bibsOf = (query) => searchRecords(index, { classes: [], query, status: 'all' }).records.map(parseFloat);
+  const index = ['12 anna rossi', '120 rosa conti', '7 marco de rossi'].map((text) => ({ record: text, text }));
+  const bibsOf = (query) => searchRecords(index, { classes: [], query }).map(({ record }) => parseFloat(record));
   const typed = ['Ros', 'rossi ', 'rossi 1', 'rossi', 'ro', 'de ros', 'x', ''];
 
   assert.deepEqual(typed.map(bibsOf), [[12, 120, 7], [12, 7], [12], [12, 7], [12, 120, 7], [7], [], [12, 120, 7]]);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useWords } from '#src/i18n/use-words.js';
@@ -14,7 +15,15 @@ import { Touchable } from '../touchable.jsx';
 
 const ONE_LINE = { maxFontSizeMultiplier: maxFontScale.header, numberOfLines: 1 };
 
-export function Header({ actions = [], onBack, onSubtitlePress, subtitle, subtitleLabel, title, trailing }) {
+export const Header = memo(function Header({
+  actions = [],
+  onBack,
+  onSubtitlePress,
+  subtitle,
+  subtitleLabel,
+  title,
+  trailing,
+}) {
   const { t } = useWords();
   const styles = useStyles();
 
@@ -54,7 +63,7 @@ export function Header({ actions = [], onBack, onSubtitlePress, subtitle, subtit
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </Row>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   header: { paddingBottom: space(1.5), paddingLeft: space(0.5), paddingRight: space(1), paddingTop: space(1) },

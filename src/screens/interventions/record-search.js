@@ -77,21 +77,15 @@ const matcherOf = weakMapMemoize((index) => {
   return matching;
 });
 
-/** Gives the matching `records`, those of an exact bib first, and the `counts` that each status filter would show. */
-export function searchRecords(index, { query, status, classes }) {
+/** The entries of `index` that match, those of an exact bib first. Each has its `record`. */
+export function searchRecords(index, { query, classes }) {
   const wanted = fold(query);
-  const counts = Object.fromEntries(STATUS_FILTERS.map((filter) => [filter, 0]));
-  const exact = [];
-  const others = [];
+  const matching = matcherOf(index)(wanted);
+  const found = classes.length > 0 ? matching.filter(({ severity }) => classes.includes(severity)) : matching;
+  const exact = wanted ? found.filter(({ bib }) => bib === wanted) : [];
 
-  for (const entry of matcherOf(index)(wanted)) {
-    if (classes.length > 0 && !classes.includes(entry.severity)) continue;
-
-    counts.all += 1;
-    counts[entry.status] += 1;
-    if (status === 'all' || status === entry.status)
-      (wanted && entry.bib === wanted ? exact : others).push(entry.record);
-  }
-
-  return { counts, records: exact.concat(others) };
+  return exact.length > 0 ? exact.concat(found.filter(({ bib }) => bib !== wanted)) : found;
 }
+
+export const withStatus = (found, filter) =>
+  filter === 'all' ? found : found.filter(({ status }) => status === filter);

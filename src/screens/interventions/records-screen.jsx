@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -14,13 +14,13 @@ import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectOwnStation } from '#src/store/shift-selectors.js';
 
 import { ClassFilter, StatusFilter } from './record-filters.jsx';
-import { searchRecords, selectRecordIndex } from './record-search.js';
+import { searchRecords, selectRecordIndex, withStatus } from './record-search.js';
 
 const CARDS_ABOVE_KEYBOARD = 2;
 const CARDS = {
   ...searchedList(5),
   keyboardDismissMode: 'on-drag',
-  renderItem: ({ item }) => <RecordCard record={item} />,
+  renderItem: ({ item }) => <RecordCard record={item.record} />,
 };
 
 const selectOwnStationName = (state) => selectOwnStation(state)?.name;
@@ -34,11 +34,10 @@ export function RecordsScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('all');
   const [classes, setClasses] = useState([]);
-  const { counts, records } = useMemo(
-    () => searchRecords(index, { query, status, classes }),
-    [classes, index, query, status],
-  );
-  const data = useInViewFirst(records, CARDS_ABOVE_KEYBOARD);
+  const found = useMemo(() => searchRecords(index, { query, classes }), [classes, index, query]);
+  const listed = useMemo(() => withStatus(found, status), [found, status]);
+  const data = useInViewFirst(listed, CARDS_ABOVE_KEYBOARD);
+  const counted = useDeferredValue(found);
 
   const hasRecords = index.length > 0;
   const scope = (isCoordinator && 'all') || (post && 'post') || 'own';
@@ -78,7 +77,7 @@ export function RecordsScreen({ navigation }) {
       {hasRecords ? (
         <>
           <SearchField placeholder={t('interventions.list.search')} value={query} onChangeText={setQuery} />
-          <StatusFilter counts={counts} total={index.length} value={status} onChange={setStatus} />
+          <StatusFilter found={counted} total={index.length} value={status} onChange={setStatus} />
           <ClassFilter value={classes} onChange={setClasses} />
         </>
       ) : null}
