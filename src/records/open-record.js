@@ -31,7 +31,7 @@ export function openRecord(workspace, recordId) {
   const state = store.getState();
   const id = recordId ?? newId();
   const eventId = selectEventId(state);
-  const record = selectRow(state, 'intervention', id);
+  const record = recordId && selectRow(state, 'intervention', id);
   const copy = selectWorkingCopy(state, id);
   const mode = copy?.mode ?? modeOf(record, selectUser(state));
 

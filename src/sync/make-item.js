@@ -35,8 +35,8 @@ export function makeItem({ store, services, newId }, operation) {
 
   if (refusal) throw new ItemRefusal(refusal);
 
-  const context = { ledger: selectLedger(state, eventIdOf(item)), actor: state.account.user };
-  const objection = operationOf(item).check?.(item, context);
+  const { check } = operationOf(item);
+  const objection = check?.(item, { ledger: selectLedger(state, eventIdOf(item)), actor: state.account.user });
 
   if (objection) throw new ItemRefusal(objection);
 

@@ -20,7 +20,7 @@ export function useEndings(editor, readingRef) {
   const store = useStore();
   const { form, record } = editor;
   const stored = () => selectRow(store.getState(), 'intervention', record.id);
-  const [original] = useState(() => contentOf(stored() ?? {}));
+  const [original] = useState(() => contentOf(record.isNew ? {} : stored()));
   const ended = useRef(false);
 
   const isDraft = record.mode === 'draft';

@@ -6,7 +6,10 @@ import { selectRow } from '#src/store/view.js';
 /** Where the record was opened: `{ searching }`, `{ fix }`, or `{ missing }` with its cause, if that is still known. */
 export function usePlace(record) {
   const [outcome, setOutcome] = useState(record.located ? { searching: true } : { missing: 'unknown' });
+  // The fix of a reopened draft may still be on its way, from the editor that began it.
   const fix = useSelector((state) => {
+    if (record.isNew) return null;
+
     const { accuracyM, lat, locationMissing, lon } = selectRow(state, 'intervention', record.id) ?? record.place;
 
     return locationMissing ? null : { accuracyM, lat, lon };

@@ -2,6 +2,7 @@ import { act, renderAsync, screen } from '@testing-library/react-native';
 
 import { createApp } from '#src/app.jsx';
 
+import { type } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
 import { closeRecord, expectNoText, expectText, openHome, press, signIn, startDraft } from '../support/steps.js';
 import { createTestPhone } from '../support/test-phone.jsx';
@@ -65,6 +66,24 @@ test('a roster that proves unreadable after the launch is offered the same retry
   values.set(key, page);
   await press('Try again');
   await expectText('1 item to send');
+});
+
+test('a new record opens before the roster is read, and keeps its bib if that proves unreadable', async () => {
+  const { race, phone } = await openHome();
+  const { values } = phone.services.disks.get(`user-${race.giulia.id}`);
+  const [key, page] = [...values].find(([name]) => name.includes('/participant/'));
+
+  values.set(key, page.slice(0, 50));
+  await phone.relaunch();
+  await press('New intervention');
+  expectNoText(UNREADABLE);
+  await type('Bib', '377');
+  await expectText(UNREADABLE);
+
+  values.set(key, page);
+  await press('Try again');
+  await phone.advance(5000);
+  expect(await race.records()).toMatchObject([{ bib: '377', status: 'draft' }]);
 });
 
 test('data saved by a newer version asks for an update', async () => {

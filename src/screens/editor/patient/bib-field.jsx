@@ -17,14 +17,16 @@ const WIDTH = 104;
 /** The record follows every digit, so the next tap has only to put the keypad away. The field then becomes a plate. */
 export function BibField({ bib, roster }) {
   const { t } = useWords();
-  const { change, record } = useEditor();
+  const { attempt, change, record } = useEditor();
   const { fontScale } = useWindowDimensions();
   // Apart from the record's bib, which becomes 007 while a 7 may still be on its way to 71.
   const [typed, setTyped] = useState(record.isNew ? '' : null);
 
   function type(text) {
-    const match = findByBib(roster, text);
+    let match;
 
+    // This can be the first read of the roster from the disk, and the digit is kept even if that fails.
+    attempt(() => (match = findByBib(roster.pages(), text)));
     setTyped(text);
     change(match ? listedPatient(match) : unlistedPatient(text.trim()));
   }

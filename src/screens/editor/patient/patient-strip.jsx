@@ -2,22 +2,25 @@ import { findByBib } from '@staffetta/domain/participants/roster-search';
 import { dotted } from '@staffetta/domain/records/describe';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Card } from '#src/components/card.jsx';
 import { Column } from '#src/components/layout/column.jsx';
 import { Row } from '#src/components/layout/row.jsx';
 import { describeSexAndAge } from '#src/components/participants/describe-sex-and-age.js';
-import { useRoster } from '#src/components/participants/use-roster.js';
 import { SeverityBadge } from '#src/components/severity-badge.jsx';
 import { Caption, Text } from '#src/components/text.jsx';
 import { Touchable } from '#src/components/touchable.jsx';
 import { useWords } from '#src/i18n/use-words.js';
+import { tableOf } from '#src/store/view.js';
 import { size, space } from '#src/theme/metrics.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
 import { useEditor, useFields, usePatient } from '../editor-context.js';
 import { BibField } from './bib-field.jsx';
 import { PatientAction } from './patient-action.jsx';
+
+const selectRoster = tableOf('participant');
 
 /** The card's two lines, or null while nothing is known of the patient. */
 function linesOf(
@@ -30,7 +33,7 @@ function linesOf(
 
   if (bib) {
     return [
-      t(roster.length > 0 ? 'editor.patient.unlisted' : 'rosterSearch.noRoster'),
+      t(roster.pages().length > 0 ? 'editor.patient.unlisted' : 'rosterSearch.noRoster'),
       patientDescription || t('editor.patient.keptAsTyped'),
     ];
   }
@@ -47,14 +50,15 @@ export function PatientStrip() {
   const { form, showSheet } = useEditor();
   const isLargeText = useLargeText();
   const patient = usePatient();
-  const roster = useRoster();
+  // The table and not its pages, so that a new record opens before a large roster has been read.
+  const roster = useSelector(selectRoster);
   const [tier, startedAt, schwellnus] = useFields('tier', 'startedAt', 'schwellnus');
 
   // A bib typed before the roster arrived is never linked unseen. Typing does its own look-up, so only a roster asks.
   const listedBib = useMemo(() => {
     const bib = form.getValues('bib');
 
-    return bib && findByBib(roster, bib) && bib;
+    return bib && findByBib(roster.pages(), bib) && bib;
   }, [form, roster]);
 
   const isNowListed = Boolean(listedBib) && listedBib === patient.bib;

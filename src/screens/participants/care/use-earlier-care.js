@@ -5,19 +5,22 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { selectIsCutOff } from '#src/components/records/pull-state.jsx';
 import { useFresh } from '#src/hooks/use-fresh.js';
 import { useWords } from '#src/i18n/use-words.js';
+import { useAreRecordsWarm } from '#src/screens/events/look-up-warmer.js';
 import { selectEventId } from '#src/store/account-slice.js';
 import { useEarlierCareQuery } from '#src/store/api/participants-api.js';
 import { confirmedTable } from '#src/store/tables.js';
 import { selectRow } from '#src/store/view.js';
 
-function selectHeldRecords(state, patient) {
-  const confirmed = confirmedTable(state.rows, selectEventId(state), 'intervention');
-  const ids = new Set([
-    ...careIn(confirmed.pages(), patient).map(({ id }) => id),
-    ...state.outbox.entries.flatMap(({ item }) => (item.entity === 'intervention' ? item.payload.id : [])),
-  ]);
+function selectHeldRecords(state, patient, exceptId) {
+  if (!patient.id && !patient.bib) return [];
 
-  return [...ids]
+  const confirmed = confirmedTable(state.rows, selectEventId(state), 'intervention');
+  const unsent = state.outbox.entries
+    .filter(({ item }) => item.entity === 'intervention' && isCareOf(item.payload, patient))
+    .map(({ item }) => item.payload);
+
+  return [...new Set([...careIn(confirmed.pages(), patient), ...unsent].map(({ id }) => id))]
+    .filter((id) => id !== exceptId)
     .map((id) => selectRow(state, 'intervention', id))
     .filter((record) => record && isCareOf(record, patient));
 }
@@ -33,16 +36,14 @@ function reachOf({ currentData, isError, isFetching }) {
 /**
  * The `visits` of a `patient`, latest first and without `exceptId`. A patient is a participant's `id`, a `bib`, or both.
  * `reach` is `asking`, `server`, `stale`, `phone` or, with no id to ask about, `unlinked`; `caveat` words how far the
- * list can be trusted. The server audits each look-up, and is not asked while `wait` holds.
+ * list can be trusted. The server audits each look-up, and is not asked while `wait` holds. Nor is the disk.
  */
 export function useEarlierCare(patient, { exceptId, wait = false } = {}) {
   const { t, format } = useWords();
   const query = useFresh(useEarlierCareQuery(patient.id, { skip: !patient.id || wait }));
   const isCutOff = useSelector(selectIsCutOff);
-  const held = useSelector(
-    (state) => selectHeldRecords(state, patient).filter(({ id }) => id !== exceptId),
-    shallowEqual,
-  );
+  const mayRead = useAreRecordsWarm() || !wait;
+  const held = useSelector((state) => (mayRead ? selectHeldRecords(state, patient, exceptId) : []), shallowEqual);
 
   const askAgain = useEffectEvent(() => query.isError && query.refetch());
 
