@@ -23,13 +23,20 @@ export const text = (max) =>
 
 export const requiredText = (max) => text(max).min(1);
 
+/** An issue needs its input to be worded, but asking zod for that slows every parse, so only a failed one asks. */
+function parse(schema, input) {
+  const result = schema.safeParse(input);
+
+  return result.success ? result : schema.safeParse(input, { reportInput: true });
+}
+
 /** Counts first, and stops at the first wrong element: z.array would spend seconds on the issues of a long bad list. */
 export function list(element, max) {
   function readElements(inputs, { issues }) {
     const values = [];
 
     for (const input of inputs) {
-      const { data, error } = element.safeParse(input, { reportInput: true });
+      const { data, error } = parse(element, input);
 
       if (error) {
         issues.push(...error.issues.map((issue) => ({ ...issue, path: [values.length, ...issue.path] })));
@@ -64,17 +71,17 @@ function codeOf(issue) {
  * as the message; the others are required, too_long, too_many, out_of_range, not_whole and malformed.
  */
 export function validate(schema, input) {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = parse(schema, input);
 
   if (result.success) return { value: result.data };
 
   return { issues: result.error.issues.map((issue) => ({ path: issue.path.join('.'), code: codeOf(issue) })) };
 }
 
-export function withoutNulls(object) {
+export function withoutNulls(object, keys = Object.keys(object)) {
   const kept = {};
 
-  for (const key in object) if (object[key] != null) kept[key] = object[key];
+  for (const key of keys) if (object[key] != null) kept[key] = object[key];
 
   return kept;
 }

@@ -54,7 +54,7 @@ export const recordSchema = z
   })
   .overwrite(withoutNulls);
 
-const pick = (fields) => (record) => withoutNulls(Object.fromEntries(fields.map((field) => [field, record[field]])));
+const pick = (fields) => (record) => withoutNulls(record, fields);
 
 export const contentOf = pick(Object.keys(CONTENT_FIELDS));
 export const placeOf = pick(Object.keys(PLACE_FIELDS));
