@@ -11,9 +11,12 @@ export class StorageFailure extends Error {
   }
 }
 
-const entryText = remembered(JSON.stringify);
+const itemText = remembered(JSON.stringify);
+const entryText = remembered(
+  ({ item, ...standing }) => `{"item":${itemText(item)},${JSON.stringify(standing).slice(1)}`,
+);
 
-/** JSON. Each keystroke writes the whole outbox, so the text of an entry is made only once. */
+/** JSON. Each keystroke and each attempt to send writes the whole outbox, so the text of an item is made only once. */
 function serialise(value) {
   if (!Array.isArray(value.entries)) return JSON.stringify(value);
 
