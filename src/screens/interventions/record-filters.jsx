@@ -8,17 +8,17 @@ import { describeSeverity } from '#src/i18n/describe-severity.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { useLargeText } from '#src/theme/use-large-text.js';
 
-import { STATUS_FILTERS, withStatus } from './record-search.js';
+import { STATUS_FILTERS } from './record-search.js';
 
 // Longer counts go under their words, so that the four filters stay side by side.
 const MOST_ON_ONE_LINE = 99;
 
-export const StatusFilter = memo(function StatusFilter({ found, onChange, total, value }) {
+export const StatusFilter = memo(function StatusFilter({ counts, onChange, total, value }) {
   const { t, format } = useWords();
   const isCrowded = useLargeText() || total > MOST_ON_ONE_LINE;
 
   const options = STATUS_FILTERS.map((status) => {
-    const parts = [t(`interventions.list.status.${status}`), format.number(withStatus(found, status).length)];
+    const parts = [t(`interventions.list.status.${status}`), format.number(counts[status])];
 
     return { label: parts.join(isCrowded ? '\n' : ' '), spokenLabel: parts.join(' '), value: status };
   });

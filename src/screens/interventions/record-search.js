@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { remembered } from '@staffetta/domain/pages';
 import { fold } from '@staffetta/domain/search-text';
 
 import { selectPages, tableOf } from '#src/store/view.js';
@@ -89,3 +90,12 @@ export function searchRecords(index, { query, classes }) {
 
 export const withStatus = (found, filter) =>
   filter === 'all' ? found : found.filter(({ status }) => status === filter);
+
+/** How many of what was found each status filter would show. */
+export const countsOf = remembered((found) => {
+  const counts = { all: found.length, draft: 0, closed: 0, amended: 0 };
+
+  for (const { status } of found) counts[status] += 1;
+
+  return counts;
+});

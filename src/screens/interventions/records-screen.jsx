@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { Button } from '#src/components/button.jsx';
@@ -14,7 +14,7 @@ import { selectIsCoordinator } from '#src/store/account-slice.js';
 import { selectOwnStation } from '#src/store/shift-selectors.js';
 
 import { ClassFilter, StatusFilter } from './record-filters.jsx';
-import { searchRecords, selectRecordIndex, withStatus } from './record-search.js';
+import { countsOf, searchRecords, selectRecordIndex, withStatus } from './record-search.js';
 
 const CARDS_ABOVE_KEYBOARD = 2;
 const CARDS = {
@@ -37,7 +37,6 @@ export function RecordsScreen({ navigation }) {
   const found = useMemo(() => searchRecords(index, { query, classes }), [classes, index, query]);
   const listed = useMemo(() => withStatus(found, status), [found, status]);
   const data = useInViewFirst(listed, CARDS_ABOVE_KEYBOARD);
-  const counted = useDeferredValue(found);
 
   const hasRecords = index.length > 0;
   const scope = (isCoordinator && 'all') || (post && 'post') || 'own';
@@ -77,7 +76,7 @@ export function RecordsScreen({ navigation }) {
       {hasRecords ? (
         <>
           <SearchField placeholder={t('interventions.list.search')} value={query} onChangeText={setQuery} />
-          <StatusFilter found={counted} total={index.length} value={status} onChange={setStatus} />
+          <StatusFilter counts={countsOf(found)} total={index.length} value={status} onChange={setStatus} />
           <ClassFilter value={classes} onChange={setClasses} />
         </>
       ) : null}
