@@ -47,6 +47,7 @@ export function reviseRecord(item, { base, current = base, actorId, receivedAt }
 /** Whether the sender can rebuild `record` from its item alone, in which case the answer leaves it out. */
 export function followsFromItem(record, item) {
   const rebuilt = reviseRecord(item, { actorId: record.savedBy, receivedAt: record.receivedAt });
+  const isSame = (field) => rebuilt[field] === record[field];
 
-  return [...Object.keys(rebuilt), ...Object.keys(record)].every((field) => rebuilt[field] === record[field]);
+  return Object.keys(rebuilt).every(isSame) && Object.keys(record).every(isSame);
 }

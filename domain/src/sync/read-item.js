@@ -13,25 +13,35 @@ const envelope = z.object({
   payload: z.unknown(),
 });
 
+// More than an escaped character takes, or a number with its punctuation.
+const LONGEST_IN_JSON = 32;
+
 export const eventIdOf = ({ entity, payload }) => (entity === 'event' ? payload?.id : payload?.eventId);
 
 /** Why an item is not even digested. JSON.parse reads `1e999` as Infinity, which has no canonical form. */
 function flawOf(raw) {
-  let room = LIMITS.itemValues;
+  let values = 0;
+  let characters = 0;
 
   function flawIn(value, depth) {
+    if (typeof value === 'string') characters += value.length;
     if (value === Infinity || value === -Infinity) return 'out_of_range';
     if (value === null || typeof value !== 'object') return null;
     if (depth === LIMITS.itemDepth) return 'too_deep';
 
-    const values = Object.values(value);
+    const inner = Object.values(value);
 
-    if ((room -= values.length) < 0) return 'too_many';
+    if ((values += inner.length) > LIMITS.itemValues) return 'too_many';
+    if (!Array.isArray(value)) for (const name in value) characters += name.length;
 
-    return values.reduce((flaw, inner) => flaw ?? flawIn(inner, depth + 1), null);
+    return inner.reduce((flaw, one) => flaw ?? flawIn(one, depth + 1), null);
   }
 
-  return flawIn(raw, 0) ?? (JSON.stringify(raw).length > LIMITS.itemBytes ? 'too_long' : null);
+  // Nearly every item is too small for its JSON to be worth making.
+  const isTooLong = () =>
+    (characters + values + 1) * LONGEST_IN_JSON > LIMITS.itemBytes && JSON.stringify(raw).length > LIMITS.itemBytes;
+
+  return flawIn(raw, 0) ?? (isTooLong() ? 'too_long' : null);
 }
 
 /** A sender's own bookkeeping, such as a count of attempts, must not make a repeat look like another item. */
