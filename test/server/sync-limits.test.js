@@ -72,6 +72,7 @@ it('names the limit that an item is past', async () => {
   const nested = (levels) => JSON.parse('['.repeat(levels) + ']'.repeat(levels));
   const cases = [
     [{ extra: tooLong('itemBytes') }, ':too_long'],
+    [{ extra: '\u0001'.repeat(LIMITS.itemBytes / 5) }, ':too_long'],
     [{ extra: nested(LIMITS.itemDepth - 1) }, ':too_deep'],
     [{ bib: tooLong('bib') }, 'bib:too_long'],
     [{ hospital: tooLong('name') }, 'hospital:too_long'],
