@@ -54,7 +54,7 @@ export const visitOf = (record) => ({
 const latestFirst = (visits) => [...visits].sort((a, b) => b.startedAt.localeCompare(a.startedAt));
 
 /** The versions that wait for a coordinator: each rival in a conflict, and each record's last valid held save. */
-function undecidedVersions(reviews) {
+export function undecidedVersions(reviews) {
   const held = reviews
     .filter(({ acceptable }) => acceptable)
     .sort((a, b) => a.item.createdAt.localeCompare(b.item.createdAt))
@@ -63,20 +63,25 @@ function undecidedVersions(reviews) {
   return [...reviews.flatMap(({ rivals = [] }) => rivals), ...new Map(held).values()];
 }
 
+/** `visits`, latest first, with the visits and the drugs that only these `versions` of records hold. */
+export function withVersions(visits, versions) {
+  const merged = new Map(visits.map((visit) => [visit.id, visit]));
+
+  for (const version of versions.map(visitOf)) {
+    const { medications, ...visit } = merged.get(version.id) ?? version;
+    const isNew = ({ at, drugName }) => !medications.some((dose) => dose.at === at && dose.drugName === drugName);
+
+    merged.set(version.id, { ...visit, medications: [...medications, ...version.medications.filter(isNew)] });
+  }
+
+  return latestFirst(merged.values());
+}
+
 /** A participant's visits, latest first. A drug that only an open review of a record holds was still given. */
 export function visitsOf(participant, { records, reviews }) {
   const versions = [...records, ...undecidedVersions(reviews)].filter((record) => isCareOf(record, participant));
-  const visits = new Map();
 
-  for (const version of versions.map(visitOf)) {
-    const { medications } = visits.get(version.id) ?? {};
-    const isNew = ({ at, drugName }) => !medications.some((dose) => dose.at === at && dose.drugName === drugName);
-
-    if (medications) medications.push(...version.medications.filter(isNew));
-    else visits.set(version.id, version);
-  }
-
-  return latestFirst(visits.values());
+  return withVersions([], versions);
 }
 
 /** The server's visits with a phone's own `records`, which are marked `isHeld`. Either copy can be the older one. */

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { gave } from '../../../dev/demo/case-notation.js';
-import { choose, press } from '../support/editor.js';
+import { amend, revise } from '../../support/race-disputes.js';
+import { assess, choose, leaveBy, press } from '../support/editor.js';
 import { stageFakeRace } from '../support/render-app.jsx';
 import { expectNoText, expectText, interceptable, openHome, type } from '../support/steps.js';
 import { leaveApp, returnToApp, scan } from './steps.js';
@@ -99,4 +100,73 @@ test('a drug that another post recorded without a code is set against an NSAID',
 
   await expectText('Check that this was not an NSAID');
   expect(screen.getAllByText('Aulin 100 mg · Drug without a code')).toHaveLength(2);
+});
+
+async function giveIbuprofen() {
+  await press('Add drug');
+  await type('Name, brand or ATC code', 'ibu');
+  await choose(/Ibuprofen/);
+  await type('Dose', '400');
+  await choose('PO');
+  await press('Add');
+}
+
+async function chooseNsaidFor(phone, bib) {
+  await startRecord(phone, bib);
+  await press('Add drug');
+  await choose(/Ketoprofen/);
+}
+
+test('an NSAID in an unsent record counts for the bib that the record has now', async () => {
+  const { phone } = await openHome();
+
+  await startRecord(phone, '377');
+  await giveIbuprofen();
+  await phone.advance(40_000);
+  await phone.setAirplaneMode(true);
+  await type('Bib', '902');
+  await leaveBy('Save draft');
+
+  await chooseNsaidFor(phone, '902');
+  await expectText('Has already had an NSAID');
+  await phone.relaunch();
+  await chooseNsaidFor(phone, '377');
+  await expectText('Ask if they have had an NSAID');
+});
+
+test('offline, an NSAID counts though the version that this phone gave it in lost a conflict', async () => {
+  const { phone, race } = await openHome();
+
+  await press('New intervention');
+  await type('Bib', '902');
+  await assess();
+  await phone.advance(40_000);
+
+  const [draft] = await race.records();
+
+  await revise(race.elena, 'close', draft);
+  await choose(/^3 · /);
+  await giveIbuprofen();
+  await leaveBy('Save draft');
+  await phone.advance(5000);
+  expect(await race.rows('review')).toMatchObject([{ kind: 'conflict', status: 'open' }]);
+
+  await phone.setAirplaneMode(true);
+  await chooseNsaidFor(phone, '902');
+  await expectText('Has already had an NSAID');
+  expect(screen.getAllByText('Ibuprofen · 400 mg PO')).toHaveLength(1);
+});
+
+test('offline, a coordinator is told of an NSAID on the losing side of a conflict', async () => {
+  const race = await stageFakeRace();
+  const record = await race.addRecord({ by: 'giulia', bib: '902', ...IBUPROFEN });
+
+  await amend(race.giulia, record, { reason: 'Never given', medications: [] });
+  await amend(race.giulia, record, { reason: 'Her other phone', allergies: 'Penicillin' });
+
+  const { phone } = await openHome('elena', { race });
+
+  await phone.setAirplaneMode(true);
+  await chooseNsaidFor(phone, '902');
+  await expectText('Has already had an NSAID');
 });

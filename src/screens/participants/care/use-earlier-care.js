@@ -1,4 +1,12 @@
-import { careIn, isCareOf, withHeldRecords } from '@staffetta/domain/participants/earlier-care';
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  careIn,
+  isCareOf,
+  undecidedVersions,
+  withHeldRecords,
+  withVersions,
+} from '@staffetta/domain/participants/earlier-care';
+import { reviseRecord } from '@staffetta/domain/records/revision';
 import { useEffect, useEffectEvent } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -8,12 +16,11 @@ import { useWords } from '#src/i18n/use-words.js';
 import { useAreRecordsWarm } from '#src/screens/events/look-up-warmer.js';
 import { selectEventId } from '#src/store/account-slice.js';
 import { useEarlierCareQuery } from '#src/store/api/participants-api.js';
+import { awaitsDecision, selectRefused } from '#src/store/outbox-selectors.js';
 import { confirmedTable } from '#src/store/tables.js';
-import { selectRow } from '#src/store/view.js';
+import { rowsOf, selectRow } from '#src/store/view.js';
 
 function selectHeldRecords(state, patient, exceptId) {
-  if (!patient.id && !patient.bib) return [];
-
   const confirmed = confirmedTable(state.rows, selectEventId(state), 'intervention');
   const unsent = state.outbox.entries
     .filter(({ item }) => item.entity === 'intervention' && isCareOf(item.payload, patient))
@@ -24,6 +31,20 @@ function selectHeldRecords(state, patient, exceptId) {
     .map((id) => selectRow(state, 'intervention', id))
     .filter((record) => record && isCareOf(record, patient));
 }
+
+/** The versions that wait for a coordinator, which the view leaves out: the user's own, and those of the reviews held. */
+const selectUndecided = createSelector(
+  [selectRefused, rowsOf('review'), selectEventId],
+  (refused, reviews, eventId) => {
+    const own = refused
+      .filter(awaitsDecision)
+      .filter(({ item }) => item.entity === 'intervention' && item.payload.eventId === eventId)
+      .map(({ item }) => [item.payload.id, reviseRecord(item, {})]);
+    const open = reviews.filter(({ entity, status }) => entity === 'intervention' && status === 'open');
+
+    return [...new Map(own).values(), ...undecidedVersions(open)];
+  },
+);
 
 function reachOf({ currentData, isError, isFetching }) {
   // An earlier answer stays on screen meanwhile, but it no longer vouches for what it lacks.
@@ -42,8 +63,12 @@ export function useEarlierCare(patient, { exceptId, wait = false } = {}) {
   const { t, format } = useWords();
   const query = useFresh(useEarlierCareQuery(patient.id, { skip: !patient.id || wait }));
   const isCutOff = useSelector(selectIsCutOff);
-  const mayRead = useAreRecordsWarm() || !wait;
+  const mayRead = (useAreRecordsWarm() || !wait) && Boolean(patient.id || patient.bib);
   const held = useSelector((state) => (mayRead ? selectHeldRecords(state, patient, exceptId) : []), shallowEqual);
+  const undecided = useSelector(
+    (state) => (mayRead ? selectUndecided(state).filter((version) => isCareOf(version, patient)) : []),
+    shallowEqual,
+  );
 
   const askAgain = useEffectEvent(() => query.isError && query.refetch());
 
@@ -57,6 +82,6 @@ export function useEarlierCare(patient, { exceptId, wait = false } = {}) {
   return {
     caveat: t(`care.reach.${reach}`, { time: at && format.time(at) }),
     reach,
-    visits: withHeldRecords(visits, held).filter(({ id }) => id !== exceptId),
+    visits: withVersions(withHeldRecords(visits, held), undecided).filter(({ id }) => id !== exceptId),
   };
 }
