@@ -108,6 +108,7 @@ export function openRecord(workspace, recordId) {
     located: record ? null : writer.locate(),
 
     now,
+    isSaved: () => Boolean(writer.base()),
     newEntryId: () => (lastEntryId += 1),
 
     /** Call on every change. `next` holds only valid fields and finished entries; `typing` is any JSON for the rest. */

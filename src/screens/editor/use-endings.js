@@ -19,8 +19,9 @@ export function useEndings(editor, readingRef) {
   const navigation = useNavigation();
   const store = useStore();
   const { form, record } = editor;
-  const stored = () => selectRow(store.getState(), 'intervention', record.id);
-  const [original] = useState(() => contentOf(record.isNew ? {} : stored()));
+  const [original] = useState(() =>
+    contentOf(record.isNew ? {} : selectRow(store.getState(), 'intervention', record.id)),
+  );
   const ended = useRef(false);
 
   const isDraft = record.mode === 'draft';
@@ -51,7 +52,7 @@ export function useEndings(editor, readingRef) {
     if (ended.current || editor.openEntry.get()) return;
 
     // A runner that the editor opened with is nobody's work, and is not kept until something is added.
-    const isUntouched = !editor.failure.get() && record.isNew && !stored();
+    const isUntouched = !editor.failure.get() && record.isNew && !record.isSaved();
 
     if ((isUntouched || editor.keep()) && editor.attempt(record.leave)) {
       ended.current = true;

@@ -86,6 +86,22 @@ test('a new record opens before the roster is read, and keeps its bib if that pr
   expect(await race.records()).toMatchObject([{ bib: '377', status: 'draft' }]);
 });
 
+test('a new record is opened and left without reading the other records', async () => {
+  const race = await stageFakeRace();
+  const record = await race.addRecord({ by: 'giulia', bib: '377' });
+  const { phone } = await openHome('giulia', { race });
+  const { values } = phone.services.disks.get(`user-${race.giulia.id}`);
+
+  // Too many pages for the home to count at once, and none that can be read.
+  for (let page = 1; page <= 10; page += 1) values.set(`rows/${record.eventId}/intervention/${page}`, '{');
+  await phone.relaunch();
+  await press('New intervention');
+  await press('Back');
+
+  expectNoText(UNREADABLE);
+  expect(screen.getByRole('button', { name: 'New intervention' })).toBeOnTheScreen();
+});
+
 test('data saved by a newer version asks for an update', async () => {
   const { race, phone } = await phoneWithUnsentRecord();
   const { values } = phone.services.disks.get(`user-${race.giulia.id}`);
