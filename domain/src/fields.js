@@ -23,12 +23,7 @@ export const text = (max) =>
 
 export const requiredText = (max) => text(max).min(1);
 
-/** An issue needs its input to be worded, but asking zod for that slows every parse, so only a failed one asks. */
-function parse(schema, input) {
-  const result = schema.safeParse(input);
-
-  return result.success ? result : schema.safeParse(input, { reportInput: true });
-}
+const valueAt = (input, path) => path.reduce((value, key) => value?.[key], input);
 
 /** Counts first, and stops at the first wrong element: z.array would spend seconds on the issues of a long bad list. */
 export function list(element, max) {
@@ -36,10 +31,12 @@ export function list(element, max) {
     const values = [];
 
     for (const input of inputs) {
-      const { data, error } = parse(element, input);
+      const { data, error } = element.safeParse(input);
 
       if (error) {
-        issues.push(...error.issues.map((issue) => ({ ...issue, path: [values.length, ...issue.path] })));
+        for (const { path, ...issue } of error.issues) {
+          issues.push({ ...issue, input: valueAt(input, path), path: [values.length, ...path] });
+        }
 
         return z.NEVER;
       }
@@ -71,7 +68,9 @@ function codeOf(issue) {
  * as the message; the others are required, too_long, too_many, out_of_range, not_whole and malformed.
  */
 export function validate(schema, input) {
-  const result = parse(schema, input);
+  // An issue needs its input to be worded, but asking zod for that slows every parse, so only a failed one asks.
+  const quick = schema.safeParse(input);
+  const result = quick.success ? quick : schema.safeParse(input, { reportInput: true });
 
   if (result.success) return { value: result.data };
 
