@@ -56,6 +56,21 @@ test('a search still being typed survives a kill', async () => {
   expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('adre');
 });
 
+test('a search goes to a drug by hand and comes back as its name, and a letter clears its error', async () => {
+  const { t } = await openDrugScreen();
+
+  await type(SEARCH, 'Arnica');
+  await press('Another drug, with its ATC code');
+  await type(t('editor.medications.name'), 'brufe');
+  await press(t('editor.medications.formulary'));
+  expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('brufe');
+
+  await press('Add');
+  expect(screen.getByText(t('editor.medications.choose'))).toBeOnTheScreen();
+  await type(SEARCH, 'brufen');
+  expect(screen.queryByText(t('editor.medications.choose'))).toBeNull();
+});
+
 test('a search that was typed and erased is left with no question', async () => {
   await openDrugScreen();
   await type(SEARCH, 'adre');
