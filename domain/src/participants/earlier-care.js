@@ -63,15 +63,21 @@ export function undecidedVersions(reviews) {
   return [...reviews.flatMap(({ rivals = [] }) => rivals), ...new Map(held).values()];
 }
 
+/** The `doses` that are not among those `known`. Two versions of a record number their entries apart, so ids cannot tell. */
+export const dosesBeyond = (known, doses) =>
+  doses.filter(({ at, drugName }) => !known.some((dose) => dose.at === at && dose.drugName === drugName));
+
 /** `visits`, latest first, with the visits and the drugs that only these `versions` of records hold. */
 export function withVersions(visits, versions) {
   const merged = new Map(visits.map((visit) => [visit.id, visit]));
 
   for (const version of versions.map(visitOf)) {
     const { medications, ...visit } = merged.get(version.id) ?? version;
-    const isNew = ({ at, drugName }) => !medications.some((dose) => dose.at === at && dose.drugName === drugName);
 
-    merged.set(version.id, { ...visit, medications: [...medications, ...version.medications.filter(isNew)] });
+    merged.set(version.id, {
+      ...visit,
+      medications: [...medications, ...dosesBeyond(medications, version.medications)],
+    });
   }
 
   return latestFirst(merged.values());

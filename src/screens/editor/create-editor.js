@@ -1,3 +1,4 @@
+import { visitOf } from '@staffetta/domain/participants/earlier-care';
 import { partsAbove, TIERS } from '@staffetta/domain/records/tiers';
 import { writtenFields } from '@staffetta/domain/records/typed-entry';
 import { Keyboard } from 'react-native';
@@ -15,6 +16,7 @@ export function createEditor(record, form) {
   const failure = createSharedState(null);
   const openEntry = createSharedState(typing.entry ?? null);
   const openSheet = createSharedState(null);
+  const dosesListed = visitOf(record.content).medications;
   let changing = false;
 
   function content() {
@@ -64,6 +66,7 @@ export function createEditor(record, form) {
     // An undo can bring an entry back after the tier was lowered.
     const tier = TIERS.find((each) => each >= form.getValues('tier') && partsAbove(next, each).length === 0);
 
+    dosesListed.push(...visitOf({ [list]: [entry] }).medications);
     change({ ...next, tier });
   }
 
@@ -78,6 +81,9 @@ export function createEditor(record, form) {
     content,
     keep,
     putEntry,
+
+    /** Every dose that this editor has shown, those since corrected or removed included. */
+    dosesListed,
 
     keepAsTyped: () => form.subscribe({ formState: { values: true }, callback: () => changing || keep() }),
 

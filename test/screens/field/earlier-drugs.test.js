@@ -170,3 +170,53 @@ test('offline, a coordinator is told of an NSAID on the losing side of a conflic
   await chooseNsaidFor(phone, '902');
   await expectText('Has already had an NSAID');
 });
+
+/** Giulia is amending her record of bib 902 when Elena's amendment, with an NSAID, reaches her phone. */
+async function amendUnderAnother() {
+  const race = await stageFakeRace();
+  const record = await race.addRecord({ by: 'giulia', bib: '902', ...TREATED });
+  const { medications } = await race.addRecord({ by: 'luca', bib: '377', ...IBUPROFEN });
+  const { phone } = await openHome('giulia', { race });
+
+  await press(/^Interventions/);
+  await press(/902/);
+  await press('Amend');
+  await type(phone.t('record.field.reason'), 'Wrong outcome');
+  await choose('Withdrawn');
+  await amend(race.elena, record, { reason: 'Left out', medications });
+  await phone.advance(40_000);
+  await phone.setAirplaneMode(true);
+
+  return phone;
+}
+
+test('an NSAID that someone else has added to the record being edited counts', async () => {
+  await amendUnderAnother();
+  await press('Add drug');
+  await choose(/Ketoprofen/);
+
+  await expectText('Has already had an NSAID');
+});
+
+test("an unsent edit does not hide the NSAID in a colleague's version", async () => {
+  const phone = await amendUnderAnother();
+
+  await leaveBy(phone.t('editor.amend.save'));
+  await phone.relaunch();
+  await chooseNsaidFor(phone, '902');
+
+  await expectText('Has already had an NSAID');
+});
+
+test('an NSAID that was entered, sent and then removed does not count', async () => {
+  const { phone } = await openHome();
+
+  await startRecord(phone, '902');
+  await giveIbuprofen();
+  await phone.advance(40_000);
+  await press(/Ibuprofen/);
+  await press('Remove');
+  await press('Add drug');
+
+  await expectText('No earlier drug on record');
+});

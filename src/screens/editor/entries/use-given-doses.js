@@ -1,4 +1,4 @@
-import { describeGiven, dosesOf, visitOf } from '@staffetta/domain/participants/earlier-care';
+import { describeGiven, dosesBeyond, dosesOf, visitOf } from '@staffetta/domain/participants/earlier-care';
 import { useSelector } from 'react-redux';
 
 import { usePhoneNow } from '#src/hooks/use-phone-now.js';
@@ -15,7 +15,7 @@ import { useEditor, useFields, usePatient } from '../editor-context.js';
 export function useGivenDoses(entryId) {
   const words = useWords();
   const now = usePhoneNow();
-  const { record } = useEditor();
+  const { dosesListed, record } = useEditor();
   const { bib, participantId } = usePatient();
   const [medications, treatments] = useFields('medications', 'treatments');
   const stations = useSelector((state) => selectTable(state, 'station'));
@@ -23,7 +23,9 @@ export function useGivenDoses(entryId) {
 
   const others = medications.filter(({ id }) => id !== entryId);
   const here = visitOf({ ...record.place, id: record.id, medications: others, treatments });
-  const doses = dosesOf([here, ...care.visits]).map((dose) => ({
+  // Someone else's version of this same record.
+  const unseen = dosesBeyond(dosesListed, care.excepted?.medications ?? []);
+  const doses = dosesOf([{ ...here, medications: [...here.medications, ...unseen] }, ...care.visits]).map((dose) => ({
     ...dose,
     ago: words.format.ago(dose.at, now),
     what: describeGiven(dose, words),
