@@ -91,8 +91,8 @@ test('someone taken off the staff is told so, and led to their events', async ()
 });
 
 test.each([
-  [7, ['This phone’s clock is 7 min ahead']],
-  [-60, ['This phone’s clock is 1 h behind']],
+  [7, ['This phone’s clock is 7\u00A0min ahead']],
+  [-60, ['This phone’s clock is 1\u00A0h behind']],
   [2, []],
 ])('a phone clock %i minutes off gives the warnings %j', async (minutes, warnings) => {
   const race = await stageFakeRace();
