@@ -68,6 +68,8 @@ export function RingRow() {
 
   const title = t(`alerts.pocket.state.${state}.title`);
   const detail = dotted([duty === 'call' && t('alerts.pocket.onCall'), t(`alerts.pocket.state.${state}.detail`)]);
+  // The home still says "On shift", so the sheet owes the reason why the phone stood down.
+  const explanation = state === 'lapsed' ? t('alerts.pocket.lapsed') : detail;
   const forbidden = { muted: notifications, maySleep: location }[state];
   const allow = forbidden && {
     onPress: () => forbidden.openSettings().then(pager.checkObstacles),
@@ -85,7 +87,7 @@ export function RingRow() {
         visible={isOpen}
         onClose={() => setIsOpen(false)}
       >
-        <Notice {...LOOKS[state]} action={allow} message={detail} title={title} />
+        <Notice {...LOOKS[state]} action={allow} message={explanation} title={title} />
         {Object.entries(ABOUT).map(([key, icon]) => (
           <FactLine key={key} icon={icon} text={t(`alerts.pocket.about.${key}`)} />
         ))}

@@ -188,3 +188,19 @@ test('home says what keeps the phone from ringing, until it is mended', async ()
   await phone.advance(4000);
   await expectText('Alerts cannot reach you');
 });
+
+test('a shift left open two hours past the race says why the phone stood down, and can go on call', async () => {
+  const race = await stageFakeRace();
+  const hours = (count) => count * 3600;
+
+  await race.setUp('event', 'put', { startAt: secondsAgo(race, hours(9)), endAt: secondsAgo(race, hours(3)) });
+  await clock(race, 'in', hours(8));
+  await openLiveHome('giulia', { race });
+
+  await press(/Still working after the race/);
+  await expectText(/no longer shares your position or rings in your pocket/);
+
+  await press('Go on call');
+  await press('Close');
+  await expectText('This phone will ring');
+});
