@@ -36,7 +36,8 @@ test('a start list is previewed with its skipped rows, and imported once there i
   await expect(phone.getByText('Penicillina')).toHaveCount(0);
 
   await chooseFile(phone, fileOf('iscritti.csv', 'Pett;Nome;Allergie\n7001;Ada;#N/D\n'), 'files.otherFile');
-  await expect(phone.getByText('Riga 2 · Allergie · la cella C2 contiene l’errore di formula #N/D')).toBeVisible();
+  await expect(phone.getByText('Riga 2 · Allergie')).toBeVisible();
+  await expect(phone.getByText('Cella C2: errore di formula #N/D')).toBeVisible();
 
   await chooseFile(phone, fixture('start-lists/french-quoted-missing-and-duplicate-bibs.csv'), 'files.otherFile');
   await expect(phone.getByRole('button', { name: 'Nome: Prénom + Nom' })).toBeVisible();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '#src/components/button.jsx';
 import { Card } from '#src/components/card.jsx';
+import { Column } from '#src/components/layout/column.jsx';
 import { Caption, Span, Text } from '#src/components/text.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
@@ -22,10 +23,14 @@ function RowReport({ describe, hint, rows, title }) {
   return (
     <Card title={title}>
       {rows.slice(0, shown).map((entry) => (
-        <Text key={entry.row} variant="label" weight="regular">
-          <Span weight="bold">{t('files.list.row', { row: format.number(entry.row) })}</Span> ·{' '}
-          {[describe(entry), ...failuresOf(entry)].join(' · ')}
-        </Text>
+        <Column key={entry.row} accessible>
+          <Text variant="label" weight="regular">
+            <Span weight="bold">{t('files.list.row', { row: format.number(entry.row) })}</Span> · {describe(entry)}
+          </Text>
+          {failuresOf(entry).map((failure, index) => (
+            <Caption key={index}>{failure}</Caption>
+          ))}
+        </Column>
       ))}
       {rows.length > shown ? (
         <Button

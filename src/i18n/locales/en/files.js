@@ -46,7 +46,7 @@ export const files = {
     unread: 'Unreadable values',
     unreadHint:
       'The rest of each of these rows is imported. A medical history that cannot be read counts as not collected.',
-    failedCell: 'cell {{cell}} holds the formula error {{text}}',
+    failedCell: 'Cell {{cell}}: formula error {{text}}',
     import: 'Import {{number}}',
     done: 'Start list imported',
     doneHint: 'The team’s phones get it as soon as they have signal.',

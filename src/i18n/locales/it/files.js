@@ -45,7 +45,7 @@ export const files = {
     skippedHint: 'Correggi il file e importalo di nuovo, oppure aggiungi queste persone a mano.',
     unread: 'Valori illeggibili',
     unreadHint: 'Il resto di queste righe viene importato. Un’anamnesi illeggibile risulta non raccolta.',
-    failedCell: 'la cella {{cell}} contiene l’errore di formula {{text}}',
+    failedCell: 'Cella {{cell}}: errore di formula {{text}}',
     import: 'Importa {{number}}',
     done: 'Elenco importato',
     doneHint: 'I telefoni della squadra lo ricevono appena hanno segnale.',
