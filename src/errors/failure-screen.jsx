@@ -4,13 +4,13 @@ import { Notice } from '#src/components/notice.jsx';
 import { Screen } from '#src/components/screen.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 
-export function FailureScreen({ message, onRetry, title }) {
+export function FailureScreen({ icon = 'alert-circle-outline', message, onRetry, title }) {
   const { t } = useWords();
 
   return (
     <Screen footer={<Button icon="refresh" title={t('common.retry')} onPress={onRetry} />} title={t('common.appName')}>
       <EmptyState
-        icon="alert-circle-outline"
+        icon={icon}
         message={message ?? t('common.crash.message')}
         role="alert"
         title={title ?? t('common.crash.title')}

@@ -2,6 +2,8 @@ import { FailureScreen } from '#src/errors/failure-screen.jsx';
 import { useWords } from '#src/i18n/use-words.js';
 import { useAppSession } from '#src/session/session-context.js';
 
+const ICONS = { storage_newer: 'cellphone-arrow-down', storage_unreadable: 'cellphone-lock' };
+
 export function UnreadableScreen() {
   const { t } = useWords();
   const { failure, open } = useAppSession();
@@ -10,6 +12,7 @@ export function UnreadableScreen() {
 
   return (
     <FailureScreen
+      icon={ICONS[cause]}
       message={t(`auth.storage.${cause}.message`)}
       title={t(`auth.storage.${cause}.title`)}
       onRetry={open}

@@ -80,7 +80,7 @@ test('a screen that crashes says that work is kept, and comes back on retry', ()
     </ErrorBoundary>,
   );
   log.mockRestore();
-  expect(screen.getByText('Your work is safe')).toBeVisible();
+  expect(screen.getByText('Nothing was deleted')).toBeVisible();
 
   broken = false;
   press('Try again');

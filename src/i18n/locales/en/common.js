@@ -41,7 +41,7 @@ export const common = {
   crash: {
     title: 'This screen stopped working',
     message: 'Try again. If it keeps happening, close the app and open it again.',
-    keptTitle: 'Your work is safe',
+    keptTitle: 'Nothing was deleted',
     keptMessage: 'Saved records and drafts stay on this phone, including those not yet sent.',
   },
 

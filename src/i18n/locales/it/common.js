@@ -41,7 +41,7 @@ export const common = {
   crash: {
     title: 'La schermata si è bloccata',
     message: 'Riprova. Se succede ancora, chiudi l’app e riaprila.',
-    keptTitle: 'Il tuo lavoro è al sicuro',
+    keptTitle: 'Nulla è stato cancellato',
     keptMessage: 'Le schede e le bozze salvate restano su questo telefono, anche quelle ancora da inviare.',
   },
 
