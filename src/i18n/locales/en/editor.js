@@ -116,7 +116,7 @@ export const editor = {
       taken: 'location taken',
       denied: 'location denied',
       disabled: 'location off',
-      unavailable: 'location unavailable',
+      unavailable: 'GPS unavailable',
       timeout: 'no GPS signal',
       unknown: 'location missing',
     },

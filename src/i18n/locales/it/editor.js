@@ -114,10 +114,10 @@ export const editor = {
       searching: 'ricerca posizione…',
       fix: 'posizione ±{{accuracy}}',
       taken: 'posizione rilevata',
-      denied: 'GPS non autorizzato',
+      denied: 'GPS negato',
       disabled: 'GPS disattivato',
-      unavailable: 'GPS non disponibile',
-      timeout: 'nessun segnale GPS',
+      unavailable: 'GPS assente',
+      timeout: 'GPS non ricevuto',
       unknown: 'posizione non rilevata',
     },
     cause: {
