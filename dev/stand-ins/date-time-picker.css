@@ -15,7 +15,8 @@
     gap: 16px 8px;
   }
   label,
-  input {
+  input,
+  p {
     grid-column: span 2;
   }
   label {
@@ -28,6 +29,16 @@
     background: var(--page);
     color: inherit;
     font: 28px var(--bold);
+  }
+  input:focus {
+    outline: 2px solid var(--primary);
+    outline-offset: -1px;
+  }
+  p {
+    min-height: 1lh;
+    margin: -8px 0 0;
+    color: var(--secondary);
+    font: 16px var(--regular);
   }
   button {
     height: 48px;

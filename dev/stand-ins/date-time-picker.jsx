@@ -1,5 +1,5 @@
 import moment from 'moment/moment.js';
-import { useEffect, useId, useRef } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 
 import { useWords } from '#src/i18n/use-words.js';
 
@@ -9,31 +9,46 @@ const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 /** The browser's own date or time field, in place of the system's dialog. */
 export function DateTimePicker({ mode, value, title, onPick, onCancel }) {
-  const { i18n } = useWords();
+  const { format, t } = useWords();
   const dialog = useRef(null);
   const fieldId = useId();
+  const [picked, setPicked] = useState(value);
 
   useEffect(() => dialog.current.showModal(), []);
 
   const shown = { date: moment(value).format(FORMATS.date), time: moment(value).format(FORMATS.time) };
 
+  function follow({ target }) {
+    const { date, time } = { ...shown, [mode]: target.value };
+
+    setPicked(target.value ? new Date(`${date}T${time}`) : null);
+  }
+
   // Not a form action: that runs as a transition, and would leave the page inert for a moment after OK.
   function pick(event) {
-    const { date, time } = { ...shown, [mode]: event.target.elements[mode].value };
-
     event.preventDefault();
-    onPick(new Date(`${date}T${time}`));
+    onPick(picked);
   }
 
   return (
     <dialog ref={dialog} aria-label={title} className="picker" onClose={() => onCancel()}>
       <form onSubmit={pick}>
         <label htmlFor={fieldId}>{title}</label>
-        <input required defaultValue={shown[mode]} id={fieldId} max="9999-12-31" name={mode} type={mode} />
+        <input
+          required
+          defaultValue={shown[mode]}
+          id={fieldId}
+          max="9999-12-31"
+          name={mode}
+          type={mode}
+          onChange={follow}
+        />
+        {/* The field follows the browser's language, which may put the month first. */}
+        <p>{picked ? format[mode](picked) : null}</p>
         <button type="button" onClick={() => dialog.current.close()}>
-          {i18n.language === 'it' ? 'Annulla' : 'Cancel'}
+          {t('common.cancel')}
         </button>
-        <button type="submit">OK</button>
+        <button type="submit">{t('common.ok')}</button>
       </form>
     </dialog>
   );
