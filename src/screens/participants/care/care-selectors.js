@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { careIn, isCareOf, undecidedVersions } from '@staffetta/domain/participants/earlier-care';
 import { reviseRecord } from '@staffetta/domain/records/revision';
 
@@ -7,8 +7,10 @@ import { awaitsDecision, selectRefused } from '#src/store/outbox-selectors.js';
 import { confirmedTable } from '#src/store/tables.js';
 import { rowsOf, selectRow } from '#src/store/view.js';
 
-const selectConfirmed = (state, patient) =>
-  careIn(confirmedTable(state.rows, selectEventId(state), 'intervention').pages(), patient);
+const recordsOf = weakMapMemoize((table, id, bib) => careIn(table.pages(), { bib, id }));
+
+const selectConfirmed = (state, { bib, id }) =>
+  recordsOf(confirmedTable(state.rows, selectEventId(state), 'intervention'), id, bib);
 
 /** A patient's records as this phone shows them. */
 export function selectHeldRecords(state, patient, exceptId) {
