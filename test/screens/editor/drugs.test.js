@@ -146,7 +146,7 @@ test('the drug screen says that allergies are not recorded until the patient has
   await press('Done');
 
   expect(screen.getByText('Penicillin')).toBeOnTheScreen();
-  expect(screen.queryByText('Allergies not recorded')).toBeNull();
+  expect(screen.queryByText(/Allergies not recorded/)).toBeNull();
 });
 
 test('an untouched drug screen is left without a question', async () => {

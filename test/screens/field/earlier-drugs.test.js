@@ -220,3 +220,20 @@ test('an NSAID that was entered, sent and then removed does not count', async ()
 
   await expectText('No earlier drug on record');
 });
+
+test("the drug screen shows the allergies noted earlier at this post, and not another post's", async () => {
+  const race = await stageFakeRace();
+
+  await race.addRecord({ by: 'paolo', bib: '902', allergies: 'Wasp venom' });
+  await race.addRecord({ by: 'paolo', bib: '377', allergies: 'Latex' });
+  await race.addRecord({ by: 'luca', bib: '902', allergies: 'Penicillin' });
+
+  const { phone } = await openHome('giulia', { race });
+
+  await startRecord(phone, '902');
+  await press('Add drug');
+
+  await expectText('Allergies on an earlier record');
+  await expectText('Wasp venom');
+  expectNoText(/Latex|Penicillin/);
+});
