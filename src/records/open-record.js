@@ -42,7 +42,8 @@ export function openRecord(workspace, recordId) {
   const revision = copy?.baseRevision ?? record?.revision ?? null;
   const writer = createRecordWriter(workspace, { id, eventId, revision, place });
 
-  let saved = record ? contentOf(record) : { tier: 1, startedAt: now(), ...emptyLists };
+  const original = contentOf(record ?? {});
+  let saved = record ? original : { tier: 1, startedAt: now(), ...emptyLists };
   const content = copy?.content ?? saved;
   let lastEntryId = Math.max(0, ...ENTRY_LISTS.flatMap((list) => [...saved[list], ...content[list]]).map((e) => e.id));
   let releaseTyping = null;
@@ -101,6 +102,8 @@ export function openRecord(workspace, recordId) {
     id,
     mode,
     isNew: !record,
+    /** The stored content at opening. `content` is what the editor starts with, which may be a working copy. */
+    original,
     content,
     typing: copy?.typing ?? null,
     place,

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { contentOf } from '@staffetta/domain/records/record-schema';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
-import { useStore } from 'react-redux';
 
 import { confirm, confirmDiscard } from '#src/confirm/confirm.js';
 import { useWords } from '#src/i18n/use-words.js';
 import { ROUTES } from '#src/navigation/routes.js';
 import { isBlank, isSameContent } from '#src/records/content.js';
-import { selectRow } from '#src/store/view.js';
 import { dismissToast, toast } from '#src/toast/toast.js';
 
 const SCREEN_ORDER = ['reason', 'vitals', 'complaint', 'schwellnus', 'outcome'];
@@ -17,15 +14,11 @@ const SCREEN_ORDER = ['reason', 'vitals', 'complaint', 'schwellnus', 'outcome'];
 export function useEndings(editor, readingRef) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const store = useStore();
   const { form, record } = editor;
-  const [original] = useState(() =>
-    contentOf(record.isNew ? {} : selectRow(store.getState(), 'intervention', record.id)),
-  );
   const ended = useRef(false);
 
   const isDraft = record.mode === 'draft';
-  const isUnchanged = () => isSameContent(editor.content(), original);
+  const isUnchanged = () => isSameContent(editor.content(), record.original);
   const holdsWork = () => Boolean(editor.typedReading()) || !(isDraft ? isBlank(editor.content()) : isUnchanged());
   const takeReading = async () => !editor.typedReading() || readingRef.current.take();
 
