@@ -12,17 +12,13 @@ export function DateTimePicker({ mode, value, title, onPick, onCancel }) {
   const { format, t } = useWords();
   const dialog = useRef(null);
   const fieldId = useId();
-  const [picked, setPicked] = useState(value);
+  const shown = { date: moment(value).format(FORMATS.date), time: moment(value).format(FORMATS.time) };
+  const [typed, setTyped] = useState(shown[mode]);
 
   useEffect(() => dialog.current.showModal(), []);
 
-  const shown = { date: moment(value).format(FORMATS.date), time: moment(value).format(FORMATS.time) };
-
-  function follow({ target }) {
-    const { date, time } = { ...shown, [mode]: target.value };
-
-    setPicked(target.value ? new Date(`${date}T${time}`) : null);
-  }
+  const { date, time } = { ...shown, [mode]: typed };
+  const picked = typed ? new Date(`${date}T${time}`) : null;
 
   // Not a form action: that runs as a transition, and would leave the page inert for a moment after OK.
   function pick(event) {
@@ -41,7 +37,7 @@ export function DateTimePicker({ mode, value, title, onPick, onCancel }) {
           max="9999-12-31"
           name={mode}
           type={mode}
-          onChange={follow}
+          onChange={({ target }) => setTyped(target.value)}
         />
         {/* The field follows the browser's language, which may put the month first. */}
         <p>{picked ? format[mode](picked) : null}</p>
