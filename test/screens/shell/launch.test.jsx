@@ -20,6 +20,16 @@ async function phoneWithUnsentRecord() {
   return { race, phone };
 }
 
+/** Cuts the stored roster short, and gives the function that mends it. */
+function damageRoster({ race, phone }) {
+  const { values } = phone.services.disks.get(`user-${race.giulia.id}`);
+  const [key, page] = [...values].find(([name]) => name.includes('/participant/'));
+
+  values.set(key, page.slice(0, 50));
+
+  return () => values.set(key, page);
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test('a keychain that gives nothing is offered a retry, and nothing is written meanwhile', async () => {
@@ -54,33 +64,29 @@ test('started on a locked phone, the app opens and sends by itself once unlocked
 
 test('a roster that proves unreadable after the launch is offered the same retry', async () => {
   const { race, phone } = await phoneWithUnsentRecord();
-  const { values } = phone.services.disks.get(`user-${race.giulia.id}`);
-  const [key, page] = [...values].find(([name]) => name.includes('/participant/'));
+  const mendRoster = damageRoster({ race, phone });
 
-  values.set(key, page.slice(0, 50));
   await phone.relaunch();
   await expectText('1 item to send');
   await phone.advance(1000);
   await expectText(UNREADABLE);
 
-  values.set(key, page);
+  mendRoster();
   await press('Try again');
   await expectText('1 item to send');
 });
 
 test('a new record opens before the roster is read, and keeps its bib if that proves unreadable', async () => {
   const { race, phone } = await openHome();
-  const { values } = phone.services.disks.get(`user-${race.giulia.id}`);
-  const [key, page] = [...values].find(([name]) => name.includes('/participant/'));
+  const mendRoster = damageRoster({ race, phone });
 
-  values.set(key, page.slice(0, 50));
   await phone.relaunch();
   await press('New intervention');
   expectNoText(UNREADABLE);
   await type('Bib', '377');
   await expectText(UNREADABLE);
 
-  values.set(key, page);
+  mendRoster();
   await press('Try again');
   await phone.advance(5000);
   expect(await race.records()).toMatchObject([{ bib: '377', status: 'draft' }]);
